@@ -1,0 +1,85 @@
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+
+import type { RecordType } from '../api/generated';
+import type { RecordContent } from '../domain/records';
+import type { Db } from './database';
+import type { RecordKey } from './recordRepository';
+import { outbox } from './schema';
+
+export type OutboxItem = typeof outbox.$inferSelect;
+
+function matchKey({ type, id }: RecordKey) {
+  return and(eq(outbox.type, type), eq(outbox.id, id));
+}
+
+/** Marks a record as edited. `previousContent` is its content before this edit. */
+export async function enqueueEdit(
+  db: Db,
+  key: RecordKey,
+  previousContent: RecordContent | null,
+): Promise<void> {
+  await db
+    .insert(outbox)
+    .values({ ...key, status: 'pending', hasUnsentEdit: true, baseContent: previousContent })
+    .onConflictDoUpdate({
+      target: [outbox.type, outbox.id],
+      set: {
+        hasUnsentEdit: true,
+        // Only the user's choice ends a conflict.
+        status: sql`iif(${outbox.status} = 'conflict', 'conflict', 'pending')`,
+        revisionBeforeRestore: null,
+        failureCode: null,
+        failureField: null,
+      },
+    });
+}
+
+export async function findOutboxItem(db: Db, key: RecordKey): Promise<OutboxItem | null> {
+  const [item] = await db.select().from(outbox).where(matchKey(key));
+  return item ?? null;
+}
+
+export function listOutboxItems(db: Db): Promise<OutboxItem[]> {
+  return db
+    .select()
+    .from(outbox)
+    .orderBy(sql`rowid`);
+}
+
+export function listOutboxItemsById(db: Db, type: RecordType, ids: string[]) {
+  return db
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.type, type), inArray(outbox.id, ids)));
+}
+
+export function listPendingKeys(db: Db): Promise<RecordKey[]> {
+  return db
+    .select({ type: outbox.type, id: outbox.id })
+    .from(outbox)
+    .where(eq(outbox.status, 'pending'))
+    .orderBy(sql`rowid`);
+}
+
+export function countOutboxItems(db: Db) {
+  return db
+    .select({ type: outbox.type, status: outbox.status, itemCount: count() })
+    .from(outbox)
+    .groupBy(outbox.type, outbox.status);
+}
+
+export async function updateOutboxItem(
+  db: Db,
+  key: RecordKey,
+  changes: Partial<OutboxItem>,
+): Promise<void> {
+  await db.update(outbox).set(changes).where(matchKey(key));
+}
+
+export async function deleteOutboxItem(db: Db, key: RecordKey): Promise<void> {
+  await db.delete(outbox).where(matchKey(key));
+}
+
+export async function requeueRejectedItems(db: Db): Promise<void> {
+  await db.update(outbox).set({ status: 'pending' }).where(eq(outbox.status, 'rejected'));
+}

@@ -1,0 +1,45 @@
+import { and, count, eq, inArray } from 'drizzle-orm';
+
+import type { Db } from './database';
+import { photos } from './schema';
+
+export type PhotoRow = typeof photos.$inferSelect;
+
+export async function insertPhoto(db: Db, photo: typeof photos.$inferInsert): Promise<void> {
+  await db.insert(photos).values(photo).onConflictDoNothing();
+}
+
+export async function updatePhoto(db: Db, photoId: string, changes: Partial<PhotoRow>) {
+  await db.update(photos).set(changes).where(eq(photos.id, photoId));
+}
+
+export async function queueDraftPhotos(db: Db, photoIds: string[]): Promise<void> {
+  if (photoIds.length === 0) return;
+  await db
+    .update(photos)
+    .set({ status: 'queued' })
+    .where(and(inArray(photos.id, photoIds), eq(photos.status, 'draft')));
+}
+
+export async function requeueUploadedPhotos(db: Db): Promise<void> {
+  await db
+    .update(photos)
+    .set({ status: 'queued', remoteKey: null })
+    .where(eq(photos.status, 'uploaded'));
+}
+
+export function listQueuedPhotos(db: Db): Promise<PhotoRow[]> {
+  return db.select().from(photos).where(eq(photos.status, 'queued')).orderBy(photos.takenAt);
+}
+
+export async function countQueuedPhotos(db: Db): Promise<number> {
+  const [row] = await db
+    .select({ photoCount: count() })
+    .from(photos)
+    .where(eq(photos.status, 'queued'));
+  return row?.photoCount ?? 0;
+}
+
+export async function clearPhotoFailures(db: Db): Promise<void> {
+  await db.update(photos).set({ failureCode: null }).where(eq(photos.status, 'queued'));
+}
