@@ -1,0 +1,64 @@
+import { NavigationContext } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { use, useCallback, useId, useSyncExternalStore } from 'react';
+
+import type { Db } from '@/lib/db/database';
+
+import { useAccount } from './useAccount';
+
+/** Every query whose key starts with this value is read again after the database changes. */
+export const LOCAL_QUERY_KEY = 'local';
+
+/** False on a screen that is mounted behind another. True outside any screen. */
+function useIsVisible(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const removers = [
+        navigation?.addListener('focus', listener),
+        navigation?.addListener('blur', listener),
+      ];
+      return () => removers.forEach((removeListener) => removeListener?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+interface LocalQueryOptions {
+  enabled?: boolean;
+  /** Shows the previous key's result while the next one loads, for steppers and searches. */
+  keepsPreviousData?: boolean;
+}
+
+/** Reads the account's database. `key` must hold every value that `read` depends on. */
+export function useLocalQuery<Data>(
+  key: readonly unknown[],
+  read: (db: Db) => Promise<Data>,
+  { enabled = true, keepsPreviousData = false }: LocalQueryOptions = {},
+) {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, ...key],
+    queryFn: () => database.read(read),
+    enabled,
+    subscribed: useIsVisible(),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    staleTime: Infinity,
+    // A hidden screen is not subscribed, and must still have its data when it is shown again.
+    gcTime: Infinity,
+    retry: false,
+  });
+}
+
+/** Reads the database once per mount and never from a cache. For a form's initial values. */
+export function useLocalSnapshot<Data>(key: readonly unknown[], read: (db: Db) => Promise<Data>) {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: ['snapshot', useId(), ...key],
+    queryFn: () => database.read(read),
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  });
+}

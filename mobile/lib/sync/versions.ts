@@ -1,0 +1,66 @@
+import type { Entry, RecordType } from '../api/generated';
+import type { Db } from '../db/database';
+import { deleteOutboxItem, updateOutboxItem } from '../db/outboxRepository';
+import { findContent, type RecordKey, storeContents, storeRevisions } from '../db/recordRepository';
+import type { RemoteVersion } from '../db/schema';
+import { queueEntryDates } from '../db/splitQueueRepository';
+import { mergeEntryVersions } from '../domain/entryMerge';
+import type { RecordContent, WithId } from '../domain/records';
+
+/** Overwrites local records with the server's versions. */
+export async function storeRemoteVersions(
+  db: Db,
+  type: RecordType,
+  versions: WithId<RemoteVersion>[],
+): Promise<void> {
+  if (versions.length === 0) return;
+  const ids = versions.map(({ id }) => id);
+  // An entry that moves changes the overtime of the date it leaves and of the date it joins.
+  if (type === 'entry') await queueEntryDates(db, ids);
+  await storeContents(db, type, versions);
+  await storeRevisions(db, type, versions);
+  if (type === 'entry') await queueEntryDates(db, ids);
+}
+
+/** Drops the local edit in favour of `remote`. */
+export async function acceptRemoteVersion(db: Db, key: RecordKey, remote: RemoteVersion) {
+  await storeRemoteVersions(db, key.type, [{ ...remote, id: key.id }]);
+  await deleteOutboxItem(db, key);
+}
+
+/** Queues the local edit again as a successor of `remote`. */
+export async function rebaseLocalEdit(db: Db, key: RecordKey, remote: RemoteVersion) {
+  await storeRevisions(db, key.type, [{ id: key.id, revision: remote.revision }]);
+  await updateOutboxItem(db, key, {
+    status: 'pending',
+    hasUnsentEdit: true,
+    sentMutation: null,
+    baseContent: remote.content,
+    remoteVersion: null,
+  });
+}
+
+/** Handles an entry that has both a local edit and a server version that the edit has not seen. */
+export async function reconcileEntry(
+  db: Db,
+  entryId: string,
+  baseContent: RecordContent | null,
+  remote: RemoteVersion,
+): Promise<void> {
+  const key = { type: 'entry', id: entryId } as const;
+  const local = await findContent(db, 'entry', entryId);
+  switch (mergeEntryVersions(baseContent as Entry | null, local, remote.content as Entry | null)) {
+    case 'takeRemote':
+      return acceptRemoteVersion(db, key, remote);
+    case 'keepLocal':
+      await queueEntryDates(db, [entryId]);
+      return rebaseLocalEdit(db, key, remote);
+    case 'conflict':
+      return updateOutboxItem(db, key, {
+        status: 'conflict',
+        hasUnsentEdit: true,
+        sentMutation: null,
+        remoteVersion: remote,
+      });
+  }
+}
