@@ -1,5 +1,6 @@
 import { type ConnectivityStore, createConnectivityStore } from '@/stores/connectivityStore';
 
+import { createNotificationRouter, type NotificationRouter } from './notificationRouter';
 import { createPreferences, type PreferencesManager } from './preferences';
 import type { Services } from './services/types';
 import { SessionManager } from './session/sessionManager';
@@ -10,11 +11,13 @@ export interface Runtime {
   connectivity: ConnectivityStore;
   preferences: PreferencesManager;
   session: SessionManager;
+  notificationRouter: NotificationRouter;
 }
 
 export function createRuntime(services: Services): Runtime {
   const connectivity = createConnectivityStore(services.network);
   const preferences = createPreferences(services.settingsStorage);
   const session = new SessionManager(services, connectivity);
-  return { services, connectivity, preferences, session };
+  const notificationRouter = createNotificationRouter(services);
+  return { services, connectivity, preferences, session, notificationRouter };
 }
