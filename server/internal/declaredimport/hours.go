@@ -6,6 +6,8 @@ import (
 	"strconv"
 	"strings"
 	"time"
+
+	"aplomb/server/internal/hourscheck"
 )
 
 const maxHours = 744
@@ -29,7 +31,7 @@ func parseHours(text string) (float64, ErrorCode) {
 	if hours < 0 || hours > maxHours {
 		return 0, HoursOutOfRange
 	}
-	return math.Abs(math.Round(hours*100) / 100), ""
+	return math.Abs(hourscheck.RoundHours(hours)), ""
 }
 
 func parseQuantity(text string) (float64, ErrorCode) {

@@ -2,6 +2,7 @@
 package hourscheck
 
 import (
+	"cmp"
 	"fmt"
 	"time"
 )
@@ -66,4 +67,9 @@ func (p Period) EndDate(basis Basis) time.Time {
 	}
 	daysSinceSaturday := (int(lastDay.Weekday()) + 1) % 7
 	return lastDay.AddDate(0, 0, -daysSinceSaturday)
+}
+
+// Compare returns -1, 0 or +1 as p is before, equal to or after other.
+func (p Period) Compare(other Period) int {
+	return cmp.Or(cmp.Compare(p.Year, other.Year), cmp.Compare(p.Month, other.Month))
 }
