@@ -12,6 +12,7 @@ const untranspiledPackages = [
   '@tamagui',
   '@formatjs',
   '@shopify/flash-list',
+  'uuid',
 ];
 
 function createProject(platform) {
