@@ -611,11 +611,16 @@ components:
       properties:
         baseRevision: { $ref: '#/components/schemas/Revision' }
         mutationId: { $ref: '#/components/schemas/Uuid' }
-    SiteWrite: { allOf: [{ $ref: '#/components/schemas/Site' }, { $ref: '#/components/schemas/Mutation' }] }
-    PunchWrite: { allOf: [{ $ref: '#/components/schemas/Punch' }, { $ref: '#/components/schemas/Mutation' }] }
-    EntryWrite: { allOf: [{ $ref: '#/components/schemas/Entry' }, { $ref: '#/components/schemas/Mutation' }] }
-    DeclaredHoursWrite: { allOf: [{ $ref: '#/components/schemas/DeclaredHours' }, { $ref: '#/components/schemas/Mutation' }] }
-    EmployerAliasWrite: { allOf: [{ $ref: '#/components/schemas/EmployerAlias' }, { $ref: '#/components/schemas/Mutation' }] }
+    SiteWrite:
+      allOf: [{ $ref: '#/components/schemas/Site' }, { $ref: '#/components/schemas/Mutation' }]
+    PunchWrite:
+      allOf: [{ $ref: '#/components/schemas/Punch' }, { $ref: '#/components/schemas/Mutation' }]
+    EntryWrite:
+      allOf: [{ $ref: '#/components/schemas/Entry' }, { $ref: '#/components/schemas/Mutation' }]
+    DeclaredHoursWrite:
+      allOf: [{ $ref: '#/components/schemas/DeclaredHours' }, { $ref: '#/components/schemas/Mutation' }]
+    EmployerAliasWrite:
+      allOf: [{ $ref: '#/components/schemas/EmployerAlias' }, { $ref: '#/components/schemas/Mutation' }]
     WriteResult:
       type: object
       required: [revision, databaseEpoch]

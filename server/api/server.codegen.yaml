@@ -1,0 +1,5 @@
+package: api
+output: server.gen.go
+generate:
+  gin-server: true
+  strict-server: true

@@ -1,0 +1,118 @@
+// Package changelog stores each user's synced records as a sequence of numbered revisions.
+package changelog
+
+import (
+	"database/sql"
+	"errors"
+
+	"gorm.io/gorm"
+
+	"aplomb/server/api"
+)
+
+// Key identifies a record.
+type Key struct {
+	UserID   string
+	Type     api.RecordType
+	RecordID string
+}
+
+// Head is the state from which a record's next revision is appended.
+type Head struct {
+	Key
+	// Revision is 0 if the record was never written.
+	Revision int64
+	// Content is nil if the record is deleted or was never written.
+	Content         []byte
+	FirstReceivedAt int64
+	rowID           int64
+	userRevision    int64
+}
+
+// Revision is one accepted write. Content is JSON, or nil for a deletion.
+type Revision struct {
+	MutationID string
+	ReceivedAt int64
+	Content    []byte
+	// EntryColumns is nil unless Content is an entry.
+	EntryColumns *EntryColumns
+}
+
+// EntryColumns are the values of an entry that queries filter, group and sum by.
+type EntryColumns struct {
+	Date            string
+	EmployerKey     string
+	WorkedHours     float64
+	FirstReceivedAt int64
+}
+
+// A user's newest revision is always current, so the partial index serves as the counter.
+const latestRevisionSQL = "SELECT coalesce(max(revision), 0) FROM record_revisions WHERE user_id = ? AND is_current = 1"
+
+const headSQL = `
+	SELECT (` + latestRevisionSQL + `), coalesce(r.rowid, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
+	FROM (SELECT 1) LEFT JOIN record_revisions r ON r.rowid = (
+		SELECT rowid FROM record_revisions WHERE user_id = ? AND record_type = ? AND record_id = ?
+		ORDER BY revision DESC LIMIT 1)`
+
+const insertSQL = `
+	INSERT INTO record_revisions (user_id, revision, record_type, record_id, mutation_id, received_at, is_current,
+		content, entry_date, employer_key, worked_hours, first_received_at)
+	VALUES (?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?)`
+
+// Only entries are evidence, so only their past content is kept.
+const supersedeSQL = `
+	UPDATE record_revisions SET is_current = 0, content = iif(record_type = 'entry', content, NULL) WHERE rowid = ?`
+
+// GetLatestRevision returns the number of the user's last accepted write.
+func GetLatestRevision(tx *gorm.DB, userID string) (revision int64, err error) {
+	err = queryRow(tx, latestRevisionSQL, userID).Scan(&revision)
+	return revision, err
+}
+
+// GetHead returns the current state of a record, which need not exist.
+func GetHead(tx *gorm.DB, key Key) (Head, error) {
+	head := Head{Key: key}
+	err := queryRow(tx, headSQL, key.UserID, key.UserID, string(key.Type), key.RecordID).
+		Scan(&head.userRevision, &head.rowID, &head.Revision, &head.FirstReceivedAt, &head.Content)
+	return head, err
+}
+
+// FindMutation returns the revision that mutationID created, or 0.
+func FindMutation(tx *gorm.DB, key Key, mutationID string) (revision int64, err error) {
+	err = queryRow(tx, `SELECT revision FROM record_revisions
+		WHERE user_id = ? AND record_type = ? AND record_id = ? AND mutation_id = ?`,
+		key.UserID, string(key.Type), key.RecordID, mutationID).Scan(&revision)
+	if errors.Is(err, sql.ErrNoRows) {
+		return 0, nil
+	}
+	return revision, err
+}
+
+// Append stores revision under the user's next number, which it returns.
+// head must be the last one read for this user in tx.
+func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
+	if head.Revision != 0 {
+		if err := execute(tx, supersedeSQL, head.rowID); err != nil {
+			return 0, err
+		}
+	}
+	number := head.userRevision + 1
+	values := []any{head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
+	if entry := revision.EntryColumns; entry != nil {
+		values = append(values, entry.Date, entry.EmployerKey, entry.WorkedHours, entry.FirstReceivedAt)
+	} else {
+		values = append(values, nil, nil, nil, nil)
+	}
+	return number, execute(tx, insertSQL, values...)
+}
+
+// queryRow and execute bypass GORM's statement builder, since time on the single writer limits throughput.
+func queryRow(tx *gorm.DB, query string, args ...any) *sql.Row {
+	return tx.Statement.ConnPool.QueryRowContext(tx.Statement.Context, query, args...)
+}
+
+func execute(tx *gorm.DB, statement string, args ...any) error {
+	_, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, args...)
+	return err
+}
