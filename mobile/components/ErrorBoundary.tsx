@@ -1,0 +1,41 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+
+function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Column flex={1} padding="lg" backgroundColor="background">
+      <EmptyState
+        icon="tool"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
+      />
+    </Column>
+  );
+}
+
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import { type ColorName, type Tone, tones } from '@/constants/themes';
+import { radius, size, space } from '@/constants/tokens';
+
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { useColors } from './useColors';
+
+export function LegendLabel({ label, color }: { label: string; color?: ColorName }) {
+  return (
+    <Row gap={5} maxWidth="100%">
+      {color && <Column width={10} height={10} borderRadius="pill" backgroundColor={color} />}
+      <Text variant="caption">{label}</Text>
+    </Row>
+  );
+}
+
+interface FigureProps {
+  value: string;
+  label: string;
+  color?: ColorName;
+  /** Ties the figure to a chart series. */
+  dotColor?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Figure({ value, label, color, dotColor, isCentered = false }: FigureProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${value}`}
+      style={{ alignItems: isCentered ? 'center' : 'flex-start' }}
+    >
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+      <LegendLabel label={label} color={dotColor} />
+    </View>
+  );
+}
+
+interface StatTileProps {
+  value: string;
+  label: string;
+  tone?: Tone;
+}
+
+export function StatTile({ value, label, tone = 'neutral' }: StatTileProps) {
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${value}`}
+      style={{
+        flexGrow: 1,
+        minHeight: size.field,
+        paddingLeft: 14,
+        paddingRight: space.xs,
+        paddingVertical: space.sm,
+        borderRadius: radius.field,
+        backgroundColor: colors[background],
+      }}
+    >
+      <Text variant="figure" color={tone === 'neutral' ? 'text' : foreground}>
+        {value}
+      </Text>
+      <Text variant="caption" color={foreground}>
+        {label}
+      </Text>
+    </View>
+  );
+}

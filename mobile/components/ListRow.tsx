@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import type { Tone } from '@/constants/themes';
+
+import { Icon, type IconName, IconTile } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Defaults to a chevron when `onPress` is set. A pressable row must not contain a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  /** Removes the vertical padding, for a row that heads a Card. */
+  isCompact?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="mutedText" />,
+  accessibilityLabel,
+  isCompact = false,
+}: ListRowProps) {
+  const content = (
+    <Row gap="md" paddingVertical={isCompact ? 0 : 'md'}>
+      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      <Column flex={1}>
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      </Column>
+      {!!trailing && (
+        <Column alignItems="flex-end" gap="xs" maxWidth="45%">
+          {trailing}
+        </Column>
+      )}
+    </Row>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { space } from '@/constants/tokens';
+
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+export function Screen({ children, ...frameProps }: ScreenFrameProps & { children?: ReactNode }) {
+  return (
+    <ScreenFrame {...frameProps}>
+      {({ contentContainerStyle, ...scrollProps }, footerHeight) => (
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          bottomOffset={footerHeight + space.xxl}
+          contentContainerStyle={{ ...contentContainerStyle, flexGrow: 1, gap: space.md }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,3 @@
+export function useUnreadOfferCount(): number {
+  return 0;
+}

@@ -1,0 +1,43 @@
+export const errors = {
+  offline: 'Aplomb can’t be reached. Check your connection and try again.',
+  unknown: 'Something went wrong. Try again, and write to Support if it keeps happening.',
+  invalid_request: 'Something in there wasn’t accepted. Check what you entered and try again.',
+  unauthorized: 'Sign in again to continue. Your hours are safe on this phone.',
+  account_deleted: 'This account was deleted. Sign in to start a new one.',
+  not_found: 'This is no longer there. Go back and refresh the list.',
+  conflict: 'This was also changed on another phone. Choose the version to keep.',
+  payload_too_large: 'This is too big to send. Try a smaller file or a shorter text.',
+  rate_limited: 'Too many tries in a short time. Wait a little and try again.',
+  internal_error: 'Aplomb had a problem on its side. Try again in a few minutes.',
+  storage_unavailable: 'Aplomb can’t store this online right now. Try again later.',
+  invalid_email: 'That email doesn’t look right. Check it and try again.',
+  invalid_code: 'That’s not the right code. Check the latest email and try again.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  email_locked: 'Too many wrong codes. Try again in 15 minutes.',
+  mail_unavailable: 'The email couldn’t be sent. Try again in a few minutes.',
+  invalid_image: 'This photo can’t be read. Remove it and take another.',
+  photo_quota_exceeded: 'Your online photo space is full. Remove some photos or write to Support.',
+  unsupported_file: 'This file can’t be read. Choose a CSV, TSV or Excel (.xlsx) file.',
+  missing_header:
+    'The file needs columns named Period, Employer and Hours. Add them or use the template.',
+  ambiguous_header:
+    'Two columns could mean the same thing. Keep one each for period, employer and hours.',
+  too_many_rows: 'The file has more than 10,000 rows. Split it and import each part.',
+  empty_report: 'There is nothing to report for these dates. Choose other dates.',
+  overlapping_entries: 'Some entries cover the same hours. Fix them in Week, then send again.',
+  geocoder_unavailable:
+    'Address search isn’t working right now. Use your position or try again later.',
+  invalid_phone: 'Enter a Canadian number with its area code, like 514 555-0123.',
+  phone_required: 'Add your phone number to get offers by text.',
+  sms_unavailable: 'Texts aren’t available right now. Choose email or in-app alerts.',
+  shift_too_long: 'A shift can’t be longer than 16 hours. Check the start and end.',
+  break_too_long: 'The break is longer than the shift. Shorten it or check the times.',
+  overtime_too_long: 'Overtime can’t be more than the hours worked.',
+  overlap: 'These hours overlap another entry. Change the times of one of them.',
+  read_only:
+    'This day can’t be changed now. Older weeks need a connection, and past years are read-only.',
+  entry_changed: 'This entry changed while you were editing. Open it again to see the latest.',
+  site_missing: 'This site was deleted. Choose another one.',
+  declaration_collision:
+    'Both names have declared hours for the same month. Remove one of them first.',
+};

@@ -1,0 +1,18 @@
+export const navigation = {
+  home: 'Home',
+  week: 'Week',
+  check: 'Check',
+  jobs: 'Jobs',
+  sites: 'Sites',
+  reports: 'Reports and export',
+  year: 'My year',
+  archive: 'Archive',
+  offices: 'Nearest office',
+  support: 'Support',
+  settings: 'Settings',
+  openMenu: 'Open menu',
+  closeMenu: 'Close menu',
+  back: 'Back',
+  jobsUnread_one: 'Jobs, {{count}} unread',
+  jobsUnread_other: 'Jobs, {{count}} unread',
+};

@@ -1,0 +1,3 @@
+import type { automaticHours as english } from '../en/automaticHours';
+
+export const automaticHours: typeof english = {};

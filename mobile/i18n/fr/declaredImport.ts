@@ -1,0 +1,3 @@
+import type { declaredImport as english } from '../en/declaredImport';
+
+export const declaredImport: typeof english = {};

@@ -1,0 +1,3 @@
+import type { punch as english } from '../en/punch';
+
+export const punch: typeof english = {};

@@ -1,0 +1,3 @@
+import type { week as english } from '../en/week';
+
+export const week: typeof english = {};

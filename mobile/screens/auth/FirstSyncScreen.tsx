@@ -1,0 +1,5 @@
+import { BrandScreen } from '@/components/BrandScreen';
+
+export function FirstSyncScreen() {
+  return <BrandScreen />;
+}

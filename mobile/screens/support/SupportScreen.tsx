@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+
+export function SupportScreen() {
+  const { t } = useTranslation();
+  return <Screen leading="menu" title={t('navigation.support')} />;
+}
