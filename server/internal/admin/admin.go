@@ -59,7 +59,8 @@ func (s *Site) RegisterRoutes(router gin.IRouter) {
 	public.POST("/sign-out", s.signOut)
 
 	private := public.Group("", s.requireSession)
-	private.GET("", func(c *gin.Context) { c.Redirect(http.StatusSeeOther, homePath) })
+	private.GET("", redirectToHome)
+	private.GET("/", redirectToHome)
 	private.GET("/tickets", handleErrors(s.listTickets))
 	private.GET("/tickets/:number", handleErrors(s.showTicket))
 	private.POST("/tickets/:number/answer", handleErrors(s.answerTicket))
@@ -71,6 +72,8 @@ func (s *Site) RegisterRoutes(router gin.IRouter) {
 	private.GET("/jobs", handleErrors(s.listFailedJobs))
 	private.POST("/jobs/retry", handleErrors(s.retryFailedJobs))
 }
+
+func redirectToHome(c *gin.Context) { c.Redirect(http.StatusSeeOther, homePath) }
 
 func rejectCrossOriginRequests() gin.HandlerFunc {
 	protection := http.NewCrossOriginProtection()

@@ -47,9 +47,7 @@ func RegisterAssets(router gin.IRouter) {
 // Render writes a page with its security headers.
 func Render(c *gin.Context, statusCode int, page *template.Template, data any) {
 	c.Header("Content-Security-Policy", contentSecurityPolicy)
-	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("Referrer-Policy", "same-origin")
-	c.Header("Cache-Control", "no-store")
 	c.Render(statusCode, render.HTML{Template: page, Data: data})
 }
 
