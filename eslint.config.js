@@ -2,7 +2,11 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
-const NON_PRODUCTION_FILES = ['mobile/{dev,test}/**', '**/*.test.{ts,tsx}', 'mobile/*.config.ts'];
+const NON_PRODUCTION_FILES = [
+  'mobile/{dev,scripts,test}/**',
+  '**/*.test.{ts,tsx}',
+  'mobile/*.config.ts',
+];
 const COLOR_PATTERN = '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(/i';
 
 /** Matches an import of one of `directories` under mobile/, by alias or by relative path. */
@@ -28,8 +32,8 @@ const upwardImports = {
   message: 'Imports point one way: screens → hooks → lib.',
 };
 const reactImports = {
-  regex: `^(react|react-native|react-i18next|@tanstack/react-query)$|^(expo|@tamagui/|@react-navigation/)|${matchDirectories(['components'])}`,
-  message: 'In lib/, only services/ may use React or a device library.',
+  regex: `^(react|react-native|react-i18next|@tanstack/react-query)$|^(@tamagui/|@react-navigation/)|${matchDirectories(['components'])}`,
+  message: 'In lib/, only services/ may use React.',
 };
 const domainImports = [
   {

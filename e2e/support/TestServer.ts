@@ -24,7 +24,7 @@ interface Email {
 
 interface SmsMessage {
   to: string;
-  body: string;
+  text: string;
 }
 
 const DEFAULT_PROFILE: ProfileFields = {

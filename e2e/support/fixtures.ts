@@ -23,6 +23,7 @@ const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
 
 export const test = base.extend<TestFixtures, { serverProcess: DevServerProcess }>({
   serverProcess: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first argument
     async ({}, provide) => {
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'aplomb-e2e-'));
       const flags = ['-address', '127.0.0.1:0', '-data-directory', dataDirectory];
