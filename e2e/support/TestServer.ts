@@ -17,7 +17,7 @@ interface Email {
   id: string;
   subject: string;
   text: string;
-  headers: Record<string, unknown>;
+  headers: Record<string, string>;
   receivedAt: string;
   attachments: Attachment[];
 }

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -40,7 +40,7 @@ export const test = base.extend<TestFixtures, { serverProcess: DevServerProcess 
     await server.setClockOffset(0);
     await provide(server);
     if (testInfo.status !== testInfo.expectedStatus) {
-      await testInfo.attach('server.log', { body: Buffer.from(serverProcess.getLog()) });
+      await writeFile(testInfo.outputPath('server.log'), serverProcess.getLog());
     }
   },
 

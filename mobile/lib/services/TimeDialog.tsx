@@ -20,6 +20,7 @@ export function TimeDialog({ title, onConfirm, onCancel, children }: TimeDialogP
     <ModalLayer isOpen label={title} onClose={onCancel}>
       <Column flex={1} alignItems="center" justifyContent="center" pointerEvents="box-none">
         <Column
+          position="relative"
           width="94%"
           maxWidth={360}
           padding="lg"
