@@ -76,3 +76,9 @@ export async function punchShift(phone: Phone, siteId: string, inTime: string, o
 export function listAllEntries(phone: Phone): Promise<LoggedEntry[]> {
   return phone.read(listLoggedEntries, { startDate: '2000-01-01', endDate: '2099-12-31' });
 }
+
+/** Each entry's "regular + overtime" hours, by date and start time. */
+export async function listSplits(phone: Phone): Promise<string[]> {
+  const entries = await listAllEntries(phone);
+  return entries.map(({ regularHours, overtimeHours }) => `${regularHours} + ${overtimeHours}`);
+}

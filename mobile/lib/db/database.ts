@@ -51,9 +51,14 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.query('pragma journal_mode = wal', []);
-  await connection.query('pragma synchronous = full', []);
-  await applyMigrations(connection);
+  try {
+    await connection.query('pragma journal_mode = wal', []);
+    await connection.query('pragma synchronous = full', []);
+    await applyMigrations(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 
   const db = drizzle(async (statement, parameters: SqlValue[], method) => {
     const rows = await connection.query(statement, parameters);

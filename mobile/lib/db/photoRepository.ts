@@ -1,9 +1,13 @@
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
-import { photos } from './schema';
+import { entries, photos } from './schema';
 
 export type PhotoRow = typeof photos.$inferSelect;
+
+// A failed photo that the user has since removed from every entry is no longer an unsent change.
+const isAwaitingUpload = sql`${photos.status} = 'queued' and (${photos.failureCode} is null
+  or exists (select 1 from ${entries} where instr(content, ${photos}.id)))`;
 
 export async function insertPhoto(db: Db, photo: typeof photos.$inferInsert): Promise<void> {
   await db.insert(photos).values(photo).onConflictDoNothing();
@@ -29,14 +33,11 @@ export async function requeueUploadedPhotos(db: Db): Promise<void> {
 }
 
 export function listQueuedPhotos(db: Db): Promise<PhotoRow[]> {
-  return db.select().from(photos).where(eq(photos.status, 'queued')).orderBy(photos.takenAt);
+  return db.select().from(photos).where(isAwaitingUpload).orderBy(photos.takenAt);
 }
 
 export async function countQueuedPhotos(db: Db): Promise<number> {
-  const [row] = await db
-    .select({ photoCount: count() })
-    .from(photos)
-    .where(eq(photos.status, 'queued'));
+  const [row] = await db.select({ photoCount: count() }).from(photos).where(isAwaitingUpload);
   return row?.photoCount ?? 0;
 }
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { CorrectionReason } from '../domain/punch';
 import type { PunchRecord } from '../domain/records';
@@ -29,6 +29,12 @@ export async function listPunches(db: Db, punchIds: string[]): Promise<PunchReco
 
 /** Fails on the punches_one_open index if this phone already has an open punch. */
 export async function markPunchAsOwn(db: Db, punchId: string): Promise<void> {
+  // A closed punch can return as open if one phone discards it while another still edits it.
+  // It must not violate the index then, or no later change could be pulled.
+  await db
+    .update(punches)
+    .set({ isFromThisPhone: false })
+    .where(and(eq(punches.isFromThisPhone, true), eq(punches.status, 'closed')));
   await db.update(punches).set({ isFromThisPhone: true }).where(eq(punches.id, punchId));
 }
 
@@ -44,6 +50,8 @@ export async function addPunchCorrection(db: Db, punchId: string, reason: Correc
   await db.insert(punchCorrections).values({ punchId, reason });
 }
 
-export async function deletePunchCorrection(db: Db, punchId: string): Promise<void> {
-  await db.delete(punchCorrections).where(eq(punchCorrections.punchId, punchId));
+export async function deletePunchCorrections(db: Db, punchIds: string[]): Promise<void> {
+  await db.run(sql`
+    delete from ${punchCorrections}
+    where punch_id in (select value from json_each(${JSON.stringify(punchIds)}))`);
 }

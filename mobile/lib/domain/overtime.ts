@@ -1,5 +1,5 @@
 import type { EntryRecord } from './records';
-import { getEntryHours } from './totals';
+import { getEntryHours, roundToQuarter } from './totals';
 
 function getSortKey({ date, start, id }: EntryRecord): string {
   return `${date} ${start} ${id}`;
@@ -21,7 +21,7 @@ export function splitOvertime(entries: EntryRecord[]): EntryRecord[] {
       if (entry.isManualOvertime) return entry;
       const regularHours = Math.min(
         hours,
-        Math.max(0, entry.overtimeThresholdHours - earlierHours),
+        Math.max(0, roundToQuarter(entry.overtimeThresholdHours) - earlierHours),
       );
       return { ...entry, regularHours, overtimeHours: hours - regularHours };
     });

@@ -5,6 +5,7 @@ import type { Entry, Punch } from '@/lib/api/generated';
 import { MILLISECONDS_PER_MINUTE, shiftDate, toLocalDate, toLocalTime } from './dates';
 import { LIMITS } from './limits';
 import { RuleViolation } from './RuleViolation';
+import { roundToQuarter } from './totals';
 
 export type ShiftTimes = Pick<Entry, 'date' | 'start' | 'end'>;
 export type Shift = ShiftTimes & Pick<Entry, 'breakMin'>;
@@ -78,5 +79,5 @@ export function calculateWorkedHours(shift: Shift, punches: Punch[] = []): numbe
   const elapsedMinutes = getElapsedMinutes(shift, punches);
   if (elapsedMinutes > LIMITS.shiftMinutes) throw new RuleViolation({ code: 'shift_too_long' });
   if (shift.breakMin > elapsedMinutes) throw new RuleViolation({ code: 'break_too_long' });
-  return Math.round((elapsedMinutes - shift.breakMin) / 15) / 4;
+  return roundToQuarter((elapsedMinutes - shift.breakMin) / 60);
 }

@@ -18,6 +18,11 @@ export function roundTo(value: number, decimalCount: number): number {
   return Math.round(value * scale) / scale + 0;
 }
 
+/** Quarters are exact in floating point, so their sums and differences never drift. */
+export function roundToQuarter(hours: number): number {
+  return Math.round(hours * 4) / 4;
+}
+
 export function getEntryHours(entry: Pick<Entry, 'regularHours' | 'overtimeHours'>): number {
   return entry.regularHours + entry.overtimeHours;
 }

@@ -10,6 +10,7 @@ import { splitOvertime } from '../domain/overtime';
 import type { EntryRecord } from '../domain/records';
 import { RuleViolation } from '../domain/RuleViolation';
 import { calculateWorkedHours, hasSameTimes, type Shift } from '../domain/shift';
+import { roundToQuarter } from '../domain/totals';
 import type { Edit } from './edit';
 
 /** An absent optional field keeps the stored value, or takes the default on a new entry. */
@@ -40,7 +41,7 @@ function getSplitFields(hours: number, input: EntryInput, stored: EntryRecord | 
   const keptOvertimeHours = stored?.isManualOvertime ? Math.min(stored.overtimeHours, hours) : null;
   const manualHours =
     input.manualOvertimeHours === undefined ? keptOvertimeHours : input.manualOvertimeHours;
-  const overtimeHours = Math.round((manualHours ?? 0) * 4) / 4;
+  const overtimeHours = roundToQuarter(manualHours ?? 0);
   if (overtimeHours > hours) throw new RuleViolation({ code: 'overtime_too_long' });
   return {
     regularHours: hours - overtimeHours,

@@ -1,7 +1,7 @@
 import { listEntries } from '../db/entryRepository';
-import { addPunchCorrection, deletePunchCorrection } from '../db/punchRepository';
+import { addPunchCorrection, deletePunchCorrections } from '../db/punchRepository';
 import { findRecord } from '../db/recordRepository';
-import { getDayRange, toTimestamp } from '../domain/dates';
+import { getDayRange, toLocalDate, toTimestamp, widenRange } from '../domain/dates';
 import {
   canPrecedePunch,
   combineSources,
@@ -58,6 +58,14 @@ async function preferExtension(edit: Edit, input: EntryInput): Promise<EntryInpu
   return (await findViolation(edit, extension)) ? input : extension;
 }
 
+/** An open punch has an entry when another phone closed it and only the entry has arrived. */
+async function findPunchEntry({ db }: Edit, punch: PunchRecord): Promise<EntryRecord | null> {
+  const nearbyDates = widenRange(getDayRange(toLocalDate(new Date(punch.inAt))), 1);
+  const nearbyEntries = await listEntries(db, nearbyDates);
+  const entry = nearbyEntries.find(({ punchIds }) => punchIds.includes(punch.id));
+  return findRecord(db, 'entry', entry?.id ?? getPunchEntryId(punch.id));
+}
+
 async function closePunch(edit: Edit, punch: PunchRecord, at: Date): Promise<void> {
   const breaks = endBreaks(punch.breaks, at);
   await saveRecord(edit, 'punch', { ...punch, breaks, status: 'closed', outAt: toTimestamp(at) });
@@ -84,6 +92,8 @@ export async function punchOut(
   const punch = await findRecord(edit.db, 'punch', punchId);
   if (punch?.status !== 'open') return { outcome: 'alreadyClosed' };
   await closePunch(edit, punch, at);
+  const existingEntry = await findPunchEntry(edit, punch);
+  if (existingEntry) return { outcome: 'saved', entry: existingEntry };
 
   const input: EntryInput = {
     ...getPunchShift(punch, at),
@@ -117,7 +127,10 @@ export async function getCorrectionEntryInput(
   };
 }
 
-/** Saves the entry of a forgotten or invalid punch with the user's times. Raw times are kept. */
+/**
+ * Saves the entry of a forgotten or invalid punch with the user's times. Raw times are kept.
+ * Refused as entry_changed if the punch already has an entry, which it would overwrite or repeat.
+ */
 export async function correctPunch(
   edit: Edit,
   punchId: string,
@@ -125,14 +138,19 @@ export async function correctPunch(
 ): Promise<EntryRecord> {
   const punch = await findRecord(edit.db, 'punch', punchId);
   if (!punch) throw new Error(`punch ${punchId} does not exist`);
+  if (await findPunchEntry(edit, punch)) throw new RuleViolation({ code: 'entry_changed' });
   const input = await getCorrectionEntryInput(edit, punch, correction);
   if (punch.status === 'open') await closePunch(edit, punch, edit.now);
-  await deletePunchCorrection(edit.db, punchId);
+  await deletePunchCorrections(edit.db, [punchId]);
   return writeEntry(edit, await preferExtension(edit, input));
 }
 
 /** Removes a punch that has no entry, at the user's request. */
 export async function discardPunch(edit: Edit, punchId: string): Promise<void> {
-  await deletePunchCorrection(edit.db, punchId);
-  await deleteRecord(edit, 'punch', punchId);
+  const punch = await findRecord(edit.db, 'punch', punchId);
+  if (!punch) return;
+  await deletePunchCorrections(edit.db, [punchId]);
+  // A punch that an entry cites is that entry's evidence.
+  if (!(await findPunchEntry(edit, punch))) await deleteRecord(edit, 'punch', punchId);
+  else if (punch.status === 'open') await closePunch(edit, punch, edit.now);
 }

@@ -45,7 +45,9 @@ export async function openAccount(
   );
   const stopWatchingConnection = connectivity.subscribe((current, previous) => {
     const hasReconnected = current.isConnected && !previous.isConnected;
-    if (hasReconnected || (selectIsOnline(current) && !selectIsOnline(previous))) sync.request();
+    const hasReachedServer = selectIsOnline(current) && !selectIsOnline(previous);
+    // A sync's own replies request no other sync, since that would bypass its retry delay.
+    if (hasReconnected || (hasReachedServer && !sync.status.getState().isSyncing)) sync.request();
   });
 
   return {

@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import type { ConnectivityStore } from '@/stores/connectivityStore';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
 
 import { type ApiError, getFailureCode } from '../api/ApiError';
+import { assertReply } from '../api/assertReply';
 import * as api from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
 import type { Services } from '../services/types';
@@ -9,6 +12,7 @@ import { type Account, openAccount } from './account';
 import { createCredentialStorage, type Credentials } from './credentials';
 
 const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 
 export class SessionManager {
   readonly store: SessionStore = createSessionStore();
@@ -61,6 +65,7 @@ export class SessionManager {
     const previousToken = known?.email === email ? known.token : undefined;
     const connection = this.createConnection(() => null);
     const session = await api.verifySignInCode({ email, code, previousToken }, connection);
+    assertReply(connection, sessionSchema, session);
     await this.start({ ...session, email });
   }
 
@@ -88,9 +93,10 @@ export class SessionManager {
   async deleteAccount(): Promise<void> {
     const account = await this.getAccount();
     if (!account) return;
-    await api.deleteAccount(account.api).catch((error: unknown) => {
+    const reply = await api.deleteAccount(account.api).catch((error: unknown) => {
       if (getFailureCode(error) !== 'account_deleted') throw error;
     });
+    assertReply(account.api, z.undefined(), reply);
     await this.eraseAccount(account.userId);
   }
 
@@ -150,15 +156,15 @@ export class SessionManager {
 
   private eraseAccount(userId: string): Promise<void> {
     return this.runTransition(async () => {
-      if (this.credentials?.userId !== userId) return;
-      await this.deactivate();
+      const previous = await this.storage.get('previous');
+      const isCurrent = this.credentials?.userId === userId;
+      if (!isCurrent && previous?.userId !== userId) return;
+      if (isCurrent) await this.deactivate();
       await this.services.databaseFiles.remove(userId);
       await this.services.photoFiles.removeAll(userId);
-      if ((await this.storage.get('previous'))?.userId === userId) {
-        await this.storage.set('previous', null);
-      }
       // Last, so that an interrupted erasure resumes when the token is next refused.
-      await this.storage.set('current', null);
+      if (previous?.userId === userId) await this.storage.set('previous', null);
+      if (isCurrent) await this.storage.set('current', null);
     });
   }
 
@@ -177,9 +183,13 @@ export class SessionManager {
   private async revokePreviousSession(): Promise<void> {
     const previous = await this.storage.get('previous');
     if (!previous || previous.isRevoked) return;
-    await api.revokeSession(this.createConnection(() => previous.token)).catch((error: unknown) => {
-      if (!['unauthorized', 'account_deleted'].includes(getFailureCode(error))) throw error;
-    });
+    const connection = this.createConnection(() => previous.token);
+    try {
+      assertReply(connection, z.undefined(), await api.revokeSession(connection));
+    } catch (error) {
+      if (getFailureCode(error) === 'account_deleted') return this.eraseAccount(previous.userId);
+      if (getFailureCode(error) !== 'unauthorized') throw error;
+    }
     await this.runTransition(async () => {
       if ((await this.storage.get('previous'))?.token !== previous.token) return;
       await this.storage.set('previous', { ...previous, isRevoked: true });

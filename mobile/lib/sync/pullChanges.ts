@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { ApiError } from '../api/ApiError';
+import { assertReply } from '../api/assertReply';
 import {
   type Change,
   type ChangePage,
@@ -91,9 +91,7 @@ export async function pullChanges(
 ): Promise<void> {
   for (;;) {
     const page = await listChanges({ cursor: await database.read(syncCursor.get) }, api);
-    if (!pageSchema.safeParse(page).success) {
-      throw new ApiError('offline', 'the answer is not a ChangePage');
-    }
+    assertReply(api, pageSchema, page);
     await database.transaction((db) => applyPage(db, page));
     if (!page.hasMore) return;
     onProgress(page.cursor / page.latestRevision);

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { ApiError } from '../api/ApiError';
+import { assertReply } from '../api/assertReply';
 import * as api from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
 import type { OutboxItem } from '../db/outboxRepository';
@@ -46,8 +46,7 @@ function callEndpoint(connection: ApiConnection, item: SentItem): Promise<api.Wr
 }
 
 export async function sendMutation(connection: ApiConnection, item: SentItem) {
-  const result = writeResultSchema.safeParse(await callEndpoint(connection, item));
-  // A captive portal can also answer with JSON, which must never mark a record as synced.
-  if (!result.success) throw new ApiError('offline', 'the answer is not a WriteResult');
-  return result.data;
+  const result = await callEndpoint(connection, item);
+  assertReply(connection, writeResultSchema, result);
+  return result;
 }

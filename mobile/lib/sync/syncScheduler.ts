@@ -2,6 +2,7 @@ import { createSyncStatusStore, type SyncStatusStore } from '@/stores/syncStatus
 
 import { ApiError, getFailureCode } from '../api/ApiError';
 import type { CrashReporter } from '../services/types';
+import { serializeRuns } from './serializeRuns';
 import { syncRecords } from './syncRecords';
 import type { SyncContext } from './types';
 import { uploadPhotos } from './uploadPhotos';
@@ -24,11 +25,6 @@ export interface SyncScheduler {
   stop(): void;
 }
 
-interface Waiter {
-  resolve(): void;
-  reject(error: unknown): void;
-}
-
 /** Exponential, with jitter so that phones that lost the server together return apart. */
 export function getRetryDelayMs(failureCount: number, error: unknown): number {
   const backoffMs = Math.min(
@@ -44,8 +40,7 @@ export function createSyncScheduler(
   crashReporter: CrashReporter,
 ): SyncScheduler {
   const status = createSyncStatusStore();
-  const waiters: Waiter[] = [];
-  let activeLoop: Promise<void> | null = null;
+  const activeRuns = new Set<Promise<void>>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
@@ -57,50 +52,58 @@ export function createSyncScheduler(
     if (isStopped || failureCode === 'unauthorized' || failureCode === 'account_deleted') return;
     if (failureCode === 'unknown') crashReporter.recordError(error);
     failureCount += 1;
-    retryTimer = setTimeout(request, getRetryDelayMs(failureCount, error));
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(run, getRetryDelayMs(failureCount, error));
   }
 
-  async function syncOnce(servedWaiters: Waiter[]): Promise<void> {
+  /** Keeps isSyncing true until `result` settles, and marks its rejection as handled. */
+  function trackRun(result: Promise<void>): Promise<void> {
+    const activeRun = result
+      .catch(() => undefined)
+      .then(() => {
+        activeRuns.delete(activeRun);
+        if (activeRuns.size === 0) status.setState({ isSyncing: false });
+      });
+    activeRuns.add(activeRun);
+    if (activeRuns.size === 1) status.setState({ isSyncing: true });
+    return result;
+  }
+
+  // Photos have their own queue, so that a slow upload never delays hours.
+  const runPhotoUpload = serializeRuns(async () => {
+    try {
+      await uploadPhotos(context);
+      failureCount = 0;
+    } catch (error) {
+      handleFailure(error);
+    }
+  });
+
+  const runRecordSync = serializeRuns(async () => {
     clearTimeout(retryTimer);
     try {
       if (isStopped) throw new ApiError('unauthorized', 'the account is closed on this phone');
       await syncRecords(context, (pullProgress) => status.setState({ pullProgress }));
-      status.setState({ failureCode: null, pullProgress: null });
-      servedWaiters.forEach((waiter) => waiter.resolve());
-      // Hours come first: a slow upload queue gives way to the next request.
-      await uploadPhotos(context, () => isStopped || waiters.length > 0);
-      failureCount = 0;
+      status.setState({ failureCode: null });
+      void trackRun(runPhotoUpload());
     } catch (error) {
       handleFailure(error);
-      servedWaiters.forEach((waiter) => waiter.reject(error));
+      throw error;
+    } finally {
+      status.setState({ pullProgress: null });
     }
-  }
-
-  async function runLoop(): Promise<void> {
-    status.setState({ isSyncing: true });
-    while (waiters.length > 0) await syncOnce(waiters.splice(0));
-    activeLoop = null;
-    status.setState({ isSyncing: false, pullProgress: null });
-  }
+  });
 
   function run(): Promise<void> {
-    return new Promise((resolve, reject) => {
-      waiters.push({ resolve, reject });
-      activeLoop ??= runLoop();
-    });
-  }
-
-  function request(): void {
-    // The failure is published through `status` and retried.
-    run().catch(() => undefined);
+    return trackRun(runRecordSync());
   }
 
   return {
     status,
-    request,
+    request: () => void run(),
     run,
-    waitUntilIdle: async () => {
-      await activeLoop;
+    async waitUntilIdle() {
+      while (activeRuns.size > 0) await Promise.all(activeRuns);
     },
     stop() {
       isStopped = true;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { ApiError, getFailureCode } from '../api/ApiError';
+import { getFailureCode } from '../api/ApiError';
+import { assertReply } from '../api/assertReply';
 import { uploadPhoto } from '../api/generated';
 import { listQueuedPhotos, type PhotoRow, updatePhoto } from '../db/photoRepository';
 import type { SyncContext } from './types';
@@ -20,9 +21,9 @@ const storedPhotoSchema = z.object({ remoteKey: z.string() });
 async function uploadWithRetries({ api }: SyncContext, { id, entryId }: PhotoRow, file: Blob) {
   for (let retryIndex = 0; ; retryIndex += 1) {
     try {
-      const result = storedPhotoSchema.safeParse(await uploadPhoto({ id, entryId, file }, api));
-      if (!result.success) throw new ApiError('offline', 'the answer is not a StoredPhoto');
-      return result.data.remoteKey;
+      const storedPhoto = await uploadPhoto({ id, entryId, file }, api);
+      assertReply(api, storedPhotoSchema, storedPhoto);
+      return storedPhoto.remoteKey;
     } catch (error) {
       if (retryIndex === RETRY_COUNT || !RETRIED_CODES.includes(getFailureCode(error))) throw error;
     }
@@ -45,12 +46,15 @@ async function uploadQueuedPhoto(context: SyncContext, photo: PhotoRow): Promise
 }
 
 /**
- * Uploads queued photos, oldest first, until `shouldYield` returns true. A photo that fails stays
- * queued with its cause. One that the server refused waits for the user's retry.
+ * Uploads queued photos, oldest first. A photo that fails stays queued with its cause. One that
+ * the server refused waits for the user's retry.
  */
-export async function uploadPhotos(context: SyncContext, shouldYield: () => boolean) {
-  for (const photo of await context.database.read(listQueuedPhotos)) {
-    if (shouldYield()) return;
-    if (!REFUSAL_CODES.includes(photo.failureCode ?? '')) await uploadQueuedPhoto(context, photo);
-  }
+export async function uploadPhotos(context: SyncContext): Promise<void> {
+  const photos = await context.database.read(listQueuedPhotos);
+  // Those that already failed go last, so that a photo that always fails blocks no other.
+  const newPhotos = photos.filter(({ failureCode }) => failureCode === null);
+  const failedPhotos = photos.filter(
+    ({ failureCode }) => failureCode !== null && !REFUSAL_CODES.includes(failureCode),
+  );
+  for (const photo of [...newPhotos, ...failedPhotos]) await uploadQueuedPhoto(context, photo);
 }

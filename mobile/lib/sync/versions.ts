@@ -1,11 +1,18 @@
-import type { Entry, RecordType } from '../api/generated';
+import type { Entry, Punch, RecordType } from '../api/generated';
 import type { Db } from '../db/database';
 import { deleteOutboxItem, updateOutboxItem } from '../db/outboxRepository';
+import { deletePunchCorrections } from '../db/punchRepository';
 import { findContent, type RecordKey, storeContents, storeRevisions } from '../db/recordRepository';
 import type { RemoteVersion } from '../db/schema';
 import { queueEntryDates } from '../db/splitQueueRepository';
 import { mergeEntryVersions } from '../domain/entryMerge';
 import type { RecordContent, WithId } from '../domain/records';
+
+/** The punches that need no correction any more, once another phone has written `version`. */
+function listSettledPunchIds(type: RecordType, { id, content }: WithId<RemoteVersion>): string[] {
+  if (type === 'entry') return (content as Entry | null)?.punchIds ?? [];
+  return type === 'punch' && (content as Punch | null)?.status !== 'closed' ? [id] : [];
+}
 
 /** Overwrites local records with the server's versions. */
 export async function storeRemoteVersions(
@@ -20,6 +27,8 @@ export async function storeRemoteVersions(
   await storeContents(db, type, versions);
   await storeRevisions(db, type, versions);
   if (type === 'entry') await queueEntryDates(db, ids);
+  const settledPunchIds = versions.flatMap((version) => listSettledPunchIds(type, version));
+  if (settledPunchIds.length > 0) await deletePunchCorrections(db, settledPunchIds);
 }
 
 /** Drops the local edit in favour of `remote`. */
