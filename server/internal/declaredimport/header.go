@@ -1,7 +1,6 @@
 package declaredimport
 
 import (
-	"fmt"
 	"slices"
 	"strings"
 )
@@ -17,7 +16,10 @@ const (
 	employerColumn columnKind = "employer"
 )
 
-const maxHeaderCellBytes = 100
+const (
+	maxHeaderCellBytes  = 100
+	maxTitleRecordCount = 100
+)
 
 // columnKeywords is in priority order: "Heures déclarées par l'employeur" is an hours column,
 // and "Employer number" is not the employer's name.
@@ -72,6 +74,11 @@ func indexColumns(current record) map[columnKind][]int {
 	return indexes
 }
 
+// findHeaderIndex returns -1 unless a header follows at most maxTitleRecordCount records.
+func findHeaderIndex(records []record) int {
+	return slices.IndexFunc(records[:min(len(records), maxTitleRecordCount+1)], isHeader)
+}
+
 func isHeader(current record) bool {
 	if len(current.cells) < 3 || len(current.cells) > maxColumnCount {
 		return false
@@ -84,8 +91,8 @@ func isHeader(current record) bool {
 func parseHeader(current record) (header, error) {
 	indexes := indexColumns(current)
 	for _, kind := range []columnKind{periodColumn, employerColumn, hoursColumn} {
-		if count := len(indexes[kind]); count > 1 {
-			return header{}, fmt.Errorf("%w: line %d has %d %s columns", ErrAmbiguousHeader, current.lineNumber, count, kind)
+		if len(indexes[kind]) > 1 {
+			return header{}, errAmbiguousHeader
 		}
 	}
 	columns := header{

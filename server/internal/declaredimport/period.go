@@ -6,6 +6,7 @@ import (
 	"strconv"
 	"time"
 
+	"aplomb/server/api"
 	"aplomb/server/internal/hourscheck"
 )
 
@@ -43,9 +44,9 @@ var (
 var dateOrders = []struct{ year, month, day int }{{0, 1, 2}, {2, 1, 0}, {2, 0, 1}}
 
 // parsePeriod returns the YYYY-MM period on which every valid reading of text agrees.
-func parsePeriod(text string) (string, ErrorCode) {
+func parsePeriod(text string) (string, api.ImportErrorCode) {
 	if text == "" {
-		return "", MissingPeriod
+		return "", api.ImportErrorCodeMissingPeriod
 	}
 	var periods []string
 	switch tokens := splitDateTokens(text); len(tokens) {
@@ -54,22 +55,28 @@ func parsePeriod(text string) (string, ErrorCode) {
 		hasFullYear := len(tokens[0]) == 4 || len(tokens[1]) == 4
 		isYearCertain := hasFullYear || excelMonthPattern.MatchString(text)
 		if len(periods) > 0 && (!isYearCertain || truncatedOctoberPattern.MatchString(text)) {
-			return "", AmbiguousPeriod
+			return "", api.ImportErrorCodeAmbiguousPeriod
 		}
 	case 3:
 		periods = listDateReadings(tokens)
 	}
 	switch periods = slices.Compact(periods); len(periods) {
 	case 0:
-		return "", InvalidPeriod
+		return "", api.ImportErrorCodeInvalidPeriod
 	case 1:
 		return periods[0], ""
 	default:
-		return "", AmbiguousPeriod
+		return "", api.ImportErrorCodeAmbiguousPeriod
 	}
 }
 
 func splitDateTokens(text string) []string {
+	// A date cell that lost its format is saved as its serial number, but 52026 can also be 05/2026.
+	if number, err := strconv.Atoi(text); err == nil && parseYear(text[1:]) == 0 {
+		if date, isDate := formatDateSerial(float64(number), false); isDate {
+			text = date
+		}
+	}
 	text = timeOfDayPattern.ReplaceAllString(text, "")
 	text = compactDatePattern.ReplaceAllString(text, "$1 $2 $3")
 	return slices.DeleteFunc(splitTokens(text), func(token string) bool { return slices.Contains(ordinalSuffixes, token) })

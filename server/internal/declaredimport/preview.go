@@ -4,10 +4,11 @@ package declaredimport
 
 import (
 	"bytes"
-	"errors"
-	"fmt"
 	"slices"
 	"unicode/utf8"
+
+	"aplomb/server/api"
+	"aplomb/server/internal/apperror"
 )
 
 // MaxFileBytes is the size limit of an imported file.
@@ -24,28 +25,11 @@ const (
 
 // Errors that reject the whole file.
 var (
-	ErrFileTooLarge    = fmt.Errorf("file exceeds %d bytes", MaxFileBytes)
-	ErrTooManyRows     = fmt.Errorf("file exceeds %d rows", maxRowCount)
-	ErrUnsupportedFile = errors.New("file is not a readable CSV, TSV or XLSX file")
-	ErrMissingHeader   = errors.New("file has no header row with period, employer and hours columns")
-	ErrAmbiguousHeader = errors.New("file has an ambiguous header")
-)
-
-// ErrorCode is the reason that one line was rejected.
-type ErrorCode string
-
-// The values of the API's ImportErrorCode.
-const (
-	MissingPeriod   ErrorCode = "missing_period"
-	InvalidPeriod   ErrorCode = "invalid_period"
-	AmbiguousPeriod ErrorCode = "ambiguous_period"
-	MissingEmployer ErrorCode = "missing_employer"
-	EmployerTooLong ErrorCode = "employer_too_long"
-	MissingHours    ErrorCode = "missing_hours"
-	InvalidHours    ErrorCode = "invalid_hours"
-	AmbiguousHours  ErrorCode = "ambiguous_hours"
-	HoursOutOfRange ErrorCode = "hours_out_of_range"
-	MalformedLine   ErrorCode = "malformed_line"
+	errFileTooLarge    = apperror.New(api.ErrorCodePayloadTooLarge, "file exceeds %d bytes", MaxFileBytes)
+	errTooManyRows     = apperror.New(api.ErrorCodeTooManyRows, "file exceeds %d rows", maxRowCount)
+	errUnsupportedFile = apperror.New(api.ErrorCodeUnsupportedFile, "file is not a readable CSV, TSV or XLSX file within the sheet, column and unzipped size limits")
+	errMissingHeader   = apperror.New(api.ErrorCodeMissingHeader, "file has no header row with period, employer and hours columns")
+	errAmbiguousHeader = apperror.New(api.ErrorCodeAmbiguousHeader, "file has more than one period, employer or hours column, or more than one sheet of hours")
 )
 
 // Row is one accepted line. Period is YYYY-MM.
@@ -59,7 +43,7 @@ type Row struct {
 // LineError is one rejected line. Value is the offending cell.
 type LineError struct {
 	LineNumber int
-	Code       ErrorCode
+	Code       api.ImportErrorCode
 	Value      string
 }
 
@@ -67,6 +51,18 @@ type LineError struct {
 type Preview struct {
 	Rows   []Row
 	Errors []LineError
+}
+
+// ToAPI returns the wire format, whose lists are never null.
+func (p Preview) ToAPI() api.ImportPreview {
+	result := api.ImportPreview{Rows: []api.ImportRow{}, Errors: []api.ImportLineError{}}
+	for _, row := range p.Rows {
+		result.Rows = append(result.Rows, api.ImportRow{LineNumber: row.LineNumber, Period: row.Period, Employer: row.Employer, Hours: row.Hours})
+	}
+	for _, lineError := range p.Errors {
+		result.Errors = append(result.Errors, api.ImportLineError{LineNumber: lineError.LineNumber, Code: lineError.Code, Value: lineError.Value})
+	}
+	return result
 }
 
 // record is a non-blank line of a text file or row of a worksheet.
@@ -92,7 +88,7 @@ type table struct {
 // Parse reads the declarations in content. An error rejects the whole file.
 func Parse(content []byte) (Preview, error) {
 	if len(content) > MaxFileBytes {
-		return Preview{}, ErrFileTooLarge
+		return Preview{}, errFileTooLarge
 	}
 	readTable := readTextTable
 	if bytes.HasPrefix(content, []byte(zipSignature)) {
@@ -129,7 +125,7 @@ func parseTable(source table) (Preview, error) {
 		}
 	}
 	if len(preview.Rows)+len(preview.Errors) > maxRowCount {
-		return Preview{}, ErrTooManyRows
+		return Preview{}, errTooManyRows
 	}
 	return preview, nil
 }
@@ -145,10 +141,10 @@ func parseRow(current record, columns header, delimiter rune) (Row, *LineError) 
 	}
 	employer := current.getCell(columns.employerIndex)
 	if len(splitTokens(employer)) == 0 {
-		return Row{}, newLineError(current, MissingEmployer, employer)
+		return Row{}, newLineError(current, api.ImportErrorCodeMissingEmployer, employer)
 	}
 	if utf8.RuneCountInString(employer) > maxEmployerLength {
-		return Row{}, newLineError(current, EmployerTooLong, employer)
+		return Row{}, newLineError(current, api.ImportErrorCodeEmployerTooLong, employer)
 	}
 	hoursText := current.getCell(columns.hoursIndex)
 	hours, code := parseHours(hoursText)
@@ -158,7 +154,7 @@ func parseRow(current record, columns header, delimiter rune) (Row, *LineError) 
 	return Row{LineNumber: current.lineNumber, Period: period, Employer: employer, Hours: hours}, nil
 }
 
-func newLineError(current record, code ErrorCode, value string) *LineError {
+func newLineError(current record, code api.ImportErrorCode, value string) *LineError {
 	characters := []rune(value)
 	return &LineError{
 		LineNumber: current.lineNumber,
@@ -176,7 +172,7 @@ func appendRecord(records []record, current record) ([]record, error) {
 		return records, nil
 	}
 	if len(records) == maxRecordCount {
-		return nil, ErrTooManyRows
+		return nil, errTooManyRows
 	}
 	return append(records, current), nil
 }

@@ -9,6 +9,8 @@ import (
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
+
+	"aplomb/server/api"
 )
 
 const (
@@ -85,17 +87,17 @@ func TestParseKeepsEmployerNames(t *testing.T) {
 func TestParseReportsBadLineAndKeepsTheNext(t *testing.T) {
 	longName := strings.Repeat("é", 201)
 	for line, expected := range map[string]LineError{
-		",Total Construction,8":           {2, MissingPeriod, ""},
-		"soon,Toitures Nord,8":            {2, InvalidPeriod, "soon"},
-		"01/02/2026,Toitures Nord,8":      {2, AmbiguousPeriod, "01/02/2026"},
-		"2026-05,-,8":                     {2, MissingEmployer, "-"},
-		"2026-05," + longName + ",8":      {2, EmployerTooLong, strings.Repeat("é", 60)},
-		"2026-05,Toitures Nord":           {2, MissingHours, ""},
-		"2026-05,Toitures Nord,n/a":       {2, InvalidHours, "n/a"},
-		"2026-05,Toitures Nord,152,5":     {2, AmbiguousHours, "152,5"},
-		"2026-05,Toitures Nord,745":       {2, HoursOutOfRange, "745"},
-		"2026-05,Toitures Nord, inc.,8.5": {2, MalformedLine, "2026-05,Toitures Nord,inc.,8.5"},
-		`2026-05,"Toitures Nord,8`:        {2, MalformedLine, `2026-05,"Toitures Nord,8`},
+		",Total Construction,8":           {2, api.ImportErrorCodeMissingPeriod, ""},
+		"soon,Toitures Nord,8":            {2, api.ImportErrorCodeInvalidPeriod, "soon"},
+		"01/02/2026,Toitures Nord,8":      {2, api.ImportErrorCodeAmbiguousPeriod, "01/02/2026"},
+		"2026-05,-,8":                     {2, api.ImportErrorCodeMissingEmployer, "-"},
+		"2026-05," + longName + ",8":      {2, api.ImportErrorCodeEmployerTooLong, strings.Repeat("é", 60)},
+		"2026-05,Toitures Nord":           {2, api.ImportErrorCodeMissingHours, ""},
+		"2026-05,Toitures Nord,n/a":       {2, api.ImportErrorCodeInvalidHours, "n/a"},
+		"2026-05,Toitures Nord,152,5":     {2, api.ImportErrorCodeAmbiguousHours, "152,5"},
+		"2026-05,Toitures Nord,745":       {2, api.ImportErrorCodeHoursOutOfRange, "745"},
+		"2026-05,Toitures Nord, inc.,8.5": {2, api.ImportErrorCodeMalformedLine, "2026-05,Toitures Nord,inc.,8.5"},
+		`2026-05,"Toitures Nord,8`:        {2, api.ImportErrorCodeMalformedLine, `2026-05,"Toitures Nord,8`},
 	} {
 		preview := parseText(t, commaHeader+line+"\n2026-06,\"Pavage Sud\",4\n")
 		assert.Equal(t, Preview{Rows: []Row{{3, "2026-06", "Pavage Sud", 4}}, Errors: []LineError{expected}}, preview, line)
@@ -112,15 +114,15 @@ func TestParseRejectsFile(t *testing.T) {
 		text     string
 		expected error
 	}{
-		"empty":             {"", ErrMissingHeader},
-		"no header":         {"2026-05,Toitures Nord,8\n", ErrMissingHeader},
-		"two hours columns": {"period,employer,regular hours,overtime hours\n", ErrAmbiguousHeader},
-		"binary":            {"\xd0\xcf\x11\xe0\x00\x00", ErrUnsupportedFile},
-		"PDF":               {"%PDF-1.7\n", ErrUnsupportedFile},
-		"truncated ZIP":     {zipSignature + "data", ErrUnsupportedFile},
-		"one row too many":  {commaHeader + strings.Repeat("2026-05,A,1\n", maxRowCount+1), ErrTooManyRows},
-		"far too many rows": {commaHeader + strings.Repeat("2026-05,A,1\n", 10*maxRowCount), ErrTooManyRows},
-		"one byte too many": {strings.Repeat("a", MaxFileBytes+1), ErrFileTooLarge},
+		"empty":             {"", errMissingHeader},
+		"no header":         {"2026-05,Toitures Nord,8\n", errMissingHeader},
+		"two hours columns": {"period,employer,regular hours,overtime hours\n", errAmbiguousHeader},
+		"binary":            {"\xd0\xcf\x11\xe0\x00\x00", errUnsupportedFile},
+		"PDF":               {"%PDF-1.7\n", errUnsupportedFile},
+		"truncated ZIP":     {zipSignature + "data", errUnsupportedFile},
+		"one row too many":  {commaHeader + strings.Repeat("2026-05,A,1\n", maxRowCount+1), errTooManyRows},
+		"far too many rows": {commaHeader + strings.Repeat("2026-05,A,1\n", 10*maxRowCount), errTooManyRows},
+		"one byte too many": {strings.Repeat("a", MaxFileBytes+1), errFileTooLarge},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {

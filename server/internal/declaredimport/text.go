@@ -11,6 +11,8 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/net/html/charset"
+
+	"aplomb/server/api"
 )
 
 // delimiters has the comma last because it also occurs inside titles.
@@ -34,11 +36,11 @@ func readTextTable(content []byte) (table, error) {
 		if err != nil {
 			return table{}, err
 		}
-		if headerIndex := slices.IndexFunc(records, isHeader); headerIndex >= 0 {
+		if headerIndex := findHeaderIndex(records); headerIndex >= 0 {
 			return table{records: records[headerIndex:], delimiter: delimiter}, nil
 		}
 	}
-	return table{}, ErrMissingHeader
+	return table{}, errMissingHeader
 }
 
 func decodeText(content []byte) (string, error) {
@@ -48,7 +50,7 @@ func decodeText(content []byte) (string, error) {
 	encoding, _, _ := charset.DetermineEncoding(sample, "text/csv")
 	decoded, err := encoding.NewDecoder().Bytes(content)
 	if err != nil || bytes.ContainsRune(decoded, 0) || bytes.HasPrefix(decoded, []byte("%PDF")) {
-		return "", ErrUnsupportedFile
+		return "", errUnsupportedFile
 	}
 	return newlineReplacer.Replace(strings.TrimPrefix(string(decoded), "\uFEFF")), nil
 }
@@ -112,10 +114,10 @@ func checkAlignment(current record, columns header, delimiter rune) *LineError {
 	nextIndex := columns.hoursIndex + 1
 	isNextCellUnexplained := len(extraCells) > 0 || columns.getCell(nextIndex) == ""
 	if delimiter == ',' && isNextCellUnexplained && fractionPattern.MatchString(current.getCell(nextIndex)) {
-		return newLineError(current, AmbiguousHours, current.getCell(columns.hoursIndex)+","+current.getCell(nextIndex))
+		return newLineError(current, api.ImportErrorCodeAmbiguousHours, current.getCell(columns.hoursIndex)+","+current.getCell(nextIndex))
 	}
 	if current.isMalformed || slices.ContainsFunc(extraCells, isFilled) {
-		return newLineError(current, MalformedLine, strings.Join(current.cells, string(delimiter)))
+		return newLineError(current, api.ImportErrorCodeMalformedLine, strings.Join(current.cells, string(delimiter)))
 	}
 	return nil
 }

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"math"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -14,9 +13,10 @@ import (
 )
 
 const (
-	maxUnzippedBytes = 20 << 20
-	maxColumnCount   = 256
-	maxSheetCount    = 50
+	// maxSheetTextBytes counts each use of a shared string.
+	maxSheetTextBytes = 4 << 20
+	maxColumnCount    = 256
+	maxSheetCount     = 50
 	// Serial numbers in this range are the dates from 1954 to 2119.
 	minDateSerial = 20_000
 	maxDateSerial = 80_000
@@ -24,39 +24,42 @@ const (
 
 // readWorkbookTable returns the one visible worksheet that has a header row.
 func readWorkbookTable(content []byte) (table, error) {
+	if !isArchiveWithinLimits(content) {
+		return table{}, errUnsupportedFile
+	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
 		UnzipSizeLimit:    maxUnzippedBytes,
 		UnzipXMLSizeLimit: maxUnzippedBytes,
 	})
 	if err != nil {
-		return table{}, fmt.Errorf("%w: %w", ErrUnsupportedFile, err)
+		return table{}, errUnsupportedFile
 	}
 	defer func() { _ = workbook.Close() }()
 
 	sheets := workbook.GetSheetList()
 	if len(sheets) == 0 || len(sheets) > maxSheetCount {
-		return table{}, fmt.Errorf("%w: sheet count %d is not in 1..%d", ErrUnsupportedFile, len(sheets), maxSheetCount)
+		return table{}, errUnsupportedFile
 	}
 	var source table
 	for _, sheet := range sheets {
 		records, err := readVisibleSheet(workbook, sheet)
-		if errors.Is(err, ErrTooManyRows) {
+		if errors.Is(err, errTooManyRows) {
 			return table{}, err
 		}
 		if err != nil {
-			return table{}, fmt.Errorf("%w: %w", ErrUnsupportedFile, err)
+			return table{}, errUnsupportedFile
 		}
-		headerIndex := slices.IndexFunc(records, isHeader)
+		headerIndex := findHeaderIndex(records)
 		if headerIndex < 0 {
 			continue
 		}
 		if source.records != nil {
-			return table{}, fmt.Errorf("%w: more than one sheet has declared hours", ErrAmbiguousHeader)
+			return table{}, errAmbiguousHeader
 		}
 		source.records = records[headerIndex:]
 	}
 	if source.records == nil {
-		return table{}, ErrMissingHeader
+		return table{}, errMissingHeader
 	}
 	return source, nil
 }
@@ -77,10 +80,14 @@ func readVisibleSheet(workbook *excelize.File, sheet string) ([]record, error) {
 	isDate1904 := properties.Date1904 != nil && *properties.Date1904
 
 	var records []record
+	textBytes := 0
 	for lineNumber := 1; rawRows.Next() && displayedRows.Next(); lineNumber++ {
 		cells, err := readCells(rawRows, displayedRows, isDate1904)
 		if err != nil {
 			return nil, err
+		}
+		if textBytes += len(strings.Join(cells, "")); textBytes > maxSheetTextBytes {
+			return nil, errUnsupportedFile
 		}
 		if records, err = appendRecord(records, record{lineNumber: lineNumber, cells: cells}); err != nil {
 			return nil, err
@@ -110,16 +117,22 @@ func convertCell(raw, displayed string, isDate1904 bool) string {
 	if err != nil || raw == displayed {
 		return raw
 	}
-	if number >= minDateSerial && number <= maxDateSerial {
-		if date, err := excelize.ExcelDateToTime(number, isDate1904); err == nil {
-			return date.Format(time.DateOnly)
-		}
+	if date, isDate := formatDateSerial(number, isDate1904); isDate {
+		return date
 	}
 	if isDuration(number, displayed) {
 		minuteCount := int(math.Round(number * 24 * 60))
 		return fmt.Sprintf("%d:%02d", minuteCount/60, minuteCount%60)
 	}
 	return strconv.FormatFloat(number, 'g', 15, 64)
+}
+
+func formatDateSerial(number float64, isDate1904 bool) (date string, isDate bool) {
+	if math.IsNaN(number) || number < minDateSerial || number > maxDateSerial {
+		return "", false
+	}
+	instant, err := excelize.ExcelDateToTime(number, isDate1904)
+	return instant.Format(time.DateOnly), err == nil
 }
 
 // isDuration reports whether number counts days and is displayed as 16:15 or 16 h 15.

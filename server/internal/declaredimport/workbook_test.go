@@ -1,6 +1,8 @@
 package declaredimport
 
 import (
+	"fmt"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -81,7 +83,7 @@ func newTwoSheetWorkbook(t *testing.T) *excelize.File {
 
 func TestParseRejectsTwoSheetsOfHours(t *testing.T) {
 	_, err := Parse(encodeWorkbook(t, newTwoSheetWorkbook(t)))
-	assert.ErrorIs(t, err, ErrAmbiguousHeader)
+	assert.ErrorIs(t, err, errAmbiguousHeader)
 }
 
 func TestParseIgnoresHiddenSheet(t *testing.T) {
@@ -94,12 +96,52 @@ func TestParseRejectsWorkbookPastUnzippedLimit(t *testing.T) {
 	workbook := newWorkbook(t, "2026-05", "Pavage Sud", 37.75)
 	workbook.Pkg.Store("xl/padding.bin", []byte(strings.Repeat("0", maxUnzippedBytes)))
 	_, err := Parse(encodeWorkbook(t, workbook))
-	assert.ErrorIs(t, err, ErrUnsupportedFile)
+	assert.ErrorIs(t, err, errUnsupportedFile)
 }
 
 func TestParseRejectsWorkbookPastColumnLimit(t *testing.T) {
 	workbook := newWorkbook(t, "2026-05", "Pavage Sud", 37.75)
 	require.NoError(t, workbook.SetCellValue(firstSheet, "XFD4", 1))
 	_, err := Parse(encodeWorkbook(t, workbook))
-	assert.ErrorIs(t, err, ErrUnsupportedFile)
+	assert.ErrorIs(t, err, errUnsupportedFile)
+}
+
+func TestParseRejectsWorkbookPastSharedStringLimit(t *testing.T) {
+	workbook := newWorkbook(t, "2026-05", "Pavage Sud", 37.75, strings.Repeat("é", maxSharedStringBytes/2+1))
+	_, err := Parse(encodeWorkbook(t, workbook))
+	assert.ErrorIs(t, err, errUnsupportedFile)
+}
+
+func TestParseRejectsWorkbookThatRepeatsALongString(t *testing.T) {
+	workbook := newWorkbook(t, slices.Repeat([]any{strings.Repeat("a", 30_000)}, 200)...)
+	_, err := Parse(encodeWorkbook(t, workbook))
+	assert.ErrorIs(t, err, errUnsupportedFile)
+}
+
+func newWorkbookWithRows(t testing.TB, rowCount int) []byte {
+	t.Helper()
+	workbook := newWorkbook(t)
+	for index := range rowCount {
+		require.NoError(t, workbook.SetSheetRow(firstSheet, fmt.Sprintf("A%d", index+4), &[]any{"2026-05", "Pavage Sud", 8}))
+	}
+	return encodeWorkbook(t, workbook)
+}
+
+func TestParseRejectsWorkbookPastRowLimit(t *testing.T) {
+	_, err := Parse(newWorkbookWithRows(t, maxRecordCount))
+	assert.ErrorIs(t, err, errTooManyRows)
+}
+
+func BenchmarkParse(b *testing.B) {
+	for name, content := range map[string][]byte{
+		"csv":          []byte(commaHeader + strings.Repeat("2026-05,Pavage Sud,8\n", maxRowCount)),
+		"xlsx":         newWorkbookWithRows(b, maxRowCount),
+		"csv/noHeader": []byte(strings.Repeat(strings.Repeat("a,b;c\t|", 29)+"\n", maxRowCount)),
+	} {
+		b.Run(name, func(b *testing.B) {
+			for b.Loop() {
+				_, _ = Parse(content)
+			}
+		})
+	}
 }

@@ -18,17 +18,11 @@ type EmployerHours struct {
 }
 
 // CompareHours returns one row per employerKey in either list, sorted by employerKey.
-// Items with the same key add up. The name is that of the last logged item, if there is one.
+// Logged items with the same key add up and the last one names the row. A later declared item replaces an earlier one.
 func CompareHours(logged, declared []EmployerHours) []api.EmployerComparison {
 	rowsByKey := map[string]api.EmployerComparison{}
 	for _, item := range declared {
-		row := rowsByKey[item.EmployerKey]
-		if row.DeclaredHours == nil {
-			row.DeclaredHours = new(0.0)
-		}
-		row.Employer = item.Employer
-		*row.DeclaredHours += item.Hours
-		rowsByKey[item.EmployerKey] = row
+		rowsByKey[item.EmployerKey] = api.EmployerComparison{Employer: item.Employer, DeclaredHours: &item.Hours}
 	}
 	for _, item := range logged {
 		row := rowsByKey[item.EmployerKey]

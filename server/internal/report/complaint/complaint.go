@@ -39,6 +39,7 @@ func Build(content document.Content) ([]byte, error) {
 	r.drawParties()
 	r.drawTotals()
 	r.drawComparison()
+	r.drawEvidenceCounts()
 	r.drawMethod()
 	r.drawDailyLog()
 	r.drawAttestation()
@@ -56,7 +57,7 @@ func (r renderer) formatRange() string {
 }
 
 func (r renderer) drawMethod() {
-	const minHeight = 140
+	const minHeight = 110
 	r.top += sectionSpacing
 	r.reserveHeight(minHeight)
 	r.drawParagraphs(paragraph{r.texts.methodHeading, subheadingStyle})
@@ -67,7 +68,7 @@ func (r renderer) drawMethod() {
 	}
 }
 
-const attestationHeight = 112.0
+const attestationHeight = 104.0
 
 func (r renderer) drawAttestation() {
 	const signatureWidth, dateLeft = 330.0, pageMargin + 360

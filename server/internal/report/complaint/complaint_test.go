@@ -80,6 +80,12 @@ func TestFirstPageShowsTheNameOnTheStatement(t *testing.T) {
 	assert.Contains(t, buildPages(t, content)[0], "Name on the statement: 9123-4567 Québec inc.")
 }
 
+func TestFirstPageCountsEntriesByEvidence(t *testing.T) {
+	content := newDeclaredContent(8)
+	content.Entries[1].End = "17:00"
+	assert.Contains(t, buildPages(t, content)[0], "1 Punched by hand 0 Punched automatically 1 Edited after the punch")
+}
+
 func TestFrenchDocumentUsesQuebecFormats(t *testing.T) {
 	content := newDeclaredContent(8.25)
 	content.Locale = api.LocaleFr

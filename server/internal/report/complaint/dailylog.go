@@ -19,7 +19,7 @@ const (
 	kmColumn
 )
 
-var evidenceColors = map[evidenceKind]color{
+var evidenceColors = []color{
 	handPunchEvidence:      successColor,
 	automaticPunchEvidence: successColor,
 	editedPunchEvidence:    warningColor,
@@ -32,17 +32,20 @@ func (r renderer) drawDailyLog() {
 	if len(r.content.Entries) == 0 {
 		return
 	}
-	r.addPage()
+	r.top += sectionSpacing
+	if r.pdf.PageNo() == 1 || r.top > contentBottom/2 {
+		r.addPage()
+	}
 	r.drawParagraphs(paragraph{r.texts.logHeading, headingStyle})
 	dailyLog := &table{canvas: r.canvas, columns: []column{
 		{r.texts.date, 102, false},
-		{r.texts.site, 140, false},
+		{r.texts.site, 136, false},
 		{r.texts.start, 40, true},
 		{r.texts.breakTime, 48, true},
-		{r.texts.end, 52, true},
+		{r.texts.end, 50, true},
 		{r.texts.regular, 52, true},
-		{r.texts.overtime, 50, true},
-		{r.texts.km, 48, true},
+		{r.texts.overtime, 52, true},
+		{r.texts.km, 52, true},
 	}}
 	for _, employer := range r.employers {
 		for _, current := range employer.periods {
@@ -51,7 +54,7 @@ func (r renderer) drawDailyLog() {
 			}
 		}
 	}
-	r.drawGrandTotal()
+	r.drawGrandTotal(dailyLog)
 }
 
 func (r renderer) drawPeriodEntries(dailyLog *table, current periodSummary) {
@@ -62,17 +65,15 @@ func (r renderer) drawPeriodEntries(dailyLog *table, current periodSummary) {
 	for index, entry := range current.entries {
 		rows[index] = r.layoutEntryRow(dailyLog, entry)
 	}
-	totals := document.SumEntries(current.entries...)
 	label := fmt.Sprintf(r.texts.periodTotalFormat, r.texts.formatHours(current.LoggedHours))
-	dailyLog.drawSection(rows, row{cells: append(
-		[]block{dailyLog.layoutCell(dateColumn, endColumn, paragraph{label, boldStyle})},
-		r.layoutFigures(dailyLog, totals, boldStyle)...,
-	)})
+	labelCell := dailyLog.layoutCell(dateColumn, endColumn, paragraph{label, boldStyle})
+	figures := r.layoutFigures(dailyLog, document.SumEntries(current.entries...), boldStyle)
+	dailyLog.drawSection(rows, row{cells: append([]block{labelCell}, figures...)})
 }
 
 func (r renderer) layoutFigures(dailyLog *table, totals document.Totals, style textStyle) []block {
 	return dailyLog.layoutValues(regularColumn, style,
-		r.texts.formatHours(totals.RegularHours), r.texts.formatHours(totals.OvertimeHours), r.texts.formatNumber(totals.Km))
+		r.texts.formatHours(totals.RegularHours), r.texts.formatHours(totals.OvertimeHours), r.texts.formatKm(totals.Km))
 }
 
 func (r renderer) layoutEntryRow(dailyLog *table, entry document.Entry) row {
@@ -81,7 +82,9 @@ func (r renderer) layoutEntryRow(dailyLog *table, entry document.Entry) row {
 	if entry.End < entry.Start {
 		end = append(end, paragraph{r.texts.nextDay, captionStyle})
 	}
-	kind, details := r.texts.describeEvidence(entry, r.content.TimeZone)
+	kind, details := r.texts.describeEvidence(entry)
+	receivedAt := entry.ReceivedAt.In(r.content.TimeZone)
+	received := fmt.Sprintf(r.texts.receivedFormat, r.texts.formatShortDate(receivedAt), receivedAt.Format(clockLayout))
 	return row{
 		cells: slices.Concat(
 			[]block{
@@ -92,23 +95,29 @@ func (r renderer) layoutEntryRow(dailyLog *table, entry document.Entry) row {
 			[]block{dailyLog.layoutCell(endColumn, endColumn, end...)},
 			r.layoutFigures(dailyLog, document.SumEntries(entry), bodyStyle),
 		),
-		notes: []block{
-			dailyLog.layoutCell(dateColumn, dateColumn, paragraph{r.texts.evidenceLabels[kind], boldCaptionStyle.withColor(evidenceColors[kind])}),
-			dailyLog.layoutCell(siteColumn, kmColumn, paragraph{entry.SiteAddress, captionStyle.withColor(textColor)}, paragraph{details, captionStyle}),
+		notes: [][]block{
+			{
+				dailyLog.layoutCell(dateColumn, dateColumn, paragraph{r.texts.evidenceLabels[kind], boldCaptionStyle.withColor(evidenceColors[kind])}),
+				dailyLog.layoutCell(siteColumn, breakColumn, paragraph{entry.SiteAddress, captionStyle.withColor(textColor)}),
+				dailyLog.layoutCell(endColumn, kmColumn, paragraph{received, captionStyle}),
+			},
+			{dailyLog.layoutCell(siteColumn, kmColumn, paragraph{details, captionStyle})},
 		},
 	}
 }
 
-func (r renderer) drawGrandTotal() {
-	const grandTotalHeight = 84
+// drawGrandTotal spans columns, because the figures of a long range are wider than one column.
+func (r renderer) drawGrandTotal(dailyLog *table) {
 	totals := document.SumEntries(r.content.Entries...)
+	label := fmt.Sprintf(r.texts.grandTotalFormat, r.texts.formatHours(totals.RegularHours+totals.OvertimeHours))
+	figures := fmt.Sprintf(r.texts.grandTotalFiguresFormat,
+		r.texts.formatHours(totals.RegularHours), r.texts.formatHours(totals.OvertimeHours), r.texts.formatKm(totals.Km))
+	total := row{fill: primaryTintColor, cells: []block{
+		dailyLog.layoutCell(dateColumn, siteColumn, paragraph{label, boldStyle}),
+		dailyLog.layoutCell(startColumn, kmColumn, paragraph{figures, bodyStyle}),
+	}}
 	r.top += headingSpacing
 	// The signature never stands on a page without the total that it attests.
-	r.reserveHeight(grandTotalHeight + attestationHeight)
-	r.drawCards(
-		newFigureCard(r.texts.grandTotal, r.texts.formatHours(totals.RegularHours+totals.OvertimeHours),
-			fmt.Sprintf(r.texts.splitFormat, r.texts.formatHours(totals.RegularHours), r.texts.formatHours(totals.OvertimeHours)),
-			textColor, mutedSurfaceColor),
-		newFigureCard(r.texts.travelTotal, r.texts.formatNumber(totals.Km)+noBreakSpace+r.texts.km, "", textColor, mutedSurfaceColor),
-	)
+	r.reserveHeight(total.getHeight() + attestationHeight)
+	dailyLog.drawRow(total)
 }

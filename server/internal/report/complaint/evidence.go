@@ -105,7 +105,7 @@ func sumRecordedBreakMinutes(punches []punch) int {
 }
 
 // describeEvidence returns the kind of evidence and the sentences that detail it.
-func (t *texts) describeEvidence(entry document.Entry, timeZone *time.Location) (evidenceKind, string) {
+func (t *texts) describeEvidence(entry document.Entry) (evidenceKind, string) {
 	punches := parsePunches(entry)
 	kind := classifyEvidence(entry, punches)
 	format := t.punchFormat
@@ -126,9 +126,7 @@ func (t *texts) describeEvidence(entry document.Entry, timeZone *time.Location) 
 	if entry.IsManualOvertime {
 		sentences = append(sentences, t.manualOvertime)
 	}
-	receivedAt := entry.ReceivedAt.In(timeZone)
-	sentences = append(sentences, fmt.Sprintf(t.receivedFormat, t.formatShortDate(receivedAt), receivedAt.Format(clockLayout)))
-	return kind, strings.Join(sentences, sentenceBoundary) + "."
+	return kind, strings.Join(sentences, ". ")
 }
 
 func (t *texts) describePunch(current punch, entry document.Entry) string {

@@ -11,11 +11,10 @@ import (
 )
 
 const (
-	clockLayout      = "15:04"
-	noBreakSpace     = "\u00A0"
-	metersPerKm      = 1000
-	absentValue      = "—"
-	sentenceBoundary = ". "
+	clockLayout  = "15:04"
+	noBreakSpace = "\u00A0"
+	metersPerKm  = 1000
+	absentValue  = "—"
 )
 
 // formatNumber prints a non-negative value with at most two decimals.
@@ -54,7 +53,11 @@ func (t *texts) formatDistance(meters int) string {
 	if meters < metersPerKm {
 		return strconv.Itoa(meters) + noBreakSpace + "m"
 	}
-	return t.formatNumber(math.Round(float64(meters)/100)/10) + noBreakSpace + "km"
+	return t.formatKm(float64(meters)/metersPerKm) + noBreakSpace + "km"
+}
+
+func (t *texts) formatKm(km float64) string {
+	return t.formatNumber(math.Round(km*10) / 10)
 }
 
 func (t *texts) formatDateWith(date time.Time, monthNames *[12]string) string {

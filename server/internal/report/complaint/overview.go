@@ -116,6 +116,29 @@ func (r renderer) newDifferenceCard(totals comparisonTotals) card {
 	}
 }
 
+// drawEvidenceCounts shows every kind, so that a count of zero edited entries is visible too.
+func (r renderer) drawEvidenceCounts() {
+	const height = 90
+	if len(r.content.Entries) == 0 {
+		return
+	}
+	counts := make([]float64, len(evidenceColors))
+	for _, entry := range r.content.Entries {
+		counts[classifyEvidence(entry, parsePunches(entry))]++
+	}
+	cards := make([]card, len(counts))
+	for kind, count := range counts {
+		cards[kind].paragraphs = []paragraph{
+			{r.texts.formatNumber(count), headingStyle},
+			{r.texts.evidenceLabels[evidenceKind(kind)], boldCaptionStyle.withColor(evidenceColors[kind])},
+		}
+	}
+	r.top += sectionSpacing
+	r.reserveHeight(height)
+	r.drawParagraphs(paragraph{r.texts.evidenceHeading, subheadingStyle})
+	r.drawCards(cards...)
+}
+
 func newFigureCard(label, figure, note string, foreground, fill color) card {
 	return card{fill: fill, paragraphs: []paragraph{
 		{label, boldStyle.withColor(foreground)},

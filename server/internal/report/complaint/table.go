@@ -4,8 +4,8 @@ import "slices"
 
 const (
 	cellPadding = 6.0
-	rowPadding  = 4.0
-	noteSpacing = 1.5
+	rowPadding  = 4.5
+	noteSpacing = 1.0
 )
 
 type column struct {
@@ -23,9 +23,10 @@ type table struct {
 	isHeadingPending bool
 }
 
-// row holds cells side by side and, below them, notes side by side.
 type row struct {
-	cells, notes []block
+	cells []block
+	// notes are further tiers of blocks below the cells.
+	notes [][]block
 	// fill is the background. The zero value draws a rule below the row instead.
 	fill color
 }
@@ -40,8 +41,8 @@ func getMaxHeight(blocks []block) float64 {
 
 func (r row) getHeight() float64 {
 	height := getMaxHeight(r.cells) + 2*rowPadding
-	if len(r.notes) > 0 {
-		height += noteSpacing + getMaxHeight(r.notes)
+	for _, tier := range r.notes {
+		height += noteSpacing + getMaxHeight(tier)
 	}
 	return height
 }
@@ -109,11 +110,12 @@ func (t *table) drawRow(current row) {
 	} else {
 		t.fillRectangle(pageMargin, t.top, contentWidth, height, 4, current.fill)
 	}
-	for _, cell := range current.cells {
-		t.drawBlock(cell, t.top+rowPadding)
-	}
-	for _, note := range current.notes {
-		t.drawBlock(note, t.top+rowPadding+getMaxHeight(current.cells)+noteSpacing)
+	tierTop := t.top + rowPadding
+	for _, tier := range append([][]block{current.cells}, current.notes...) {
+		for _, cell := range tier {
+			t.drawBlock(cell, tierTop)
+		}
+		tierTop += getMaxHeight(tier) + noteSpacing
 	}
 	t.top += height
 }

@@ -25,9 +25,10 @@ type texts struct {
 
 	methodHeading, hoursMethod, differenceMethod, evidenceMethodFormat string
 
-	logHeading, date, site, start, breakTime, end, regular, overtime, km string
-	nextDay, periodTotalFormat, grandTotal, splitFormat, travelTotal     string
+	logHeading, date, site, start, breakTime, end, regular, overtime, km  string
+	nextDay, periodTotalFormat, grandTotalFormat, grandTotalFiguresFormat string
 
+	evidenceHeading                                            string
 	evidenceLabels                                             map[evidenceKind]string
 	punchFormat, originalPunchFormat, noPunchOut, breaksFormat string
 	distanceFormat, noDistance, otherSite, missingPunchFormat  string
