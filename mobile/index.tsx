@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
-import { createRuntime } from '@/lib/runtime';
+import { startRuntime } from '@/lib/startRuntime';
 import { parseApiUrl } from '@/lib/services/apiUrl';
 import { createCrashReporter } from '@/lib/services/crashReporter';
 import { createDeviceServices } from '@/lib/services/deviceServices';
@@ -10,7 +10,7 @@ import { createMapView } from '@/lib/services/mapView';
 import { App } from './App';
 
 // Created while the module loads, because a background launch mounts no component.
-const runtime = createRuntime({
+const runtime = startRuntime({
   crashReporter: createCrashReporter(Constants.expoConfig?.extra?.isFirebaseConfigured === true),
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
   MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),

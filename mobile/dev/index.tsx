@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
-import { createRuntime } from '@/lib/runtime';
+import { startRuntime } from '@/lib/startRuntime';
 
 import { emulateSafeArea } from './browser/safeArea';
 import { createDevControls } from './controls';
@@ -10,7 +10,7 @@ import { DevPanel } from './panel/DevPanel';
 import { isBrowser } from './state';
 
 const services = createDevServices();
-const runtime = createRuntime(services);
+const runtime = startRuntime(services);
 const controls = createDevControls(runtime, services);
 Object.assign(globalThis, { aplombDev: controls });
 

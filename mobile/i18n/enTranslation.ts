@@ -8,6 +8,7 @@ import { entry } from './en/entry';
 import { errors } from './en/errors';
 import { home } from './en/home';
 import { jobs } from './en/jobs';
+import { log } from './en/log';
 import { navigation } from './en/navigation';
 import { offices } from './en/offices';
 import { profile } from './en/profile';
@@ -33,6 +34,7 @@ export const en = {
   errors,
   home,
   jobs,
+  log,
   navigation,
   offices,
   profile,

@@ -8,6 +8,7 @@ import { entry } from './fr/entry';
 import { errors } from './fr/errors';
 import { home } from './fr/home';
 import { jobs } from './fr/jobs';
+import { log } from './fr/log';
 import { navigation } from './fr/navigation';
 import { offices } from './fr/offices';
 import { profile } from './fr/profile';
@@ -33,6 +34,7 @@ export const fr = {
   errors,
   home,
   jobs,
+  log,
   navigation,
   offices,
   profile,

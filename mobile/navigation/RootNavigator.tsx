@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
 import { useAppStage } from '@/hooks/useAppStage';
+import { useNotificationTarget } from '@/hooks/useNotificationTarget';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
 import { ReauthenticateScreen } from '@/screens/auth/ReauthenticateScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -24,6 +26,7 @@ import { UnsentScreen } from '@/screens/sync/UnsentScreen';
 
 import { DrawerNavigator } from './DrawerNavigator';
 import { navigationRef } from './navigationRef';
+import { openNotificationTarget } from './openNotificationTarget';
 import type { RootStackParamList } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -32,9 +35,17 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const stage = useAppStage();
   const theme = useNavigationTheme();
+  const [isMounted, setIsMounted] = useState(false);
+  useNotificationTarget(isMounted && stage === 'ready', openNotificationTarget);
+
+  function handleReady() {
+    setIsMounted(true);
+    onReady();
+  }
+
   if (stage === 'loading') return null;
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {stage === 'firstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}

@@ -34,7 +34,10 @@ export type RootStackParamList = {
   Import: undefined;
   SendComplaint: { period: string; employerKey?: string };
   Offer: { offerId: string };
-  /** `punchInAt` is the ISO instant at which to punch in once the new site is saved. */
+  /**
+   * A `siteId` that does not exist yet becomes the new site's id. `punchInAt` is the ISO instant
+   * at which to punch in once the new site is saved.
+   */
   SiteEditor: { siteId?: string; punchInAt?: string };
   Ticket: { ticketId: string };
   NewTicket: undefined;

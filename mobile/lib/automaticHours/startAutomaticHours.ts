@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime';
+
+export function startAutomaticHours(_runtime: Runtime): void {}

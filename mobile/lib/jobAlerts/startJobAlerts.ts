@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime';
+
+export function startJobAlerts(_runtime: Runtime): void {}

@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime';
+
+export function startReminders(_runtime: Runtime): void {}

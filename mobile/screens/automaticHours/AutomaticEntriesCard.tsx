@@ -1,0 +1,3 @@
+export function AutomaticEntriesCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnreadOffersRow() {
+  return null;
+}
