@@ -11,7 +11,9 @@ export function LegendLabel({ label, color }: { label: string; color?: ColorName
   return (
     <Row gap={5} maxWidth="100%">
       {color && <Column width={10} height={10} borderRadius="pill" backgroundColor={color} />}
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" maxScale={1.6}>
+        {label}
+      </Text>
     </Row>
   );
 }
@@ -68,7 +70,7 @@ export function StatTile({ value, label, tone = 'neutral' }: StatTileProps) {
       <Text variant="figure" color={tone === 'neutral' ? 'text' : foreground}>
         {value}
       </Text>
-      <Text variant="caption" color={foreground}>
+      <Text variant="caption" color={foreground} maxScale={1.6}>
         {label}
       </Text>
     </View>

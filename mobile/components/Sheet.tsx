@@ -51,7 +51,7 @@ function SheetHeader({
       />
       <Row alignItems="flex-start">
         <Column flex={1} paddingTop={10}>
-          <Text variant="title" role="heading" numberOfLines={3}>
+          <Text variant="title" role="heading" numberOfLines={3} maxScale={1.3}>
             {title}
           </Text>
           {!!subtitle && (
@@ -120,14 +120,19 @@ function SheetPanel({ isOpen, toolbar, footer, children, ...headerProps }: Sheet
           contentContainerStyle={{
             gap: space.md,
             paddingTop: space.sm,
-            paddingBottom: space.lg,
+            paddingBottom: footer ? space.sm : space.lg,
             paddingHorizontal: HORIZONTAL_PADDING,
           }}
         >
           {children}
         </ScrollView>
         {!!footer && (
-          <Column gap="xs" paddingHorizontal={HORIZONTAL_PADDING} paddingBottom="md">
+          <Column
+            gap="xs"
+            paddingHorizontal={HORIZONTAL_PADDING}
+            paddingTop="sm"
+            paddingBottom="md"
+          >
             {footer}
           </Column>
         )}

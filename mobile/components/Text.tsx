@@ -1,4 +1,4 @@
-import { Text as TamaguiText } from '@tamagui/core';
+import { styled, Text as TamaguiText } from '@tamagui/core';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/constants/themes';
@@ -18,14 +18,16 @@ const VARIANTS = {
   brand: { size: 'brand', weight: 'bold', maxScale: 1.3 },
   title: { size: 'title', weight: 'bold', maxScale: 1.5 },
   figure: { size: 'title', weight: 'bold', isTabular: true, maxScale: 1.5 },
-  value: { size: 'value', weight: 'bold', isTabular: true, maxScale: 1.6 },
+  value: { size: 'value', weight: 'bold', isTabular: true, maxScale: 1.4 },
   heading: { size: 'heading', weight: 'bold' },
   label: { size: 'body', weight: 'semibold' },
   body: { size: 'body', weight: 'regular' },
   note: { size: 'note', weight: 'medium' },
   caption: { size: 'caption', weight: 'medium', color: 'mutedText' },
-  tab: { size: 'tab', weight: 'semibold', maxScale: 1.15 },
+  tab: { size: 'tab', weight: 'semibold', maxScale: 1 },
 } satisfies Record<string, VariantStyle>;
+
+const BaseText = styled(TamaguiText, { flexShrink: 1, minWidth: 0, maxWidth: '100%' });
 
 interface TextProps {
   variant?: keyof typeof VARIANTS;
@@ -39,18 +41,22 @@ interface TextProps {
   children: ReactNode;
 }
 
-export function Text({ variant = 'body', color, weight, align, maxScale, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align = 'left',
+  maxScale,
+  ...props
+}: TextProps) {
   const style: VariantStyle = VARIANTS[variant];
   return (
-    <TamaguiText
+    <BaseText
       fontFamily={weight ?? style.weight}
       fontSize={style.size}
       lineHeight={style.size}
       color={color ?? style.color ?? 'text'}
       textAlign={align}
-      flexShrink={1}
-      minWidth={0}
-      maxWidth="100%"
       maxFontSizeMultiplier={maxScale ?? style.maxScale ?? 2}
       aria-level={props.role === 'heading' ? 2 : undefined}
       fontVariant={style.isTabular ? ['tabular-nums'] : undefined}

@@ -10,7 +10,7 @@ interface TileRowProps {
 }
 
 /** Lays out its children in equal columns that wrap on narrow screens and with large text. */
-export function TileRow({ minTileWidth = 76, children }: TileRowProps) {
+export function TileRow({ minTileWidth = 92, children }: TileRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row gap="sm" flexWrap="wrap" alignItems="stretch">

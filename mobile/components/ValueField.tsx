@@ -38,7 +38,7 @@ export function ValueField({
         aria-label={`${label}, ${valueText}`}
         disabled={isReadOnly}
         onPress={onPress}
-        style={fieldStyle}
+        style={[fieldStyle, !icon && { paddingRight: 0 }]}
       >
         <Row gap="sm">
           <Column flex={1}>
