@@ -41,7 +41,7 @@ func IsDeleted(tx *gorm.DB, userID string) (isDeleted bool, err error) {
 
 // Delete frees the email, revokes all sessions, drops queued jobs and queues the removal of the rest.
 func (s *Service) Delete(ctx context.Context, userID string) error {
-	return s.db.Write(ctx, func(tx *gorm.DB) error {
+	err := s.db.Write(ctx, func(tx *gorm.DB) error {
 		for _, statement := range []string{
 			"UPDATE users SET email = NULL, profile = '{}' WHERE id = ?",
 			"DELETE FROM sessions WHERE user_id = ?",
@@ -56,6 +56,11 @@ func (s *Service) Delete(ctx context.Context, userID string) error {
 		}
 		return s.queue.Enqueue(tx, jobqueue.Job{Kind: removalJobKind, UserID: userID})
 	})
+	if err == nil {
+		// The deletion is committed either way, and the removal job retries the marker.
+		_ = s.remover.writeMarker(userID)
+	}
+	return err
 }
 
 func recordDeletion(tx *gorm.DB, userIDHash string) error {
@@ -122,8 +127,13 @@ func (r *Remover) removeDeletedUsers(ctx context.Context, userIDs []string) erro
 	return nil
 }
 
+func (r *Remover) writeMarker(userID string) error {
+	_, err := userfiles.WriteAtomically(filepath.Join(r.markerDirectory, hashUserID(userID)), strings.NewReader(""))
+	return err
+}
+
 func (r *Remover) removeUser(ctx context.Context, userID string) error {
-	if _, err := userfiles.WriteAtomically(filepath.Join(r.markerDirectory, hashUserID(userID)), strings.NewReader("")); err != nil {
+	if err := r.writeMarker(userID); err != nil {
 		return err
 	}
 	if err := r.files.RemoveUser(userID); err != nil {

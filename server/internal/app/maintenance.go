@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"aplomb/server/internal/account"
+	"aplomb/server/internal/backup"
 )
 
 const (
@@ -20,6 +21,7 @@ func (c *Core) RunMaintenance(ctx context.Context) error {
 		c.Auth.RemoveExpired(ctx),
 		c.Photos.RemoveUnreferenced(ctx),
 		account.NewRemover(c.Database, c.Config.DataDirectory).RemoveRemainingFiles(ctx),
+		backup.RemoveExpiredReplacements(c.Config.DataDirectory, c.Clock.Now()),
 		c.Database.TruncateLog(ctx),
 	)
 }

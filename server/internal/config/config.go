@@ -57,6 +57,15 @@ func Load(environment []string) (Config, error) {
 	)
 }
 
+// LoadDataDirectory returns DATA_DIRECTORY, for the commands that need no other setting.
+func LoadDataDirectory(environment []string) (string, error) {
+	dataDirectory := env.ToMap(environment)["DATA_DIRECTORY"]
+	if dataDirectory == "" {
+		return "", errors.New("DATA_DIRECTORY is required")
+	}
+	return dataDirectory, nil
+}
+
 // IsLoopback reports whether host, a name or an IP address without a port, is this machine.
 func IsLoopback(host string) bool {
 	return host == "localhost" || net.ParseIP(host).IsLoopback()
