@@ -1,6 +1,7 @@
 package offers_test
 
 import (
+	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -57,10 +58,12 @@ func TestConcurrentRepeatsPublishOnce(t *testing.T) {
 }
 
 func TestFanOutAcrossBatchesAlertsEachWorkerOnce(t *testing.T) {
-	const workerCount = 1020
+	// Only the last 40 workers, who straddle the end of the first batch of 1,000, are sent a message.
+	const workerCount, smsWorkerCount = 1020, 40
 	f := startFixture(t)
 	seedAvailableWorkers(t, f.Server, workerCount)
-	executeSQL(t, f.Server, "UPDATE alert_subscriptions SET has_email = 0")
+	executeSQL(t, f.Server, fmt.Sprintf(`UPDATE alert_subscriptions
+		SET has_email = 0, has_sms = user_id IN (SELECT id FROM users ORDER BY id DESC LIMIT %d)`, smsWorkerCount))
 
 	assert.Equal(t, workerCount, f.publishOffer(newIntake()).RecipientCount)
 
@@ -68,6 +71,6 @@ func TestFanOutAcrossBatchesAlertsEachWorkerOnce(t *testing.T) {
 	for _, message := range f.sms.ListMessages() {
 		phoneNumbers[message.To] = true
 	}
-	assert.Len(t, phoneNumbers, workerCount)
-	assert.Len(t, f.sms.ListMessages(), workerCount)
+	assert.Len(t, phoneNumbers, smsWorkerCount)
+	assert.Len(t, f.sms.ListMessages(), smsWorkerCount)
 }

@@ -44,3 +44,7 @@ button:active, .button:active { filter: brightness(0.84); }
 .capitalize { text-transform: capitalize; }
 .stretch { align-items: stretch; }
 .summary { padding: 16px; border: 1px solid var(--border); border-radius: 14px; }
+
+@media (width < 480px) {
+  .list li { flex-direction: column; align-items: start; gap: 8px; }
+}

@@ -22,7 +22,7 @@
   --header-end: light-dark(#ea580c, #9a3412);
 }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--background); color: var(--text); font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { background: var(--background); color: var(--text); font: 1rem/1.5 Inter, -apple-system, "Segoe UI", Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 h1 { font-size: 1.375rem; line-height: 1.3; }
 h2 { font-size: 1.0625rem; }
 h3 { font-size: 1rem; }
@@ -57,3 +57,7 @@ header nav a[aria-current] { background: var(--surface); color: var(--primary); 
 main nav a { background: var(--muted-surface); color: var(--muted-text); }
 main nav a:hover, main nav a[aria-current] { background: var(--primary-tint); color: var(--primary); }
 main nav a[aria-current] { box-shadow: inset 0 0 0 2px var(--primary); }
+
+@media (width < 480px) {
+  nav a { padding: 0 10px; font-size: 0.9375rem; }
+}

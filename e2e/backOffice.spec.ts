@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { JobOfferList, SupportTicketList } from '@/lib/api/generated';
+
+import { listAxeViolations } from './support/accessibility';
+import type { Account } from './support/Account';
+import { test as phoneTest } from './support/fixtures';
+import type { TestServer } from './support/TestServer';
+
+// The back office is a plain browser page, with no phone.
+const test = phoneTest.extend({
+  page: async ({ context }, provide) => provide(await context.newPage()),
+});
+
+async function submitToken(page: Page, token: string) {
+  await page.getByLabel('Admin token').fill(token);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function openBackOffice(page: Page, server: TestServer, path = '/admin') {
+  await page.goto(server.url + path);
+  await submitToken(page, await server.getAdminToken());
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+}
+
+async function createTicket(account: Account) {
+  const id = randomUUID();
+  const subject = `Missing photo ${id}`;
+  const ticket = { id, subject, body: '<b>Monday</b> is empty.', diagnosticLog: 'upload: 503' };
+  await account.request('POST', '/support/tickets', ticket);
+  return subject;
+}
+
+async function getLatestTicket(account: Account) {
+  return (await account.request<SupportTicketList>('GET', '/support/tickets')).tickets[0];
+}
+
+async function enableEmailAlerts(account: Account) {
+  await account.request('PUT', '/subscription', { subscribed: true, channels: ['email'] });
+  await account.request('PUT', '/availability', { available: true, timeZone: 'America/Toronto' });
+}
+
+async function fillOfferForm(page: Page, trade: string) {
+  await page.getByLabel('Trade').selectOption(trade);
+  await page.getByLabel('Region').selectOption('grand_montreal');
+  await page.getByLabel('Employer').fill('Structures Nordet');
+  await page.getByLabel('Start date').fill('2030-03-18');
+  await page.getByLabel('How to apply').fill('Call the site office before noon.');
+}
+
+test('a wrong token is refused', async ({ page, server }) => {
+  await page.goto(`${server.url}/admin`);
+  await submitToken(page, 'wrong');
+  await expect(page.getByRole('alert')).toHaveText('That token is not correct.');
+});
+
+test('signing out ends the session', async ({ page, server }) => {
+  await openBackOffice(page, server);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('Admin token')).toBeVisible();
+  await page.goto(`${server.url}/admin/offers`);
+  await expect(page.getByLabel('Admin token')).toBeVisible();
+});
+
+test('an answer reaches the worker by email and in the API', async ({ account, page, server }) => {
+  const subject = await createTicket(account);
+  await openBackOffice(page, server);
+  await page.getByRole('link', { name: subject }).click();
+  await expect(page.getByText('<b>Monday</b> is empty.')).toBeVisible();
+  await page.getByText('Diagnostic log').click();
+  await expect(page.getByText('upload: 503')).toBeVisible();
+
+  const body = 'It uploads when the phone is online.';
+  await page.getByLabel('Answer').fill(body);
+  await page.getByRole('button', { name: 'Send answer' }).click();
+
+  await expect(page.getByRole('status')).toContainText('Answer saved');
+  expect(await getLatestTicket(account)).toMatchObject({ status: 'answered', replies: [{ body }] });
+  expect((await server.waitForEmail(account.email)).text).toContain(body);
+});
+
+test('a ticket is closed', async ({ account, page, server }) => {
+  const subject = await createTicket(account);
+  await openBackOffice(page, server);
+  await page.getByRole('link', { name: subject }).click();
+  await page.getByRole('button', { name: 'Close ticket' }).click();
+  await expect(page.getByRole('status')).toHaveText('Ticket closed.');
+  expect(await getLatestTicket(account)).toMatchObject({ status: 'closed' });
+});
+
+test('a published offer is delivered and shown as sent', async ({ page, server }) => {
+  const account = await server.createAccount({ trade: 'diver' });
+  await enableEmailAlerts(account);
+  await openBackOffice(page, server, '/admin/offers');
+  await page.getByRole('link', { name: 'New offer' }).click();
+  await fillOfferForm(page, 'diver');
+  await page.getByRole('button', { name: 'Publish offer' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('Offer published.');
+  const delivery = page.getByRole('listitem').filter({ hasText: account.email });
+  await expect(async () => {
+    await page.reload();
+    expect(await delivery.innerText()).toContain('Email sent');
+  }).toPass();
+  const { offers } = await account.request<JobOfferList>('GET', '/offers');
+  expect(offers).toMatchObject([{ employer: 'Structures Nordet', startDate: '2030-03-18' }]);
+});
+
+test('a refused offer keeps what was typed', async ({ page, server }) => {
+  await openBackOffice(page, server, '/admin/offers/new');
+  await fillOfferForm(page, 'surveyor');
+  await page.getByLabel('Contact phone').fill('555');
+  await page.getByRole('button', { name: 'Publish offer' }).click();
+
+  await expect(page.getByLabel('Contact phone')).toHaveAccessibleDescription(/full phone number/);
+  await expect(page.getByLabel('Trade')).toHaveValue('surveyor');
+  await expect(page.getByLabel('Employer')).toHaveValue('Structures Nordet');
+});
+
+test('the link in an alert unsubscribes after a confirmation', async ({ page, server }) => {
+  const account = await server.createAccount({ trade: 'welder', locale: 'fr' });
+  await enableEmailAlerts(account);
+  await openBackOffice(page, server, '/admin/offers/new');
+  await fillOfferForm(page, 'welder');
+  await page.getByRole('button', { name: 'Publish offer' }).click();
+  const { text } = await server.waitForEmail(account.email);
+
+  await page.goto(String(/http\S+\/unsubscribe\S+/.exec(text)));
+  await page.getByRole('button', { name: 'Me désabonner' }).click();
+
+  await expect(page.getByRole('heading')).toHaveText('Les alertes d’emploi sont désactivées');
+  expect(await account.request('GET', '/subscription')).toMatchObject({ subscribed: false });
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`${colorScheme} pages are styled, labelled and legible`, async ({ page, server }) => {
+    const errors: string[] = [];
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await page.emulateMedia({ colorScheme });
+    await openBackOffice(page, server);
+    for (const path of ['tickets', 'offers', 'offers/new', 'jobs']) {
+      await page.goto(`${server.url}/admin/${path}`);
+      await expect(page.getByRole('banner')).toHaveCSS('background-image', /linear-gradient/);
+      expect(await listAxeViolations(page)).toEqual([]);
+    }
+    expect(errors).toEqual([]);
+  });
+}
