@@ -35,6 +35,11 @@ type EmployerHours struct {
 	Hours       float64
 }
 
+// The index is named because the planner could otherwise scan all the user's current records.
+const recordsOfTypeSQL = `
+	SELECT record_id, content FROM record_revisions INDEXED BY record_revisions_by_record
+	WHERE user_id = ? AND record_type = ? AND is_current = 1 AND content IS NOT NULL`
+
 type recordRow[Record any] struct {
 	RecordID        string
 	FirstReceivedAt int64
@@ -44,12 +49,6 @@ type recordRow[Record any] struct {
 func selectEntries(tx *gorm.DB, userID, startDate, endDate string) *gorm.DB {
 	return tx.Table("record_revisions").
 		Where("user_id = ? AND is_current = 1 AND entry_date BETWEEN ? AND ?", userID, startDate, endDate)
-}
-
-// selectRecords names the index because the planner would otherwise scan all the user's current records.
-func selectRecords(tx *gorm.DB, userID string, recordType api.RecordType) *gorm.DB {
-	return tx.Table("record_revisions INDEXED BY record_revisions_by_record").Select("record_id, content").
-		Where("user_id = ? AND record_type = ? AND is_current = 1 AND content IS NOT NULL", userID, recordType)
 }
 
 // ListEntries returns the matching entries, ordered by date, start and id.
@@ -85,9 +84,8 @@ func SumHoursByEmployer(tx *gorm.DB, userID, startDate, endDate string) ([]Emplo
 // ListDeclaredHours returns the declarations from startPeriod to endPeriod inclusive, ordered by period and employer key.
 func ListDeclaredHours(tx *gorm.DB, userID, startPeriod, endPeriod string) ([]api.DeclaredHours, error) {
 	var rows []recordRow[api.DeclaredHours]
-	err := selectRecords(tx, userID, api.RecordTypeDeclaredHours).
-		Where("content ->> 'period' BETWEEN ? AND ?", startPeriod, endPeriod).
-		Order("content ->> 'period', content ->> 'employerKey', revision").Find(&rows).Error
+	err := tx.Raw(recordsOfTypeSQL+" AND content ->> 'period' BETWEEN ? AND ? ORDER BY content ->> 'period', content ->> 'employerKey', revision",
+		userID, api.RecordTypeDeclaredHours, startPeriod, endPeriod).Scan(&rows).Error
 	declarations := make([]api.DeclaredHours, len(rows))
 	for index, row := range rows {
 		declarations[index] = row.Content
@@ -103,8 +101,7 @@ func GetPunches(tx *gorm.DB, userID string, ids []string) (map[string]api.Punch,
 		return nil, err
 	}
 	var rows []recordRow[api.Punch]
-	err = selectRecords(tx, userID, api.RecordTypePunch).
-		Where("record_id IN (SELECT value FROM json_each(?))", string(encodedIDs)).Find(&rows).Error
+	err = tx.Raw(recordsOfTypeSQL+" AND record_id IN (SELECT value FROM json_each(?))", userID, api.RecordTypePunch, string(encodedIDs)).Scan(&rows).Error
 	punches := make(map[string]api.Punch, len(rows))
 	for _, row := range rows {
 		punches[row.RecordID] = row.Content

@@ -6,6 +6,7 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"sync"
 	"testing"
@@ -102,13 +103,31 @@ func (c *Client) NewRequest(method, path, contentType string, body io.Reader) *h
 
 // Do sends request with the client's token. It follows no redirect.
 func (c *Client) Do(request *http.Request) *Response {
-	t := c.server.t
-	t.Helper()
+	c.server.t.Helper()
+	c.setToken(request)
+	received, err := c.server.transport.RoundTrip(request)
+	require.NoError(c.server.t, err)
+	return c.readResponse(request, received)
+}
+
+// DoInProcess is Do without a connection, for a body that fails or that the server does not read to its end.
+func (c *Client) DoInProcess(request *http.Request) *Response {
+	c.server.t.Helper()
+	c.setToken(request)
+	recorder := httptest.NewRecorder()
+	c.server.GetApp().Handler.ServeHTTP(recorder, request)
+	return c.readResponse(request, recorder.Result())
+}
+
+func (c *Client) setToken(request *http.Request) {
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
-	received, err := c.server.transport.RoundTrip(request)
-	require.NoError(t, err)
+}
+
+func (c *Client) readResponse(request *http.Request, received *http.Response) *Response {
+	t := c.server.t
+	t.Helper()
 	body, err := io.ReadAll(received.Body)
 	require.NoError(t, err)
 	require.NoError(t, received.Body.Close())

@@ -19,6 +19,8 @@ import (
 	"aplomb/server/internal/account"
 	"aplomb/server/internal/app"
 	"aplomb/server/internal/config"
+	"aplomb/server/internal/database"
+	"aplomb/server/internal/jobqueue"
 )
 
 // Settings of every test server.
@@ -48,7 +50,7 @@ func Start(t testing.TB, configure ...func(*app.Options)) *Server {
 	t.Helper()
 	server := &Server{t: t, Clock: NewClock(), Inbox: StartInbox(t)}
 	httpServer := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		server.app.Load().Handler.ServeHTTP(writer, request)
+		server.GetApp().Handler.ServeHTTP(writer, request)
 	}))
 	server.URL, server.transport = httpServer.URL, httpServer.Client().Transport
 	server.options = app.Options{
@@ -111,13 +113,24 @@ func (s *Server) SignIn(email string) *Client {
 // WaitForJobs returns once no job is running or due.
 func (s *Server) WaitForJobs() {
 	s.t.Helper()
-	require.Eventually(s.t, func() bool {
-		s.Core.Queue.WakeWorkers()
+	WaitForJobs(s.t, s.Core.Database, s.Core.Queue, s.Clock)
+}
+
+// WaitForJobs returns once no job of queue is running or due.
+func WaitForJobs(t testing.TB, db *database.DB, queue *jobqueue.Queue, clock *Clock) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		queue.WakeWorkers()
 		var activeCount int64
-		err := s.Core.Database.Read(s.t.Context()).Table("background_jobs").
-			Where("status = 'running' OR (status = 'pending' AND run_at <= ?)", s.Clock.Now().UnixMilli()).Count(&activeCount).Error
+		err := db.Read(t.Context()).Table("background_jobs").
+			Where("status = 'running' OR (status = 'pending' AND run_at <= ?)", clock.Now().UnixMilli()).Count(&activeCount).Error
 		return err == nil && activeCount == 0
 	}, WaitTimeout, 5*time.Millisecond, "jobs are still running or due")
+}
+
+// GetApp returns the running application.
+func (s *Server) GetApp() *app.App {
+	return s.app.Load()
 }
 
 // GetLogs returns everything that the application has logged.
