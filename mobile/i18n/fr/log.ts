@@ -1,6 +1,6 @@
-import type { log as englishLog } from '../en/log';
+import type { log as english } from '../en/log';
 
-export const log: typeof englishLog = {
+export const log: typeof english = {
   start: 'Début',
   end: 'Fin',
   returnTrip: 'Aller-retour',

@@ -1,3 +1,57 @@
 import type { punch as english } from '../en/punch';
 
-export const punch: typeof english = {};
+export const punch: typeof english = {
+  notPunchedIn: 'Aucun quart en cours',
+  firstPunch: 'Touchez en arrivant au chantier. Ça marche sans réseau.',
+  lastDay_one: '{{day}} : {{hours}} à {{site}}',
+  lastDay_other: '{{day}} : {{hours}} sur {{count}} chantiers',
+  punchIn: 'Commencer',
+  punchOut: 'Terminer',
+  break: 'Pause',
+  resume: 'Reprendre',
+  whichSite: 'Quel chantier?',
+  startsAt: 'Votre journée commence à {{time}}',
+  onSite: 'Sur place',
+  punchedIn: 'En cours',
+  onBreak: 'En pause',
+  otherPhone: 'Autre téléphone',
+  deletedSite: 'Chantier supprimé',
+  beforeOvertime: 'Depuis {{start}} · heures suppl. dès {{overtimeStart}}',
+  inOvertime: 'Depuis {{start}} · en heures supplémentaires',
+  progress: 'Progression vers les heures supplémentaires',
+  severalOpen:
+    'Un quart est en cours sur deux téléphones. Terminez-en un pour ne rien compter en double.',
+  locationDenied:
+    'Votre poinçon est enregistré sans position. La position appuie vos heures, et votre employeur ne la voit jamais.',
+  allowLocation: 'Autoriser la localisation',
+  finishDay: 'Terminer la journée',
+  alreadySaved: 'Vos heures sont enregistrées. Ajustez-les au besoin.',
+  site: 'Chantier',
+  chooseSite: 'Choisir un chantier',
+  saveHours: 'Enregistrer {{hours}}',
+  saved: 'Enregistré : {{hours}}',
+  addDetails: 'Ajouter des photos ou des dépenses',
+  pin: {
+    title: 'Êtes-vous au chantier?',
+    message: 'Placez son repère ici pour des distances plus justes.',
+    accept: 'Placer ici',
+    decline: 'Non merci',
+    moved: 'Repère du chantier placé ici',
+  },
+  correction: {
+    title: 'Corriger ce poinçon',
+    notCounted: 'Ces heures ne sont pas encore comptées',
+    punchedIn: 'Commencé le {{instant}}',
+    reason: {
+      too_long: 'Ce quart a dépassé 16 heures. Indiquez l’heure où vous avez vraiment fini.',
+      too_short:
+        'Vous avez terminé aussitôt commencé. Supprimez le poinçon ou indiquez vos heures.',
+      overlap: 'Ce poinçon couvre des heures déjà inscrites. Ajustez-le ou supprimez-le.',
+      site_missing: 'Le chantier de ce poinçon a été supprimé. Choisissez où vous avez travaillé.',
+    },
+    discard: 'Supprimer ce poinçon',
+    discardTitle: 'Supprimer ce poinçon?',
+    discardMessage: 'Aucune heure ne sera inscrite pour ce poinçon.',
+    discardConfirm: 'Supprimer',
+  },
+};
