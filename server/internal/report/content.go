@@ -17,9 +17,12 @@ import (
 
 const maxEntryCount = 30_000
 
+// entryLister is timesheet.ListEntries, or timesheet.ListShifts when a report is only checked.
+type entryLister func(*gorm.DB, timesheet.EntryFilter) ([]timesheet.StoredEntry, error)
+
 // loadContent reads everything in a report except the punches.
 // It returns empty_report, overlapping_entries or payload_too_large when the report cannot be built.
-func loadContent(tx *gorm.DB, current report) (document.Content, error) {
+func loadContent(tx *gorm.DB, current report, listEntries entryLister) (document.Content, error) {
 	profile, profileErr := account.GetProfile(tx, current.UserID)
 	timeZone, timeZoneErr := time.LoadLocation(current.TimeZone)
 	startDate, endDate, rangeErr := parseRange(current.StartDate, current.EndDate)
@@ -31,7 +34,7 @@ func loadContent(tx *gorm.DB, current report) (document.Content, error) {
 		Profile: profile, Locale: current.Locale, TimeZone: timeZone,
 		Basis: current.PeriodBasis, StartDate: startDate, EndDate: endDate,
 	}
-	if content.Entries, err = loadEntries(tx, current, startDate, endDate); err != nil {
+	if content.Entries, err = loadEntries(tx, current, startDate, endDate, listEntries); err != nil {
 		return document.Content{}, err
 	}
 	if current.Format == api.ReportFormatPdf {
@@ -46,8 +49,8 @@ func loadContent(tx *gorm.DB, current report) (document.Content, error) {
 }
 
 // loadEntries also reads the adjacent days and the other employers, whose entries can overlap the report's.
-func loadEntries(tx *gorm.DB, current report, startDate, endDate time.Time) ([]document.Entry, error) {
-	stored, err := timesheet.ListEntries(tx, timesheet.EntryFilter{
+func loadEntries(tx *gorm.DB, current report, startDate, endDate time.Time, listEntries entryLister) ([]document.Entry, error) {
+	stored, err := listEntries(tx, timesheet.EntryFilter{
 		UserID:    current.UserID,
 		StartDate: startDate.AddDate(0, 0, -1).Format(time.DateOnly),
 		EndDate:   endDate.AddDate(0, 0, 1).Format(time.DateOnly),

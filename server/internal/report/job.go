@@ -15,6 +15,7 @@ import (
 	"aplomb/server/internal/jobqueue"
 	"aplomb/server/internal/mail"
 	"aplomb/server/internal/report/document"
+	"aplomb/server/internal/timesheet"
 )
 
 const (
@@ -112,7 +113,7 @@ func (s *Service) buildFile(ctx context.Context, current report) (data []byte, e
 	}()
 	var content document.Content
 	err = s.options.Database.ReadSnapshot(ctx, func(tx *gorm.DB) error {
-		if content, err = loadContent(tx, current); err != nil || current.Format != api.ReportFormatPdf {
+		if content, err = loadContent(tx, current, timesheet.ListEntries); err != nil || current.Format != api.ReportFormatPdf {
 			return err
 		}
 		return attachPunches(tx, current.UserID, content.Entries)

@@ -16,6 +16,7 @@ import (
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/jobqueue"
 	"aplomb/server/internal/mail"
+	"aplomb/server/internal/timesheet"
 	"aplomb/server/internal/userfiles"
 )
 
@@ -85,7 +86,7 @@ func (s *Service) prepareReport(ctx context.Context, userID string, request api.
 		if prepared, err = newReport(userID, request, profile); err != nil {
 			return err
 		}
-		_, err = loadContent(tx, prepared)
+		_, err = loadContent(tx, prepared, timesheet.ListShifts)
 		return err
 	})
 	return prepared, err

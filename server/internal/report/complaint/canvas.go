@@ -135,7 +135,10 @@ func (c *canvas) findLineEnd(text string, width float64) int {
 func (c *canvas) drawBlock(content block, top float64) {
 	for _, line := range content.lines {
 		c.setFont(line.style)
-		c.pdf.SetTextColor(line.style.color.toRGB())
+		if line.style.color != c.style.color {
+			c.pdf.SetTextColor(line.style.color.toRGB())
+			c.style.color = line.style.color
+		}
 		left := content.left
 		if content.isRightAligned {
 			left += content.width - c.pdf.GetStringWidth(line.text)
