@@ -6,6 +6,8 @@ import path from 'node:path';
 
 import { DevServerClient } from '@/dev/devServerClient';
 
+import { registerCleanup } from './cleanup';
+
 const LISTENING_PATTERN = /Aplomb dev server listening on http:\/\/(\S+)\s/;
 
 function waitForAddress(child: ChildProcess): Promise<string> {
@@ -89,6 +91,14 @@ export class DevServer {
     if (this.child?.kill('SIGKILL')) await once(this.child, 'exit');
     this.child = null;
   }
+}
+
+/** Runs a server for the current test only. */
+export async function startDevServer(): Promise<DevServer> {
+  const server = new DevServer();
+  registerCleanup(() => server.stop());
+  await server.start();
+  return server;
 }
 
 /** Runs one server for all the tests of the calling file. */

@@ -13,6 +13,8 @@ import type { Phone } from './phone';
 /** The test clock's initial date, a Wednesday. */
 export const TODAY = '2026-06-17';
 
+export const ALL_DATES = { startDate: '2000-01-01', endDate: '2099-12-31' };
+
 export function createSiteInput(fields: Partial<SiteInput> = {}): SiteInput {
   return {
     id: randomUUID(),
@@ -74,7 +76,7 @@ export async function punchShift(phone: Phone, siteId: string, inTime: string, o
 }
 
 export function listAllEntries(phone: Phone): Promise<LoggedEntry[]> {
-  return phone.read(listLoggedEntries, { startDate: '2000-01-01', endDate: '2099-12-31' });
+  return phone.read(listLoggedEntries, ALL_DATES);
 }
 
 /** Each entry's "regular + overtime" hours, by date and start time. */

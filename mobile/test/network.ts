@@ -41,6 +41,20 @@ export function runBeforeReply(action: () => unknown): Fault {
   };
 }
 
+/** Holds a request back until `release` is called. `started` resolves when the phone has sent it. */
+export function createDelay() {
+  let release = () => {};
+  let markStarted = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const started = new Promise<void>((resolve) => (markStarted = resolve));
+  const fault: Fault = async (_request, forward) => {
+    markStarted();
+    await released;
+    return forward();
+  };
+  return { fault, started, release };
+}
+
 export class TestNetwork implements Network {
   /** Every request made while connected, oldest first. */
   readonly requests: TestRequest[] = [];

@@ -86,6 +86,13 @@ export class Phone {
     await sync.run().finally(sync.waitUntilIdle);
   }
 
+  /** Signs in as a user does, with the emailed code. */
+  async signInWithCode(server: DevServer, email: string): Promise<void> {
+    await this.runtime.session.requestCode(email, 'en');
+    await this.runtime.session.verifyCode(email, await server.getSignInCode(email));
+    await this.sync();
+  }
+
   async goOffline(): Promise<void> {
     await this.account.sync.waitUntilIdle();
     this.services.network.setConnected(false);
@@ -108,6 +115,11 @@ export async function createPhone(server: DevServer, email = createEmail()): Pro
   await phone.runtime.session.start({ ...(await server.client.createSession(email)), email });
   await phone.sync();
   return phone;
+}
+
+/** Syncs each phone twice in turn, after which each has seen what the others wrote in reply. */
+export async function syncPhones(...phones: Phone[]): Promise<void> {
+  for (const phone of [...phones, ...phones]) await phone.goOnline();
 }
 
 /** A signed-in phone with a complete profile and no server. */
