@@ -9,6 +9,8 @@ import type { TestServer } from './TestServer';
 
 declare const aplombDev: DevControls;
 
+const MAX_ERROR_LENGTH = 1500;
+
 interface ClockOptions {
   /** By default the clock stands still, so that a slow machine cannot change a punch's minute. */
   isRunning?: boolean;
@@ -33,10 +35,16 @@ export class Phone {
     const url = new URL(process.env.E2E_PREVIEW_URL ?? '');
     url.searchParams.set('api', this.server.url);
     await this.page.goto('about:blank');
-    await this.page.goto(url.href);
-    if (!(await this.page.evaluate(() => 'aplombDev' in globalThis))) {
-      throw this.pageErrors[0] ?? new Error(await this.page.locator('body').innerText());
-    }
+    const [bundle] = await Promise.all([
+      this.page.waitForResponse((response) => response.request().resourceType() === 'script', {
+        timeout: 0,
+      }),
+      this.page.goto(url.href),
+    ]);
+    if (await this.page.evaluate(() => 'aplombDev' in globalThis)) return;
+    if (bundle.ok()) throw this.pageErrors[0] ?? new Error('The dev entry did not run');
+    const failure = await this.page.request.get(bundle.url());
+    throw new Error(`Bundling failed: ${(await failure.text()).slice(0, MAX_ERROR_LENGTH)}`);
   }
 
   /** Starts a session of its own for the account, and waits for the first sync. */
@@ -84,6 +92,11 @@ export class Phone {
   /** Returns what was notified, shared, opened, monitored, requested and reported as a crash. */
   getDevState(): Promise<DevState> {
     return this.page.evaluate(() => aplombDev.getState());
+  }
+
+  /** Makes the fake PushChannel emit the offers that the server has matched to this account. */
+  emitPushMessages(): Promise<void> {
+    return this.page.evaluate(() => aplombDev.emitPushMessages());
   }
 
   tapNotification(id: string, target: 'body' | 'action' = 'body'): Promise<void> {

@@ -1,4 +1,4 @@
-import readXlsxFile, { readSheetNames, type Row } from 'read-excel-file/node';
+import readXlsxFile from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 
 /** Returns the text of all pages, with each run of whitespace as one space. */
@@ -8,10 +8,7 @@ export async function readPdfText(content: Buffer): Promise<string> {
 }
 
 /** Returns each sheet's rows by sheet name, in the workbook's order. */
-export async function readWorkbook(content: Buffer): Promise<Record<string, Row[]>> {
-  const sheets: Record<string, Row[]> = {};
-  for (const sheet of await readSheetNames(content)) {
-    sheets[sheet] = await readXlsxFile(content, { sheet });
-  }
-  return sheets;
+export async function readWorkbook(content: Buffer) {
+  const sheets = await readXlsxFile(content);
+  return Object.fromEntries(sheets.map(({ sheet, data }) => [sheet, data]));
 }
