@@ -6,6 +6,7 @@ import { parseApiUrl } from '@/lib/services/apiUrl';
 import { createCrashReporter } from '@/lib/services/crashReporter';
 import { createDeviceServices } from '@/lib/services/deviceServices';
 import { createMapView } from '@/lib/services/mapView';
+import { createPollingPushChannel } from '@/lib/services/pushChannel';
 
 import { App } from './App';
 
@@ -14,6 +15,7 @@ const runtime = startRuntime({
   crashReporter: createCrashReporter(Constants.expoConfig?.extra?.isFirebaseConfigured === true),
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
   MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  pushChannel: createPollingPushChannel(),
   ...createDeviceServices(),
 });
 

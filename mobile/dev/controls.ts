@@ -25,6 +25,7 @@ export function createDevControls(runtime: Runtime, services: DevServices) {
     getState: useDevState.getState,
     setPosition: services.geofencing.setPosition,
     tapNotification: services.notifications.respond,
+    emitPushMessages: () => services.pushChannel.emitMessages(),
     synchronize,
 
     setOffline(isOffline: boolean) {

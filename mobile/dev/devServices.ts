@@ -4,6 +4,7 @@ import { createDeviceServices } from '@/lib/services/deviceServices';
 import type { Services } from '@/lib/services/types';
 
 import { browserServices } from './browser/browserServices';
+import { FakePushChannel } from './FakePushChannel';
 import { DrawnMapView } from './map/DrawnMapView';
 import { overrideDocuments } from './overrides/documents';
 import { overrideGeofencing, type SimulatedGeofencing } from './overrides/geofencing';
@@ -16,6 +17,7 @@ import { appendHistory, getDevTime, isBrowser } from './state';
 export interface DevServices extends Services {
   geofencing: SimulatedGeofencing;
   notifications: SimulatedNotifications;
+  pushChannel: FakePushChannel;
 }
 
 /** The dev server runs on Metro's host. In the browser, `?api=` names another address. */
@@ -43,6 +45,7 @@ export function createDevServices(): DevServices {
     notifications: overrideNotifications(services.notifications),
     photoPicker: { ...services.photoPicker, cameraPermission },
     documents: overrideDocuments(services.documents),
+    pushChannel: new FakePushChannel(),
     crashReporter: { recordError },
     MapView: DrawnMapView,
   };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakePushChannel } from '@/dev/FakePushChannel';
 import type { Services } from '@/lib/services/types';
 
 import { TestDatabaseFiles } from './databaseFiles';
@@ -42,6 +43,7 @@ export function createTestServices(apiUrl?: string) {
       clearCaches: jest.fn().mockResolvedValue(undefined),
     },
     notifications: new RecordingNotifications(),
+    pushChannel: new FakePushChannel(),
     crashReporter: { recordError: jest.fn() },
     systemLinks: {
       openUrl: jest.fn().mockResolvedValue(undefined),

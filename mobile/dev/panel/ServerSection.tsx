@@ -9,7 +9,8 @@ import { DEMO_EMAIL } from '../devServerClient';
 import { getDevTime } from '../state';
 import { Chip, Section } from './PanelParts';
 
-async function publishMatchingOffer({ runtime, server }: DevControls): Promise<string> {
+async function publishMatchingOffer(controls: DevControls): Promise<string> {
+  const { runtime, server } = controls;
   const account = await runtime.session.getAccount();
   const profile = await account?.database.read(findProfile);
   const region = profile?.regions?.[0];
@@ -25,6 +26,7 @@ async function publishMatchingOffer({ runtime, server }: DevControls): Promise<s
     contactPhone: '514 555-0142',
     contactEmail: 'hiring@example.com',
   });
+  await controls.emitPushMessages();
   return `offer published; available workers who match: ${recipientCount}`;
 }
 
@@ -44,6 +46,7 @@ export function ServerSection({ controls }: { controls: DevControls }) {
     <Section title={`Server: ${status}`}>
       <Chip label="Sign in as demo" onPress={() => runAction(signInAsDemo)} />
       <Chip label="Publish an offer" onPress={() => runAction(publishMatchingOffer)} />
+      <Chip label="Deliver in-app alerts" onPress={controls.emitPushMessages} />
       <Chip label="Inbox" onPress={() => Linking.openURL(`${controls.server.url}/dev/inbox`)} />
     </Section>
   );

@@ -1,3 +1,50 @@
 import type { support as english } from '../en/support';
 
-export const support: typeof english = {};
+export const support: typeof english = {
+  subtitle: 'De l’aide avec l’application',
+  write: 'Écrire au soutien',
+  offline: 'Vous êtes hors ligne. Les nouvelles réponses s’afficheront au retour de la connexion.',
+  emptyTitle: 'Comment vous aider?',
+  emptyMessage:
+    'Posez une question ou signalez un problème. La réponse arrive ici et par courriel.',
+  history: 'Vos messages',
+  status: { open: 'Envoyé', answered: 'Répondu', closed: 'Fermé' },
+  draft: {
+    untitled: 'Sans objet',
+    notSent: 'Non envoyé · enregistré sur ce téléphone',
+    label: 'Brouillon',
+    resume: 'Terminer mon message',
+    discard: 'Supprimer le brouillon',
+    discardTitle: 'Supprimer ce brouillon?',
+    discardMessage: 'Votre message n’a pas été envoyé.',
+  },
+  form: {
+    title: 'Nouveau message',
+    subtitle: 'Le brouillon reste sur ce téléphone',
+    subject: 'Objet',
+    body: 'Message',
+    bodyHint: 'Dites ce que vous avez fait, ce que vous attendiez et ce qui s’est passé.',
+    replyTo: 'Nous répondons ici et à {{email}}.',
+    offline: 'Vous êtes hors ligne. Écrivez maintenant et envoyez au retour de la connexion.',
+    send: 'Envoyer',
+    sent: 'Message envoyé',
+    failed: 'Non envoyé. Votre message est enregistré sur ce téléphone. {{reason}}',
+  },
+  log: {
+    attach: 'Joindre un journal de diagnostic',
+    description:
+      'Version de l’application et état de la sauvegarde. Ni position, ni notes, ni identifiants.',
+    read: 'Lire le journal',
+    title: 'Journal de diagnostic',
+    subtitle: 'Exactement ce que le soutien reçoit',
+  },
+  ticket: {
+    title: 'Votre message',
+    you: 'Vous',
+    agent: 'Soutien Aplomb',
+    waiting: 'Nous avons votre message. La réponse arrivera ici et par courriel.',
+    closed: 'Cette demande est fermée. Écrivez-nous de nouveau au besoin.',
+    writeAgain: 'Écrire un nouveau message',
+    missingTitle: 'Ce message n’est plus dans la liste',
+  },
+};

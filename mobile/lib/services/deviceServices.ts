@@ -16,7 +16,7 @@ import { TimePicker } from './TimePicker';
 import type { Services } from './types';
 
 /** The services that need no address, token or vendor account. */
-export type DeviceServices = Omit<Services, 'apiUrl' | 'crashReporter' | 'MapView'>;
+export type DeviceServices = Omit<Services, 'apiUrl' | 'crashReporter' | 'MapView' | 'pushChannel'>;
 
 export function createDeviceServices(): DeviceServices {
   return {

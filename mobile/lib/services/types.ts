@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Position } from '@/lib/api/generated';
+import type { JobOffer, Position } from '@/lib/api/generated';
 
 export type Unsubscribe = () => void;
 
@@ -141,6 +141,20 @@ export interface Notifications {
   setResponseHandler(handler: (response: NotificationResponse) => Promise<void>): void;
 }
 
+export type PushMessageHandler = (offer: JobOffer) => Promise<void>;
+
+/** Passes each message that the server holds for this phone to `handler`. Never rejects. */
+export type PushMessageSource = (handler: PushMessageHandler) => Promise<void>;
+
+/** Both setters must be called while the entry module loads, for background launches. */
+export interface PushChannel {
+  /** Starts delivery and returns the token that identifies this phone. */
+  register(): Promise<string>;
+  unregister(): Promise<void>;
+  onMessage(handler: PushMessageHandler): void;
+  setMessageSource(source: PushMessageSource): void;
+}
+
 export interface CrashReporter {
   /** Never throws, and sends no error message, since a message can hold personal text. */
   recordError(error: unknown): void;
@@ -189,6 +203,7 @@ export interface Services {
   photoFiles: PhotoFiles;
   documents: Documents;
   notifications: Notifications;
+  pushChannel: PushChannel;
   crashReporter: CrashReporter;
   systemLinks: SystemLinks;
   /** Fills its parent. Null when no Mapbox token is configured. */

@@ -1,8 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { Pill } from '@/components/Pill';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useFormat } from '@/hooks/useFormat';
+import { useTicketDraft, useTickets } from '@/hooks/useSupport';
+import type { SupportTicket } from '@/lib/api/generated';
+import { hasDraftText } from '@/lib/domain/ticketDraft';
+import { DownloadBanner } from '@/screens/sync/DownloadBanner';
+
+import { STATUS_TONES, TicketStatusPill } from './TicketStatusPill';
+
+function TicketHistory({ tickets }: { tickets: SupportTicket[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInstant } = useFormat();
+  return (
+    <>
+      <SectionHeader title={t('support.history')} />
+      <ListCard>
+        {tickets.map((ticket) => (
+          <ListRow
+            key={ticket.id}
+            icon="message-square"
+            tone={STATUS_TONES[ticket.status]}
+            title={ticket.subject}
+            subtitle={formatInstant((ticket.replies.at(-1) ?? ticket).createdAt, 'shortWithYear')}
+            trailing={<TicketStatusPill status={ticket.status} />}
+            onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
 
 export function SupportScreen() {
   const { t } = useTranslation();
-  return <Screen leading="menu" title={t('navigation.support')} />;
+  const navigation = useNavigation();
+  const query = useTickets();
+  const draft = useTicketDraft();
+  const hasDraft = hasDraftText(draft);
+  const writeAction = {
+    icon: 'edit-3',
+    label: t(hasDraft ? 'support.draft.resume' : 'support.write'),
+    onPress: () => navigation.navigate('NewTicket'),
+  } as const;
+
+  return (
+    <Screen
+      leading="menu"
+      title={t('navigation.support')}
+      subtitle={t('support.subtitle')}
+      onRefresh={query.refetch}
+      footer={query.data?.length !== 0 && <Button {...writeAction} />}
+    >
+      <DownloadBanner query={query} offlineMessage={t('support.offline')} />
+      {hasDraft && (
+        <ListCard>
+          <ListRow
+            icon="edit-3"
+            tone="warning"
+            title={draft.subject.trim() || t('support.draft.untitled')}
+            subtitle={t('support.draft.notSent')}
+            trailing={<Pill tone="warning" label={t('support.draft.label')} />}
+            onPress={writeAction.onPress}
+          />
+        </ListCard>
+      )}
+      <QueryState
+        query={query}
+        empty={
+          <EmptyState
+            icon="life-buoy"
+            title={t('support.emptyTitle')}
+            message={t('support.emptyMessage')}
+            action={writeAction}
+          />
+        }
+      >
+        {(tickets) => <TicketHistory tickets={tickets} />}
+      </QueryState>
+    </Screen>
+  );
 }

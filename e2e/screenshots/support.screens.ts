@@ -1,0 +1,52 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { answerTicket, fillTicket, openBackOfficeTicket, openSupport } from '../support/tickets';
+
+test('writing to support', async ({ account, page, phone }) => {
+  await phone.signIn(account);
+  await openSupport(page);
+  await page.getByText('How can we help?').waitFor();
+  await captureScreen(phone, 'support/empty');
+
+  await page.getByRole('button', { name: 'Write to support' }).click();
+  await fillTicket(page, 'A photo is missing', 'I added two photos on Monday and only see one.');
+  await page.getByRole('switch', { name: 'Attach a diagnostic log' }).click();
+  await captureScreen(phone, 'support/form', { variants: true });
+
+  await page.getByRole('button', { name: 'Read the log' }).click();
+  await page.getByText('app version:').waitFor();
+  await captureScreen(phone, 'support/log');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await phone.setOffline(true);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByText('Not sent. Your message').waitFor();
+  await captureScreen(phone, 'support/form-failed');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'A photo is missing' }).waitFor();
+  await captureScreen(phone, 'support/draft-offline');
+});
+
+test('support history', async ({ account, context, page, phone, server }) => {
+  const body = 'My employer’s report for February has 152 hours. Which dates does it cover?';
+  for (const subject of ['Dates of the February report', 'Changing my email address']) {
+    await account.request('POST', '/support/tickets', { id: crypto.randomUUID(), subject, body });
+  }
+  const agentPage = await context.newPage();
+  await openBackOfficeTicket(agentPage, server, 'Dates of the February report');
+  await answerTicket(agentPage, 'A report ends on the last Saturday. Check shows its exact dates.');
+  await phone.signIn(account);
+  await openSupport(page);
+  await page.getByText('Your messages').waitFor();
+  await captureScreen(phone, 'support/history', { variants: true });
+
+  await page.getByRole('button', { name: 'Dates of the February report' }).click();
+  await page.getByText('Aplomb support').waitFor();
+  await captureScreen(phone, 'support/ticket', { variants: true });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Changing my email address' }).click();
+  await page.getByText('We have your message').waitFor();
+  await captureScreen(phone, 'support/ticket-open');
+});
