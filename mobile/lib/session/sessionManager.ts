@@ -17,6 +17,7 @@ const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 export class SessionManager {
   readonly store: SessionStore = createSessionStore();
   private readonly storage;
+  private readonly resumeListeners = new Set<() => void>();
   private credentials: Credentials | null = null;
   /** Sign-in, sign-out and erasure run one at a time. */
   private lastTransition: Promise<unknown> = Promise.resolve();
@@ -51,6 +52,11 @@ export class SessionManager {
     // Both are tried again at the next call.
     this.renewToken().catch(() => undefined);
     this.revokePreviousSession().catch(() => undefined);
+    this.resumeListeners.forEach((listener) => listener());
+  }
+
+  onResume(listener: () => void): void {
+    this.resumeListeners.add(listener);
   }
 
   requestCode(email: string, locale: api.Locale): Promise<void> {
