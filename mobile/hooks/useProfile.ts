@@ -3,7 +3,7 @@ import { findProfile } from '@/lib/db/profileRepository';
 import { updateProfile } from '@/lib/operations/profile';
 
 import { useEdit } from './useEdit';
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, useLocalSnapshot } from './useLocalQuery';
 
 /** Null only while the first read is in progress. */
 export function useProfile(): Profile | null {
@@ -12,4 +12,8 @@ export function useProfile(): Profile | null {
 
 export function useUpdateProfile() {
   return useEdit(updateProfile);
+}
+
+export function useProfileSnapshot() {
+  return useLocalSnapshot(['profile'], findProfile);
 }

@@ -8,6 +8,7 @@ import { entry } from './en/entry';
 import { errors } from './en/errors';
 import { home } from './en/home';
 import { jobs } from './en/jobs';
+import { location } from './en/location';
 import { log } from './en/log';
 import { navigation } from './en/navigation';
 import { offices } from './en/offices';
@@ -34,6 +35,7 @@ export const en = {
   errors,
   home,
   jobs,
+  location,
   log,
   navigation,
   offices,

@@ -8,6 +8,7 @@ import { entry } from './fr/entry';
 import { errors } from './fr/errors';
 import { home } from './fr/home';
 import { jobs } from './fr/jobs';
+import { location } from './fr/location';
 import { log } from './fr/log';
 import { navigation } from './fr/navigation';
 import { offices } from './fr/offices';
@@ -34,6 +35,7 @@ export const fr = {
   errors,
   home,
   jobs,
+  location,
   log,
   navigation,
   offices,

@@ -1,1 +1,23 @@
-export const auth = {};
+export const auth = {
+  emailTitle: 'Sign in or sign up',
+  emailMessage: 'Enter your email and we’ll send you a code. No password to remember.',
+  email: 'Email',
+  sendCode: 'Send me a code',
+  codeTitle: 'Check your email',
+  codeSentTo: 'We sent a 6-digit code to',
+  codeValidity: 'It works for 10 minutes.',
+  code: '6-digit code',
+  signIn: 'Sign in',
+  changeEmail: 'Change email',
+  resend: 'Send again',
+  resendIn: 'Send again in {{time}}',
+  codeSentAgain: 'New code sent',
+  otherLanguage: 'Français',
+  againTitle: 'Sign in again',
+  againMessage: 'Your hours are safe on this phone. Confirm your email to back them up again.',
+  later: 'Not now',
+  useOtherEmail: 'Use another email',
+  firstSyncTitle: 'Getting your log',
+  firstSyncMessage:
+    'Your sites and hours are being copied to this phone, so they work with no signal.',
+};

@@ -10,6 +10,8 @@ export const log = {
   clockBack: 'Clocks go back that night, so this shift is one hour longer.',
   newSite: 'New site',
   noSites: 'You have no site yet. Add the one you work at.',
+  fieldsToFix_one: 'One field needs fixing. It’s marked in red.',
+  fieldsToFix_other: '{{count}} fields need fixing. They’re marked in red.',
   violation: {
     overlap: 'These hours overlap {{site}}, {{date}}, {{times}}.',
     offline: 'You’re offline. Past weeks can be changed once you’re back online.',

@@ -20,7 +20,6 @@ export const punch = {
   severalOpen: 'You’re punched in on two phones. Punch out of one so that no hour counts twice.',
   locationDenied:
     'Your punch is saved without a position. A position backs up your hours, and your employer never sees it.',
-  allowLocation: 'Allow location',
   finishDay: 'Finish your day',
   alreadySaved: 'Your hours are saved. Adjust them if needed.',
   site: 'Site',

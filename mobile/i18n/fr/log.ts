@@ -12,6 +12,8 @@ export const log: typeof english = {
   clockBack: 'On recule l’heure cette nuit-là : ce quart compte une heure de plus.',
   newSite: 'Nouveau chantier',
   noSites: 'Vous n’avez pas encore de chantier. Ajoutez celui où vous travaillez.',
+  fieldsToFix_one: 'Un champ est à corriger. Il est marqué en rouge.',
+  fieldsToFix_other: '{{count}} champs sont à corriger. Ils sont marqués en rouge.',
   violation: {
     overlap: 'Ces heures chevauchent {{site}}, {{date}}, {{times}}.',
     offline: 'Vous êtes hors ligne. Les semaines passées se modifient une fois en ligne.',

@@ -1,3 +1,27 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  setupTitle: 'Bienvenue dans Aplomb',
+  title: 'Profil',
+  start: 'Ouvrir mon carnet',
+  saved: 'Profil enregistré',
+  youTitle: 'À propos de vous',
+  youHint: 'Vos nom et numéro figurent sur le PDF de plainte.',
+  name: 'Nom complet',
+  phone: 'Téléphone (facultatif)',
+  hourlyRate: 'Taux horaire, facultatif',
+  hourlyRateHint: 'Sert seulement à estimer la valeur des heures manquantes.',
+  tradeTitle: 'Ce que vous faites',
+  tradeHint: 'Vous recevez les offres d’emploi de ce métier.',
+  trade: 'Métier',
+  chooseTrade: 'Choisissez votre métier',
+  tradeRequired: 'Choisissez votre métier dans la liste.',
+  certificateNo: 'Numéro de certificat (facultatif)',
+  homeTitle: 'Où vous habitez',
+  homeHint: 'Vos kilomètres sont comptés à partir d’ici. Aucun employeur ne le voit.',
+  homeAddress: 'Adresse du domicile',
+  homeRequired: 'Choisissez un résultat, touchez la carte ou utilisez votre position.',
+  regions: 'Où vous voulez travailler',
+  regionsHint: 'Choisissez une ou plusieurs régions.',
+  regionRequired: 'Choisissez au moins une région.',
+};

@@ -23,7 +23,6 @@ export const punch: typeof english = {
     'Un quart est en cours sur deux téléphones. Terminez-en un pour ne rien compter en double.',
   locationDenied:
     'Votre poinçon est enregistré sans position. La position appuie vos heures, et votre employeur ne la voit jamais.',
-  allowLocation: 'Autoriser la localisation',
   finishDay: 'Terminer la journée',
   alreadySaved: 'Vos heures sont enregistrées. Ajustez-les au besoin.',
   site: 'Chantier',

@@ -1,3 +1,50 @@
 import type { sites as english } from '../en/sites';
 
-export const sites: typeof english = {};
+export const sites: typeof english = {
+  subtitle: 'Là où vous travaillez',
+  add: 'Ajouter un chantier',
+  emptyTitle: 'Ajoutez votre premier chantier',
+  emptyMessage:
+    'Nommez le chantier et votre employeur une fois. Ensuite, un geste suffit pour inscrire vos heures et vos kilomètres.',
+  search: 'Chercher un chantier ou un employeur',
+  noMatch: 'Aucun chantier à afficher',
+  filter: 'Chantiers à afficher',
+  active: 'Actifs',
+  archived: 'Archivés',
+  editTitle: 'Chantier',
+  newHint: 'Un nom, un employeur et un secteur suffisent',
+  name: 'Nom du chantier',
+  employer: 'Employeur',
+  knownEmployers: 'Vos employeurs',
+  sector: 'Secteur',
+  sectorRequired: 'Choisissez un secteur.',
+  address: 'Adresse (facultatif)',
+  notes: 'Notes',
+  estimate: 'Environ {{distance}} de chez vous',
+  estimateHint: 'Aller simple, estimé d’après la carte.',
+  roughEstimateHint:
+    'Seule la ville est connue : c’est approximatif. Entrez votre distance ci-dessous.',
+  distanceUnknown: 'Distance encore inconnue',
+  distanceUnknownHint: 'Placez le repère maintenant ou au premier poinçon, ou entrez la distance.',
+  odometer: 'Aller simple, selon l’odomètre',
+  odometerHint: 'Remplace l’estimation. Les journées déjà inscrites ne changent pas.',
+  notDriven: 'Je n’y vais pas avec mon véhicule',
+  saveAndPunchIn: 'Enregistrer et commencer',
+  saved: 'Chantier enregistré',
+  archive: 'Archiver ce chantier',
+  archivedDone: 'Chantier archivé',
+  restore: 'Réactiver ce chantier',
+  restoredDone: 'Chantier réactivé',
+  delete: 'Supprimer ce chantier',
+  deleteTitle: 'Supprimer ce chantier?',
+  deleteMessage: 'Les heures que vous y avez inscrites restent dans votre carnet et vos rapports.',
+  deleted: 'Chantier supprimé',
+  employerChange: {
+    title: 'Pourquoi changer l’employeur?',
+    newEmployer: 'Un nouvel employeur dès aujourd’hui',
+    newEmployerHint: 'Les heures passées restent chez {{previous}}.',
+    nameFix: 'Je corrige le nom',
+    nameFixHint:
+      '{{previous}} devient {{next}} pour tous vos chantiers, vos heures et les heures déclarées.',
+  },
+};

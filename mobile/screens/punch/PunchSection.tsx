@@ -89,7 +89,7 @@ export function PunchSection({ state }: { state: PunchState }) {
             icon="map-pin"
             message={t('punch.locationDenied')}
             action={{
-              label: t('punch.allowLocation'),
+              label: t('location.allow'),
               onPress: locationPermission.requestOrOpenSettings,
             }}
           />

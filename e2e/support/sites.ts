@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+/** Fills the required fields of the open site editor. */
+export async function fillSite(page: Page, name: string, employer: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Site name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Employer' }).fill(employer);
+  await page.getByRole('radio', { name: 'Commercial' }).click();
+}
+
+export async function openSite(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Sites' }).click();
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('textbox', { name: 'Site name' }).waitFor();
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { Sector } from '@/lib/api/generated';
+
+import { createDecimalSchema, nameSchema, notesSchema } from './fieldSchemas';
+import { locationSchema } from './location';
+
+const MAXIMUM_ONE_WAY_DISTANCE = 5000;
+
+export const SECTORS = Object.values(Sector);
+
+export const siteFormSchema = z.object({
+  name: nameSchema,
+  employer: nameSchema,
+  sector: z.enum(Sector).nullable().pipe(z.enum(Sector, 'sites.sectorRequired')),
+  location: locationSchema,
+  isDriven: z.boolean(),
+  /** In the user's unit. Empty selects the estimate. */
+  odometerDistance: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createDecimalSchema(MAXIMUM_ONE_WAY_DISTANCE).nullable()),
+  notes: notesSchema,
+});
+
+export type SiteFormValues = z.input<typeof siteFormSchema>;
+export type SiteFormOutput = z.output<typeof siteFormSchema>;

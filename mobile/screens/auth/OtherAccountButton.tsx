@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useToast } from '@/components/Toast';
+import { useRuntime } from '@/hooks/useRuntime';
+
+/** The way back to sign-in before the account has any log on this phone. */
+export function OtherAccountButton() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { session } = useRuntime();
+  return (
+    <Button
+      variant="text"
+      label={t('auth.useOtherEmail')}
+      onPress={() => session.signOut().catch(toast.showError)}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { CheckboxChips } from '@/components/Chips';
+import { FormTextField } from '@/components/FormTextField';
+import { ListRow } from '@/components/ListRow';
+import { SelectField } from '@/components/SelectField';
+import { REGIONS, TRADES } from '@/constants/catalog';
+import { getValidationMessage } from '@/i18n/errorMessages';
+import { useLocale } from '@/i18n/useLocale';
+import { LocationField } from '@/screens/location/LocationField';
+
+import type { ProfileControl } from './useProfileForm';
+
+export function TradeCard({ control }: { control: ProfileControl }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { field, fieldState } = useController({ control, name: 'trade' });
+  const options = TRADES.map((trade) => ({ value: trade.id, label: trade[locale] })).sort(
+    (a, b) =>
+      Number(a.value === 'other') - Number(b.value === 'other') ||
+      a.label.localeCompare(b.label, locale),
+  );
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        icon="tool"
+        title={t('profile.tradeTitle')}
+        subtitle={t('profile.tradeHint')}
+      />
+      <SelectField
+        isSearchable
+        label={t('profile.trade')}
+        placeholder={t('profile.chooseTrade')}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error && getValidationMessage(t, fieldState.error.message)}
+      />
+      <FormTextField control={control} name="certificateNo" label={t('profile.certificateNo')} />
+    </Card>
+  );
+}
+
+export function HomeCard({ control }: { control: ProfileControl }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'home' });
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        icon="home"
+        title={t('profile.homeTitle')}
+        subtitle={t('profile.homeHint')}
+      />
+      <LocationField
+        label={t('profile.homeAddress')}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error && getValidationMessage(t, fieldState.error.message)}
+      />
+    </Card>
+  );
+}
+
+export function RegionsCard({ control }: { control: ProfileControl }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'regions' });
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        icon="map"
+        title={t('profile.regions')}
+        subtitle={t('profile.regionsHint')}
+      />
+      <CheckboxChips
+        isLabelHidden
+        label={t('profile.regions')}
+        options={REGIONS.map(({ id, name }) => ({ value: id, label: name }))}
+        values={field.value}
+        onChange={field.onChange}
+        error={fieldState.error && getValidationMessage(t, fieldState.error.message)}
+      />
+    </Card>
+  );
+}
