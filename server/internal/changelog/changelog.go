@@ -47,12 +47,14 @@ type EntryColumns struct {
 }
 
 // A user's newest revision is always current, so the partial index serves as the counter.
-const latestRevisionSQL = "SELECT coalesce(max(revision), 0) FROM record_revisions WHERE user_id = ? AND is_current = 1"
+// In this query and the next, the unary plus hides each parameter from SQLite's planner, which
+// otherwise recompiles the statement whenever it is bound. That doubles the writer's cost per write.
+const latestRevisionSQL = "SELECT coalesce(max(revision), 0) FROM record_revisions WHERE user_id = +? AND is_current = 1"
 
 const headSQL = `
 	SELECT (` + latestRevisionSQL + `), coalesce(r.rowid, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
 	FROM (SELECT 1) LEFT JOIN record_revisions r ON r.rowid = (
-		SELECT rowid FROM record_revisions WHERE user_id = ? AND record_type = ? AND record_id = ?
+		SELECT rowid FROM record_revisions WHERE user_id = +? AND record_type = +? AND record_id = +?
 		ORDER BY revision DESC LIMIT 1)`
 
 const insertSQL = `

@@ -23,7 +23,8 @@ const FileName = "aplomb.db"
 
 const (
 	readerCount   = 8
-	commonOptions = "_busy_timeout=10000&_foreign_keys=on&_stmt_cache_size=64"
+	busyTimeoutMs = "10000"
+	commonOptions = "_busy_timeout=" + busyTimeoutMs + "&_foreign_keys=on&_stmt_cache_size=64"
 	readerOptions = commonOptions + "&_query_only=on"
 	// Phones mark an acknowledged write as synced, so a commit must survive power loss: FULL.
 	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-24000"

@@ -10,7 +10,10 @@ import (
 	"gorm.io/gorm"
 )
 
-const maxBatchSize = 256
+const (
+	maxBatchSize        = 256
+	checkpointTimeoutMs = "1000"
+)
 
 var errClosed = errors.New("database is closed")
 
@@ -40,16 +43,20 @@ func (db *DB) Write(ctx context.Context, apply func(tx *gorm.DB) error) error {
 }
 
 // TruncateLog empties the write-ahead log, which still holds copies of deleted rows.
+// It fails if a long read, such as a backup, is in progress.
 func (db *DB) TruncateLog(ctx context.Context) error {
 	return db.writer.submit(ctx, &writeRequest{isStandalone: true, apply: func(tx *gorm.DB) error {
 		var result struct{ Busy bool }
-		if err := tx.Raw("PRAGMA wal_checkpoint(TRUNCATE)").Scan(&result).Error; err != nil {
-			return err
-		}
-		if result.Busy {
+		// All writes wait while the checkpoint waits for readers, hence the shorter timeout.
+		err := errors.Join(
+			tx.Exec("PRAGMA busy_timeout = "+checkpointTimeoutMs).Error,
+			tx.Raw("PRAGMA wal_checkpoint(TRUNCATE)").Scan(&result).Error,
+			tx.Exec("PRAGMA busy_timeout = "+busyTimeoutMs).Error,
+		)
+		if err == nil && result.Busy {
 			return errors.New("a reader blocks the truncation of the write-ahead log")
 		}
-		return nil
+		return err
 	}})
 }
 

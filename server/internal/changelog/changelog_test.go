@@ -1,0 +1,73 @@
+package changelog
+
+import (
+	"database/sql"
+	"testing"
+
+	"github.com/mattn/go-sqlite3"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"aplomb/server/api"
+	"aplomb/server/internal/database"
+)
+
+// runInWriter passes write a transaction in which the user "user" exists.
+func runInWriter(t *testing.T, write func(tx *gorm.DB)) {
+	t.Helper()
+	db, err := database.Open(t.Context(), t.TempDir())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, db.Close()) })
+	require.NoError(t, db.Write(t.Context(), func(tx *gorm.DB) error {
+		assert.NoError(t, tx.Exec("INSERT INTO users (id, profile, created_at) VALUES ('user', '{}', 0)").Error)
+		write(tx)
+		return nil
+	}))
+}
+
+func appendRevisions(t *testing.T, tx *gorm.DB, recordType api.RecordType, contents ...string) {
+	t.Helper()
+	for _, content := range contents {
+		head, err := GetHead(tx, Key{UserID: "user", Type: recordType, RecordID: "id"})
+		assert.NoError(t, err)
+		_, err = Append(tx, head, Revision{Content: []byte(content)})
+		assert.NoError(t, err)
+	}
+}
+
+func TestOnlyEntriesKeepSupersededContent(t *testing.T) {
+	t.Parallel()
+	var contents []string
+
+	runInWriter(t, func(tx *gorm.DB) {
+		appendRevisions(t, tx, api.RecordTypeEntry, "old entry", "new entry")
+		appendRevisions(t, tx, api.RecordTypeProfile, "old profile", "new profile")
+		assert.NoError(t, tx.Raw("SELECT content FROM record_revisions WHERE content IS NOT NULL ORDER BY revision").Scan(&contents).Error)
+	})
+
+	assert.Equal(t, []string{"old entry", "new entry", "new profile"}, contents)
+}
+
+func TestRepeatedWritesCompileNoStatement(t *testing.T) {
+	t.Parallel()
+	// SQLite calls the authorizer only while it compiles a statement.
+	authorizerCallCount, countAfterWarmUp, countAfterRepeat := 0, 0, 0
+
+	runInWriter(t, func(tx *gorm.DB) {
+		assert.NoError(t, tx.Statement.ConnPool.(*sql.Conn).Raw(func(connection any) error {
+			connection.(*sqlite3.SQLiteConn).RegisterAuthorizer(func(int, string, string, string) int {
+				authorizerCallCount++
+				return sqlite3.SQLITE_OK
+			})
+			return nil
+		}))
+		appendRevisions(t, tx, api.RecordTypeEntry, "first", "second")
+		countAfterWarmUp = authorizerCallCount
+		appendRevisions(t, tx, api.RecordTypeEntry, "third")
+		countAfterRepeat = authorizerCallCount
+	})
+
+	assert.Positive(t, countAfterWarmUp)
+	assert.Equal(t, countAfterWarmUp, countAfterRepeat)
+}
