@@ -24,7 +24,7 @@ const usage = `Usage:
   aplomb backup BACKUP_ROOT         Write a backup under BACKUP_ROOT and prune those over 30 days old.
   aplomb restore BACKUP_DIRECTORY   Replace the data with one backup. Stop the server first.
 
-Settings are environment variables; backup and restore need only DATA_DIRECTORY.`
+Settings: environment variables, of which backup and restore need only DATA_DIRECTORY`
 
 var errUsage = errors.New(usage)
 

@@ -24,8 +24,9 @@ const (
 // Restore replaces the contents of dataDirectory with a backup, under a new database epoch and without
 // the accounts deleted since. The previous contents move to a subdirectory, for RemoveExpiredReplacements.
 func Restore(ctx context.Context, backupDirectory, dataDirectory string, now time.Time) (err error) {
-	if _, err := os.Stat(filepath.Join(backupDirectory, database.FileName)); err != nil {
-		return fmt.Errorf("%s is not a backup directory: %w", backupDirectory, err)
+	// SQLite would open an empty file as a valid database.
+	if info, err := os.Stat(filepath.Join(backupDirectory, database.FileName)); err != nil || info.Size() == 0 {
+		return errors.Join(fmt.Errorf("%s is not a backup: its %s is missing or empty", backupDirectory, database.FileName), err)
 	}
 	lock, err := database.LockDirectory(dataDirectory)
 	if err != nil {

@@ -43,7 +43,7 @@ func NewRouter(options Options, handlers Handlers) (http.Handler, error) {
 	}
 	guard := &requestGuard{
 		operations:     operations,
-		auth:           handlers.AuthHandlers.Auth,
+		auth:           handlers.Auth,
 		adminToken:     options.Config.AdminToken,
 		addressLimiter: ratelimit.New(options.Clock, options.AddressRule),
 	}
