@@ -91,6 +91,7 @@ func TestFrenchDocumentUsesQuebecFormats(t *testing.T) {
 	content.Locale = api.LocaleFr
 	pages := buildPages(t, content)
 	assert.Contains(t, pages[0], "Juin 2026 Du 31 mai 2026 au 27 juin 2026 16 h 8,25 h −7,75 h")
+	assert.Contains(t, pages[1], "Début Pause Fin Régulières Suppl. km")
 	assert.Contains(t, pages[1], "lun. 1er juin 2026 Tour du Canal 07:00 30 min 15:30 8 h 0 h 62,4")
 }
 

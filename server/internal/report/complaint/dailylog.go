@@ -39,11 +39,11 @@ func (r renderer) drawDailyLog() {
 	r.drawParagraphs(paragraph{r.texts.logHeading, headingStyle})
 	dailyLog := &table{canvas: r.canvas, columns: []column{
 		{r.texts.date, 102, false},
-		{r.texts.site, 136, false},
+		{r.texts.site, 134, false},
 		{r.texts.start, 40, true},
 		{r.texts.breakTime, 48, true},
 		{r.texts.end, 50, true},
-		{r.texts.regular, 52, true},
+		{r.texts.regular, 54, true},
 		{r.texts.overtime, 52, true},
 		{r.texts.km, 52, true},
 	}}

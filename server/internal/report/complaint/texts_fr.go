@@ -65,13 +65,13 @@ var frenchTexts = texts{
 	start:                   "Début",
 	breakTime:               "Pause",
 	end:                     "Fin",
-	regular:                 "Normales",
+	regular:                 "Régulières",
 	overtime:                "Suppl.",
 	km:                      "km",
 	nextDay:                 "lendemain",
 	periodTotalFormat:       "Total de la période\u00A0: %s",
 	grandTotalFormat:        "Total du relevé\u00A0: %s",
-	grandTotalFiguresFormat: "Normales %s · Supplémentaires %s · %s km",
+	grandTotalFiguresFormat: "Régulières %s · Supplémentaires %s · %s km",
 
 	evidenceHeading: "Origine des entrées du journal",
 	evidenceLabels: map[evidenceKind]string{

@@ -3,6 +3,7 @@ package workbook
 import (
 	"errors"
 	"fmt"
+	"slices"
 	"unicode/utf8"
 
 	"github.com/xuri/excelize/v2"
@@ -40,6 +41,13 @@ type sheet struct {
 	totalRow []any
 }
 
+func (s sheet) getLastRowNumber() int {
+	if s.totalRow == nil {
+		return len(s.rows) + 1
+	}
+	return len(s.rows) + 3
+}
+
 // styles holds style ids of one workbook, indexed by cellFormat.
 type styles struct {
 	header      int
@@ -75,16 +83,8 @@ func registerStyles(file *excelize.File, moneyNumberFormat string) (styles, erro
 }
 
 func writeSheet(file *excelize.File, content sheet, styleIDs styles) error {
-	lastCell, err := excelize.CoordinatesToCellName(len(content.columns), len(content.rows)+1)
-	if err != nil {
-		return err
-	}
 	// The stream writer keeps the settings that the worksheet has when it is created.
-	if err := errors.Join(
-		file.AutoFilter(content.name, "A1:"+lastCell, nil),
-		file.SetSheetProps(content.name, &excelize.SheetPropsOptions{FitToPage: new(true)}),
-		file.SetPageLayout(content.name, &excelize.PageLayoutOptions{Orientation: new("landscape"), FitToWidth: new(1), FitToHeight: new(0)}),
-	); err != nil {
+	if err := configureSheet(file, content); err != nil {
 		return err
 	}
 	writer, err := file.NewStreamWriter(content.name)
@@ -100,16 +100,30 @@ func writeSheet(file *excelize.File, content sheet, styleIDs styles) error {
 		}
 	}
 	if content.totalRow != nil {
-		if err := writeRow(writer, len(content.rows)+3, content.columns, content.totalRow, styleIDs.total); err != nil {
+		if err := writeRow(writer, content.getLastRowNumber(), content.columns, content.totalRow, styleIDs.total); err != nil {
 			return err
 		}
 	}
 	return writer.Flush()
 }
 
+func configureSheet(file *excelize.File, content sheet) error {
+	lastColumn, err := excelize.ColumnNumberToName(len(content.columns))
+	if err != nil {
+		return err
+	}
+	return errors.Join(
+		file.AutoFilter(content.name, fmt.Sprintf("A1:%s%d", lastColumn, len(content.rows)+1), nil),
+		file.SetSheetDimension(content.name, fmt.Sprintf("A1:%s%d", lastColumn, content.getLastRowNumber())),
+		file.SetSheetProps(content.name, &excelize.SheetPropsOptions{FitToPage: new(true)}),
+		file.SetPageLayout(content.name, &excelize.PageLayoutOptions{Orientation: new("landscape"), FitToWidth: new(1), FitToHeight: new(0)}),
+	)
+}
+
 func writeHeader(writer *excelize.StreamWriter, content sheet, styleID int) error {
 	titles := make([]any, len(content.columns))
-	for index, current := range content.columns {
+	// excelize writes the widths in reverse call order, and Excel writes them ascending.
+	for index, current := range slices.Backward(content.columns) {
 		titles[index] = excelize.Cell{StyleID: styleID, Value: current.title}
 		if err := writer.SetColWidth(index+1, index+1, fitColumnWidth(content, index)); err != nil {
 			return err
@@ -124,6 +138,9 @@ func writeHeader(writer *excelize.StreamWriter, content sheet, styleID int) erro
 func writeRow(writer *excelize.StreamWriter, rowNumber int, columns []column, values []any, styleIDs []int) error {
 	cells := make([]any, len(values))
 	for index, value := range values {
+		if value == "" {
+			continue // An empty string would not count as a blank cell.
+		}
 		cells[index] = excelize.Cell{StyleID: styleIDs[columns[index].format], Value: value}
 	}
 	return writer.SetRow(fmt.Sprintf("A%d", rowNumber), cells)

@@ -26,7 +26,7 @@ var textsByLocale = map[api.Locale]*texts{
 		yes: "Yes", no: "No", purposePrefix: "Site work for ", moneyNumberFormat: `"$"#,##0.00`,
 		sectors: map[api.Sector]string{
 			"residential": "Residential", "commercial": "Commercial", "institutional": "Institutional",
-			"industrial": "Industrial", "civil": "Civil engineering and roads",
+			"industrial": "Industrial", "civil": "Civil and roads",
 		},
 		categories: map[api.ExpenseCategory]string{
 			"meal": "Meal", "tools": "Tools", "parking": "Parking", "lodging": "Lodging", "other": "Other",
@@ -35,7 +35,7 @@ var textsByLocale = map[api.Locale]*texts{
 	"fr": {
 		entriesSheet: "Entrées", expensesSheet: "Dépenses", totalsSheet: "Totaux", travelSheet: "Registre de déplacements",
 
-		date: "Date", site: "Chantier", regular: "Normales (h)", overtime: "Supplémentaires (h)", km: "km", expenses: "Dépenses",
+		date: "Date", site: "Chantier", regular: "Régulières (h)", overtime: "Supplémentaires (h)", km: "km", expenses: "Dépenses",
 		employer: "Employeur", sector: "Secteur", start: "Début", end: "Fin", breakTime: "Pause (min)", notes: "Notes",
 		category: "Catégorie", amount: "Montant", receipt: "Photo du reçu", totalHours: "Total (h)", total: "Total",
 		destination: "Destination", purpose: "Motif",

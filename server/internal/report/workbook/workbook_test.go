@@ -107,6 +107,12 @@ func TestEverySheetHasAFrozenHeaderAndAFilter(t *testing.T) {
 	}
 }
 
+func TestSheetDimensionCoversEveryRow(t *testing.T) {
+	dimension, err := documenttest.OpenWorkbook(t, buildFile(t, newSampleContent())).GetSheetDimension("Totals")
+	require.NoError(t, err)
+	assert.Equal(t, "A1:G5", dimension)
+}
+
 func TestColumnWidthFitsTheLongestText(t *testing.T) {
 	content := newSampleContent()
 	content.Entries[2].SiteName = strings.Repeat("é", 40)
