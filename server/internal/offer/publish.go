@@ -12,7 +12,7 @@ import (
 const (
 	dailySmsCap = 10
 	// fanOutBatchSize bounds how long one transaction of the fan-out holds the database's writer.
-	fanOutBatchSize = 1000
+	fanOutBatchSize = 500
 )
 
 const insertDeliveriesSQL = `

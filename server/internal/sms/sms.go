@@ -13,7 +13,7 @@ import (
 )
 
 // SmsSender delivers one text message to a phone number in E.164 form.
-type SmsSender interface { //nolint:revive // SmsSender is the product specification's name.
+type SmsSender interface {
 	Send(ctx context.Context, phoneNumber, text string) error
 }
 

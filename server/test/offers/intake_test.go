@@ -58,8 +58,8 @@ func TestConcurrentRepeatsPublishOnce(t *testing.T) {
 }
 
 func TestFanOutAcrossBatchesAlertsEachWorkerOnce(t *testing.T) {
-	// Only the last 40 workers, who straddle the end of the first batch of 1,000, are sent a message.
-	const workerCount, smsWorkerCount = 1020, 40
+	// Only the last 40 workers, who straddle the end of the first batch of 500, are sent a message.
+	const workerCount, smsWorkerCount = 520, 40
 	f := startFixture(t)
 	seedAvailableWorkers(t, f.Server, workerCount)
 	executeSQL(t, f.Server, fmt.Sprintf(`UPDATE alert_subscriptions
