@@ -1,1 +1,113 @@
-export const automaticHours = {};
+export const automaticHours = {
+  title: 'Automatic hours',
+  subtitle: 'When you arrive and leave',
+  modeLabel: 'When I get to a site',
+  mode: {
+    off: {
+      title: 'Do nothing',
+      description: 'You punch in and out yourself.',
+      saved: 'Automatic hours are off',
+    },
+    remind: {
+      title: 'Remind me',
+      description: 'One tap on a notification punches at the time you arrived or left.',
+      saved: 'Aplomb will remind you',
+    },
+    punch: {
+      title: 'Punch for me',
+      description: 'Your hours are logged with no tap. You check them on Home.',
+      saved: 'Aplomb will punch for you',
+    },
+  },
+  privacy: {
+    heading: 'Your location stays yours',
+    employer: {
+      title: 'Your employer sees nothing',
+      description: 'Nothing goes to an employer or the regulator unless you send it yourself.',
+    },
+    stored: {
+      title: 'Only times are kept',
+      description: 'The site, and when you arrived and left. Never your route or other places.',
+    },
+    control: {
+      title: 'You have the last word',
+      description: 'Your own punch always wins. When Aplomb isn’t sure, it asks you.',
+    },
+  },
+  consent: {
+    title: 'Before you turn this on',
+    instructions:
+      'Aplomb uses your location even when it’s closed, to notice when you reach or leave a site. When your phone asks, choose “Always” or “Allow all the time”.',
+    accept: 'Continue',
+  },
+  locationOff:
+    'Automatic hours need your location set to “Always”. Nothing is detected until then.',
+  allowLocation: 'Allow location',
+  homeUnknown: 'Pin your exact home, so that time at home near a site is never counted as work.',
+  editHome: 'Pin my home',
+  sites: {
+    heading: 'Your sites',
+    emptyTitle: 'No site yet',
+    emptyMessage: 'Add a site and put its pin on the map.',
+    add: 'Add a site',
+    status: {
+      monitored: 'Detected within about {{meters}} m',
+      nearHome: 'Next to your home: Aplomb asks instead of punching',
+      noPosition: 'Not detected: tap to put its pin on the map',
+      overLimit: 'Not detected: only your {{count}} most recent sites are',
+    },
+  },
+  prompt: {
+    arrival: {
+      manual: 'You arrived at {{time}}. Punch in from then?',
+      automatic: 'You arrived at {{time}}. Your hours count from then if you stay.',
+      accept: 'Punch in at {{time}}',
+      decline: 'I’m not working',
+    },
+    departure: {
+      manual: 'You left at {{time}}. Punch out as of then?',
+      automatic: 'You left at {{time}}. Your day ends then, unless you go back soon.',
+      accept: 'Punch out at {{time}}',
+      decline: 'I’m still working',
+    },
+    punched: 'Punched at {{time}}',
+  },
+  question: {
+    title: 'Did you work on {{date}}?',
+    notification: 'Your phone was at {{site}}, and these hours aren’t in your log.',
+    from: 'from {{time}}',
+    until: 'until {{time}}',
+    accept: 'Add my hours',
+    decline: 'I didn’t work',
+    sheetTitle: 'Add your hours',
+    guessedTimes: 'Check the start and the end: Aplomb couldn’t detect both.',
+    dismissTitle: 'Leave this time out?',
+    dismissMessage: 'No hours will be logged for it.',
+    dismissConfirm: 'Leave it out',
+    more_one: '{{count}} more day to confirm after these',
+    more_other: '{{count}} more days to confirm after these',
+    reason: {
+      unknownDeparture: 'Your phone didn’t notice when you left.',
+      unknownArrival: 'Your phone didn’t notice when you arrived.',
+      overlappingSites: 'These sites are too close together to tell which one it was.',
+      partlyLogged: 'You were on the site longer than your log shows.',
+      notPunched: 'You were on the site with no punch.',
+      tooShort: 'You stayed less than an hour.',
+      tooLong: 'That’s a very long day. Check when you really left.',
+      runningBreak: 'Your break was still running when you left.',
+      overnight: 'You spent the night there, and Aplomb doesn’t know where you live.',
+      nearHome: 'This site is next to your home, so Aplomb can’t tell work from time at home.',
+      noEvents: 'Your phone stopped noticing your arrivals and departures.',
+    },
+  },
+  review: {
+    heading: 'Recorded for you',
+    noBreak: 'No break deducted',
+    breakTotal: '{{duration}} break',
+    breakTimes: '{{duration}} break ({{times}})',
+    confirm_one: 'Looks right',
+    confirm_other: 'These {{count}} look right',
+    confirmed: 'Hours confirmed',
+    hint: 'Already in your log. Tap a day to change it.',
+  },
+};

@@ -1,3 +1,71 @@
+import { geofenceState } from '../db/automaticHoursRepository';
+import { getStraightLineKm } from '../domain/distance';
+import { MINUTE_MS } from '../domain/geofence/intervals';
+import { isOngoing } from '../domain/geofence/presence';
+import { acceptPrompt } from '../operations/automaticHours';
+import { createNotificationText } from '../reminders/notificationText';
+import { syncNotifications } from '../reminders/syncNotifications';
+import { watchAccount } from '../reminders/watchAccount';
 import type { Runtime } from '../runtime';
+import type { GeofenceEvent } from '../services/types';
+import type { Account } from '../session/account';
+import { dispatchEvent } from './dispatchEvent';
+import { GEOFENCE_NOTIFICATION_KIND, listGeofenceNotifications } from './listGeofenceNotifications';
+import { syncRegions } from './syncRegions';
 
-export function startAutomaticHours(_runtime: Runtime): void {}
+/** Each launch repeats the state of every region within this time. */
+const LAUNCH_REPORT_MS = MINUTE_MS;
+const DELAYED_EXIT_KM = 3;
+
+/** The region of the stay that `event` ends, if any. */
+async function findExitedRegion({ database }: Account, { type, siteId }: GeofenceEvent) {
+  const { regions, stays } = (await database.read(geofenceState.get)).presence;
+  const isEndingStay =
+    type === 'exit' && stays.some((stay) => stay.siteId === siteId && isOngoing(stay));
+  return isEndingStay ? regions.find((region) => region.siteId === siteId) : undefined;
+}
+
+export function startAutomaticHours(runtime: Runtime): void {
+  const { session, preferences, services, notificationRouter } = runtime;
+  const launchedAtMs = services.clock.getTime().getTime();
+
+  const requestRefresh = watchAccount(runtime, async (refresh) => {
+    await syncRegions(refresh);
+    const text = createNotificationText(preferences);
+    const notifications = await refresh.account.database.read((db) =>
+      listGeofenceNotifications(db, services.clock.getTime(), text),
+    );
+    await syncNotifications(refresh, 'geofence', notifications);
+  });
+
+  async function handleEvent(event: GeofenceEvent): Promise<void> {
+    const account = await session.getAccount();
+    if (!account) return;
+    const exitedRegion = await findExitedRegion(account, event);
+    await dispatchEvent(account, event);
+    // The system may suspend the app as soon as this handler returns.
+    await requestRefresh();
+    const runningMs = Math.abs(services.clock.getTime().getTime() - launchedAtMs);
+    if (!exitedRegion || runningMs > LAUNCH_REPORT_MS) return;
+    // A phone that was switched off on the site reports its exit when it next starts, far away.
+    const position = await services.location.getPosition();
+    if (!position || getStraightLineKm(position, exitedRegion) <= DELAYED_EXIT_KM) return;
+    await dispatchEvent(account, { type: 'delayedExit', siteId: event.siteId });
+    await requestRefresh();
+  }
+
+  services.geofencing.setEventHandler((event) =>
+    handleEvent(event).catch(services.crashReporter.recordError),
+  );
+
+  notificationRouter.register(GEOFENCE_NOTIFICATION_KIND, async ({ actionId, data }) => {
+    notificationRouter.openScreen({ screen: 'Home' });
+    const { atMs, siteId } = data;
+    if ((actionId !== 'arrival' && actionId !== 'departure') || !siteId) return;
+    const account = await session.getAccount();
+    await account?.edit((edit) =>
+      acceptPrompt(edit, { type: actionId, atMs: Number(atMs), siteId }),
+    );
+    await requestRefresh();
+  });
+}

@@ -1,0 +1,54 @@
+import type { Position, Profile } from '@/lib/api/generated';
+import { getHomePosition, getSitePosition, getStraightLineKm } from '@/lib/domain/distance';
+import type { SiteRecord } from '@/lib/domain/records';
+
+/** iOS monitors at most 20 regions for an app. */
+export const MAX_REGION_COUNT = 20;
+/** Both platforms advise 100 to 150 m at least, given the accuracy of network positioning. */
+export const REGION_RADIUS_METERS = 150;
+const NEAR_HOME_KM = 0.4;
+
+export interface SiteRegion extends Position {
+  siteId: string;
+  isNearHome: boolean;
+}
+
+export type MonitoringStatus = 'monitored' | 'nearHome' | 'noPosition' | 'overLimit';
+
+interface UsedSite extends SiteRecord {
+  lastEntryDate: string | null;
+}
+
+export function getExactHomePosition(profile: Profile | null): Position | null {
+  return profile?.homePrecision === 'exact' ? getHomePosition(profile) : null;
+}
+
+function getExactPosition(site: SiteRecord): Position | null {
+  return site.positionPrecision === 'exact' ? getSitePosition(site) : null;
+}
+
+/** A site with no entry counts from its last edit, so that a new site is monitored at once. */
+function getLastUseDate(site: UsedSite): string {
+  return site.lastEntryDate ?? site.updatedAt.slice(0, 10);
+}
+
+/** The regions to monitor, ordered by siteId so that two results can be compared. */
+export function selectRegions(sites: UsedSite[], home: Position | null): SiteRegion[] {
+  return sites
+    .filter((site) => !site.archived)
+    .sort((a, b) => Date.parse(getLastUseDate(b)) - Date.parse(getLastUseDate(a)))
+    .flatMap((site) => {
+      const position = getExactPosition(site);
+      if (!position) return [];
+      const isNearHome = home !== null && getStraightLineKm(home, position) <= NEAR_HOME_KM;
+      return { siteId: site.id, ...position, isNearHome };
+    })
+    .slice(0, MAX_REGION_COUNT)
+    .sort((a, b) => (a.siteId < b.siteId ? -1 : 1));
+}
+
+export function getMonitoringStatus(site: SiteRecord, regions: SiteRegion[]): MonitoringStatus {
+  const region = regions.find(({ siteId }) => siteId === site.id);
+  if (region) return region.isNearHome ? 'nearHome' : 'monitored';
+  return getExactPosition(site) ? 'overLimit' : 'noPosition';
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useConfirm } from '@/components/ConfirmDialog';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { TileRow } from '@/components/TileRow';
+import { useToast } from '@/components/Toast';
+import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
+import { useFormat } from '@/hooks/useFormat';
+import { getQuestionId, suggestShift } from '@/lib/domain/geofence/questions';
+import type { Question } from '@/lib/domain/geofence/state';
+
+import { useSiteNames } from './useSiteNames';
+
+export function QuestionCard({ question, onAccept }: { question: Question; onAccept: () => void }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const { formatDate, formatTime, formatTimeRange } = useFormat();
+  const getSiteNames = useSiteNames();
+  const { dismissQuestion } = useAutomaticHoursActions();
+  const { date, start, end } = suggestShift(question);
+
+  function describeKnownTimes({ isArrivalKnown, isDepartureKnown }: Question): string | null {
+    if (isArrivalKnown && isDepartureKnown) return formatTimeRange(start, end);
+    if (isArrivalKnown) return t('automaticHours.question.from', { time: formatTime(start) });
+    return isDepartureKnown ? t('automaticHours.question.until', { time: formatTime(end) }) : null;
+  }
+
+  async function dismiss() {
+    const isConfirmed = await confirm({
+      title: t('automaticHours.question.dismissTitle'),
+      message: t('automaticHours.question.dismissMessage'),
+      confirmLabel: t('automaticHours.question.dismissConfirm'),
+      icon: 'slash',
+      isDestructive: true,
+    });
+    if (isConfirmed) dismissQuestion(getQuestionId(question)).catch(toast.showError);
+  }
+
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        icon="help-circle"
+        tone="warning"
+        title={t('automaticHours.question.title', { date: formatDate(date, 'long') })}
+        subtitle={[getSiteNames(question.siteIds), describeKnownTimes(question)]
+          .filter(Boolean)
+          .join(' · ')}
+      />
+      <Text variant="note" color="mutedText">
+        {t(`automaticHours.question.reason.${question.reason}`)}
+      </Text>
+      <TileRow minTileWidth={130}>
+        <Button variant="muted" label={t('automaticHours.question.decline')} onPress={dismiss} />
+        <Button variant="tinted" label={t('automaticHours.question.accept')} onPress={onAccept} />
+      </TileRow>
+    </Card>
+  );
+}
