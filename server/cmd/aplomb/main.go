@@ -24,9 +24,9 @@ const usage = `Usage:
   aplomb backup BACKUP_ROOT         Write a backup under BACKUP_ROOT and prune those over 30 days old.
   aplomb restore BACKUP_DIRECTORY   Replace the data with one backup. Stop the server first.
 
-Settings: environment variables, of which backup and restore need only DATA_DIRECTORY`
+Settings are environment variables; backup and restore need only DATA_DIRECTORY.`
 
-var errUsage = errors.New(usage)
+var errUsage = errors.New("unknown command or wrong argument count")
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -37,6 +37,7 @@ func main() {
 	}
 	fmt.Fprintln(os.Stderr, err)
 	if errors.Is(err, errUsage) {
+		fmt.Fprintln(os.Stderr, usage)
 		os.Exit(2)
 	}
 	os.Exit(1)
