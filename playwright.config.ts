@@ -3,13 +3,14 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell starts several times faster than the full browser.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
-  const chromiumPath = directories
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find((candidate) => existsSync(candidate));
+  const chromiumPath = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find((candidate) => existsSync(candidate));
   if (!chromiumPath) throw new Error(`None of ${CHROMIUM_NAMES} is on PATH; set CHROMIUM_PATH`);
   return chromiumPath;
 }

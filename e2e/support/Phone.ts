@@ -99,6 +99,19 @@ export class Phone {
     return this.page.evaluate(() => aplombDev.emitPushMessages());
   }
 
+  /** 0 when the phone has no database for `userId`. */
+  countStoredTables(userId: string): Promise<number> {
+    return this.page.evaluate(async (id) => {
+      const connection = await aplombDev.runtime.services.databaseFiles.open(id);
+      const tables = await connection.query(
+        "select name from sqlite_schema where type = 'table'",
+        [],
+      );
+      await connection.close();
+      return tables.length;
+    }, userId);
+  }
+
   tapNotification(id: string, target: 'body' | 'action' = 'body'): Promise<void> {
     return this.page.evaluate((tap) => aplombDev.tapNotification(tap.id, tap.target), {
       id,

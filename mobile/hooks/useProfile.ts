@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
+
 import type { Profile } from '@/lib/api/generated';
 import { findProfile } from '@/lib/db/profileRepository';
 import { updateProfile } from '@/lib/operations/profile';
 
 import { useEdit } from './useEdit';
 import { useLocalQuery, useLocalSnapshot } from './useLocalQuery';
+import { useRuntime } from './useRuntime';
 
 /** Null only while the first read is in progress. */
 export function useProfile(): Profile | null {
@@ -16,4 +19,15 @@ export function useUpdateProfile() {
 
 export function useProfileSnapshot() {
   return useLocalSnapshot(['profile'], findProfile);
+}
+
+/** Copies the account's distance unit to the preferences, where the formatters read it. */
+export function useAccountDistanceUnit(): void {
+  const { preferences, services } = useRuntime();
+  const profile = useProfile();
+  const distanceUnit = profile && (profile.distanceUnit ?? 'km');
+  useEffect(() => {
+    if (distanceUnit)
+      preferences.update({ distanceUnit }).catch(services.crashReporter.recordError);
+  }, [distanceUnit, preferences, services]);
 }

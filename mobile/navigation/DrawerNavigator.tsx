@@ -1,8 +1,12 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useColors } from '@/components/useColors';
+import { useInterruptedDraft } from '@/hooks/useEntryDrafts';
+import { usePhotoCleanup } from '@/hooks/usePhotos';
+import { useAccountDistanceUnit } from '@/hooks/useProfile';
 import { ArchiveScreen } from '@/screens/archive/ArchiveScreen';
 import { OfficesScreen } from '@/screens/offices/OfficesScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
@@ -19,7 +23,11 @@ const Drawer = createDrawerNavigator<DrawerParamList>();
 export function DrawerNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
+  useAccountDistanceUnit();
   const width = Math.min(useWindowDimensions().width * 0.8, 360);
+  const navigation = useNavigation();
+  useInterruptedDraft((entryId) => navigation.navigate('EntryEditor', { entryId }));
+  usePhotoCleanup();
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}

@@ -53,3 +53,13 @@ export function convertToKm(distance: number, unit: DistanceUnit): number {
 export function convertFromKm(km: number, unit: DistanceUnit): number {
   return unit === 'mi' ? km / KM_PER_MILE : km;
 }
+
+/** Adds each destination's estimated driving km from `origin`, and sorts nearest first. */
+export function sortByDistance<Destination extends Position>(
+  destinations: readonly Destination[],
+  origin: Position,
+): (Destination & { km: number })[] {
+  return destinations
+    .map((destination) => ({ ...destination, km: estimateDrivingKm(origin, destination) }))
+    .sort((a, b) => a.km - b.km);
+}

@@ -1,8 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ListCard } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { getTradeName } from '@/constants/catalog';
+import { useAutomaticHoursMode } from '@/hooks/useAutomaticHours';
+import { useProfile } from '@/hooks/useProfile';
+import { useLocale } from '@/i18n/useLocale';
+import type { Profile } from '@/lib/api/generated';
+import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
+
+import { DataDownloadRow } from './DataDownloadRow';
+import { DisplaySettingsCard } from './DisplaySettingsCard';
+import { SessionCard } from './SessionCard';
+import { WorkSettingsCard } from './WorkSettingsCard';
+
+function SettingsSections({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const automaticHoursMode = useAutomaticHoursMode();
+  const profileDetails = [profile.name, getTradeName(profile.trade ?? '', locale)];
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="user"
+          title={t('profile.title')}
+          subtitle={profileDetails.filter(Boolean).join(' · ')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon="zap"
+          title={t('automaticHours.title')}
+          subtitle={t(`settings.automaticHoursMode.${automaticHoursMode}`)}
+          onPress={() => navigation.navigate('AutomaticHours')}
+        />
+        <ListRow
+          icon="bell"
+          title={t('reminders.title')}
+          subtitle={t('settings.remindersHint')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </ListCard>
+      <ConnectionBanner />
+      <SectionHeader title={t('settings.workSection')} />
+      <WorkSettingsCard profile={profile} />
+      <SectionHeader title={t('settings.displaySection')} />
+      <DisplaySettingsCard />
+      <SectionHeader title={t('settings.dataSection')} />
+      <ListCard>
+        <ListRow
+          icon="lock"
+          tone="neutral"
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <DataDownloadRow />
+        <ListRow
+          icon="info"
+          tone="neutral"
+          title={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListCard>
+      <SectionHeader title={t('settings.accountSection')} />
+      <SessionCard />
+    </>
+  );
+}
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  return <Screen leading="menu" title={t('navigation.settings')} />;
+  const profile = useProfile();
+  return (
+    <Screen hasOverlap leading="menu" title={t('navigation.settings')} subtitle={profile?.email}>
+      {profile ? <SettingsSections profile={profile} /> : <Skeleton />}
+    </Screen>
+  );
 }

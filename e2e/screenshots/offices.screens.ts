@@ -1,0 +1,16 @@
+import { captureScreen } from '../support/captureScreen';
+import { openDrawerScreen } from '../support/drawer';
+import { test } from '../support/fixtures';
+
+test('nearest office', async ({ account, phone, page }) => {
+  await phone.setPermissions({ location: 'denied' });
+  await phone.signIn(account);
+  await openDrawerScreen(page, 'Nearest office');
+  await page.getByText('Montréal office').waitFor();
+  await captureScreen(phone, 'offices/denied');
+
+  await phone.setPosition({ lat: 46.2, lng: -72.7 });
+  await phone.setPermissions({ location: 'granted' });
+  await page.getByRole('heading', { name: /Mauricie/ }).waitFor();
+  await captureScreen(phone, 'offices/filled', { variants: true });
+});
