@@ -23,13 +23,17 @@ export function useConfirmDiscard() {
  * Asks before a stack screen with unsaved edits is left. Call `allowLeaving` after a save or a
  * delete and before navigating, since `isDirty` only changes on the next render.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

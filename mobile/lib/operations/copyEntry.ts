@@ -1,0 +1,39 @@
+import { getDateRestriction } from '../domain/editWindow';
+import { RuleViolation, type Violation } from '../domain/RuleViolation';
+import { buildEntry, type EntryInput } from './buildEntry';
+import type { Edit } from './edit';
+import { writeEntry } from './entries';
+
+export type CopySource = Pick<EntryInput, 'siteId' | 'start' | 'end' | 'breakMin' | 'km'>;
+
+function createCopyInput(edit: Edit, source: CopySource, date: string): EntryInput {
+  const { siteId, start, end, breakMin, km } = source;
+  return { id: edit.createUuid(), siteId, date, start, end, breakMin, km };
+}
+
+/** Why `source` cannot be copied to `date`, or null if it can. Writes nothing. */
+export async function findCopyViolation(
+  edit: Edit,
+  source: CopySource,
+  date: string,
+): Promise<Violation | null> {
+  const restriction = getDateRestriction(date, edit);
+  if (restriction) return { code: 'read_only', restriction };
+  try {
+    await buildEntry(edit, createCopyInput(edit, source, date));
+    return null;
+  } catch (error) {
+    if (error instanceof RuleViolation) return error.violation;
+    throw error;
+  }
+}
+
+/** Copies the site, times, break and km as manual entries. Returns the dates that it skipped. */
+export async function copyEntry(edit: Edit, source: CopySource, dates: string[]) {
+  const skippedDates: string[] = [];
+  for (const date of dates) {
+    if (await findCopyViolation(edit, source, date)) skippedDates.push(date);
+    else await writeEntry(edit, createCopyInput(edit, source, date));
+  }
+  return skippedDates;
+}

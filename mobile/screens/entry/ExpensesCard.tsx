@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Divider, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/hooks/useRuntime';
+import type { Expense } from '@/lib/api/generated';
+import { createExpenseValues } from '@/lib/domain/expenseForm';
+import { LIMITS } from '@/lib/domain/limits';
+import { sumBy } from '@/lib/domain/totals';
+
+import { EXPENSE_ICONS } from './expenseCategories';
+import type { EntryEditor } from './useEntryEditor';
+
+const NOTE_PREVIEW_LENGTH = 80;
+
+function shortenNote(note: string): string {
+  const characters = [...note];
+  if (characters.length <= NOTE_PREVIEW_LENGTH) return note;
+  return `${characters.slice(0, NOTE_PREVIEW_LENGTH).join('')}…`;
+}
+
+export function ExpensesCard({ editor }: { editor: EntryEditor }) {
+  const { isReadOnly, expenseEditor } = editor;
+  const { expenses } = editor.values;
+  const { t } = useTranslation();
+  const { createUuid } = useServices();
+  const { formatMoney, formatMoneyInput } = useFormat();
+  if (isReadOnly && expenses.length === 0) return null;
+  const isFull = expenses.length >= LIMITS.expensesPerEntry;
+  const addAction = {
+    label: t('common.add'),
+    accessibilityLabel: t('entry.expenses.add'),
+    onPress: () => expenseEditor.open(createExpenseValues(createUuid())),
+  };
+
+  function openExpense({ id, category, amountCents, note, photoId }: Expense) {
+    const amount = formatMoneyInput(amountCents);
+    expenseEditor.open({ id, category, amount, note, photoId: photoId ?? null });
+  }
+
+  return (
+    <Card>
+      <SectionHeader
+        isInCard
+        title={t('entry.expenses.title')}
+        action={isReadOnly || isFull ? undefined : addAction}
+      />
+      {expenses.length === 0 && <Text variant="caption">{t('entry.expenses.empty')}</Text>}
+      {expenses.map((expense) => (
+        <ListRow
+          key={expense.id}
+          isCompact
+          icon={EXPENSE_ICONS[expense.category]}
+          tone="neutral"
+          title={t(`common.expenseCategory.${expense.category}`)}
+          subtitle={[shortenNote(expense.note), expense.photoId && t('entry.expenses.hasReceipt')]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<Text variant="label">{formatMoney(expense.amountCents)}</Text>}
+          onPress={() => openExpense(expense)}
+        />
+      ))}
+      {expenses.length > 1 && (
+        <>
+          <Divider />
+          <Row gap="md" justifyContent="space-between">
+            <Text variant="label">{t('entry.expenses.total')}</Text>
+            <Text variant="label" weight="bold">
+              {formatMoney(sumBy(expenses, ({ amountCents }) => amountCents))}
+            </Text>
+          </Row>
+        </>
+      )}
+      {isFull && !isReadOnly && (
+        <Text variant="caption">
+          {t('entry.expenses.limit', { limit: LIMITS.expensesPerEntry })}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/ConfirmDialog';
+import { useToast } from '@/components/Toast';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useDeleteEntry, useSubmitEntry } from '@/hooks/useEntryEditing';
+import { useFormat } from '@/hooks/useFormat';
+import { useViolationMessage } from '@/hooks/useViolationMessage';
+import { getValidationMessage } from '@/i18n/errorMessages';
+import { type EntryFormOutput, toEntryInput } from '@/lib/domain/entryForm';
+import type { EntryRecord } from '@/lib/domain/records';
+import { RuleViolation } from '@/lib/domain/RuleViolation';
+import { getEntryHours } from '@/lib/domain/totals';
+
+import type { EntryEditor } from './useEntryEditor';
+
+/** The actions that end an edit. Each leaves the screen on success and keeps the form on failure. */
+export function useEntryActions(editor: EntryEditor) {
+  const { base, form, stored, isChanged, autosave, attachment } = editor;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const { formatDate, formatHours, formatWeekday } = useFormat();
+  const { describeError } = useViolationMessage();
+  const submission = useSubmitEntry();
+  const deletion = useDeleteEntry();
+  const isLeaving = useRef(false);
+  /** The copy dates of a save that was refused because the stored entry had changed. */
+  const [refusedCopyDates, setRefusedCopyDates] = useState<string[] | null>(null);
+  const { allowLeaving } = useDiscardGuard(isChanged || attachment.isImporting, () => {
+    autosave.discardDraft().catch(toast.showError);
+  });
+
+  async function leaveAfter(action: () => Promise<unknown>, copyDates: string[] = []) {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    try {
+      await action();
+      allowLeaving();
+      navigation.goBack();
+    } catch (error) {
+      isLeaving.current = false;
+      const hasChanged = error instanceof RuleViolation && error.violation.code === 'entry_changed';
+      if (hasChanged) setRefusedCopyDates(copyDates);
+      else toast.showError(describeError(error));
+    }
+  }
+
+  function announceSave(entry: EntryRecord, copyDates: string[], skippedDates: string[]) {
+    if (skippedDates.length > 0) {
+      const days = skippedDates.map((date) => formatWeekday(date)).join(', ');
+      return toast.showError(t('entry.copy.skipped', { days }));
+    }
+    const figures = { hours: formatHours(getEntryHours(entry)), date: formatDate(entry.date) };
+    const count = copyDates.length;
+    toast.showSuccess(count > 0 ? t('entry.copy.done', { count }) : t('entry.saved', figures));
+  }
+
+  function submit(replacedVersion: EntryRecord | null, copyDates: string[]) {
+    const write = async (output: EntryFormOutput) => {
+      const { entry, skippedDates } = await submission.mutateAsync({
+        input: toEntryInput(base, output),
+        baseVersion: base.version,
+        replacedVersion,
+        // Saving a rejected entry sends it again.
+        isChanged: isChanged || stored?.entry.syncState === 'rejected',
+        copyDates,
+      });
+      announceSave(entry, copyDates, skippedDates);
+    };
+    return form.handleSubmit(
+      (output) => leaveAfter(() => autosave.stopAfter(() => write(output)), copyDates),
+      (errors) => toast.showError(getValidationMessage(t, Object.values(errors)[0]?.message)),
+    )();
+  }
+
+  async function deleteEntry() {
+    if (!stored) return;
+    const hours = formatHours(getEntryHours(stored.entry));
+    const isConfirmed = await confirm({
+      icon: 'trash-2',
+      isDestructive: true,
+      title: t('entry.delete.title'),
+      message: t('entry.delete.message', { hours, site: stored.entry.siteName }),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isConfirmed) return;
+    await leaveAfter(async () => {
+      await autosave.stopAfter(() => deletion.mutateAsync(base.entryId));
+      toast.showSuccess(t('entry.delete.done'));
+    });
+  }
+
+  function chooseVersion(choice: 'local' | 'remote') {
+    setRefusedCopyDates(null);
+    if (choice === 'local') void submit(stored?.base.version ?? null, refusedCopyDates ?? []);
+    else if (stored) editor.loadBase(stored.base);
+    else void leaveAfter(autosave.discardDraft);
+  }
+
+  return {
+    isSaving: submission.isPending,
+    isChoosingVersion: refusedCopyDates !== null,
+    save: (copyDates: string[]) => submit(base.version, copyDates),
+    deleteEntry,
+    finishLater: () => leaveAfter(autosave.deferDraft),
+    chooseVersion,
+    cancelVersionChoice: () => setRefusedCopyDates(null),
+  };
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useDraftAutosave } from '@/hooks/useEntryDrafts';
+import { useDateRestriction, useStoredEntry } from '@/hooks/useEntryEditing';
+import { type EntryPreview, useEntryPreview } from '@/hooks/useEntryPreview';
+import {
+  distanceSchema,
+  type EntryBase,
+  type EntryDraft,
+  entryFormSchema,
+  type EntryFormValues,
+  toShiftInput,
+} from '@/lib/domain/entryForm';
+import { hasSameEnteredContent } from '@/lib/domain/entryMerge';
+import { isExpenseChanged } from '@/lib/domain/expenseForm';
+
+import { useExpenseEditor } from './useExpenseEditor';
+import { usePhotoAttachment } from './usePhotoAttachment';
+
+/** The editor's form, and everything that follows from it and from the stored entry. */
+export function useEntryEditor(initialDraft: EntryDraft) {
+  const [base, setBase] = useState(initialDraft.base);
+  const form = useForm({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: initialDraft.values,
+    mode: 'onChange',
+  });
+  const values = useWatch({ control: form.control }) as EntryFormValues;
+  const expenseEditor = useExpenseEditor(initialDraft.openExpense);
+  const isChanged = !isEqual(values, base.values);
+
+  const storedQuery = useStoredEntry(base.entryId);
+  const stored = storedQuery.data;
+  const dateRestriction = useDateRestriction(values.date);
+  const isDateMoved = values.date !== stored?.entry.date;
+  const restriction = stored?.restriction ?? (isDateMoved ? dateRestriction : null);
+  const isReadOnly = restriction !== null;
+
+  const openExpense = expenseEditor.isOpen ? expenseEditor.values : null;
+  const listedExpense = values.expenses.find(({ id }) => id === openExpense?.id);
+  const hasDraft = isChanged || (!!openExpense && isExpenseChanged(openExpense, listedExpense));
+  const autosave = useDraftAutosave({ base, values, openExpense }, hasDraft);
+  const attachment = usePhotoAttachment(base.entryId, autosave.runPicker);
+
+  const enteredKm = distanceSchema.safeParse(values.distance).data ?? null;
+  const shiftInput = values.siteId ? toShiftInput(base, values, enteredKm) : null;
+  const livePreview = useEntryPreview(shiftInput);
+  // An untouched entry shows its stored hours, which another time zone could compute differently.
+  const isShownAsStored = stored && !isChanged && !stored.entry.isOverlapping;
+  const preview: EntryPreview | undefined = isShownAsStored
+    ? { entry: stored.entry, violation: null }
+    : livePreview;
+
+  function loadBase(newBase: EntryBase) {
+    setBase(newBase);
+    form.reset(newBase.values);
+  }
+
+  const isOutdated = !!stored && !hasSameEnteredContent(base.version, stored.base.version);
+  const shouldFollow = isOutdated && base.version !== null && !hasDraft && !attachment.isImporting;
+  const followStoredEntry = useEffectEvent(() => stored && loadBase(stored.base));
+  useEffect(() => {
+    if (shouldFollow) followStoredEntry();
+  }, [shouldFollow, stored]);
+
+  return {
+    base,
+    form,
+    values,
+    isChanged,
+    /** Undefined until it is read. */
+    stored,
+    storedQuery,
+    restriction,
+    isReadOnly,
+    shiftInput,
+    preview,
+    expenseEditor,
+    autosave,
+    attachment,
+    loadBase,
+  };
+}
+
+export type EntryEditor = ReturnType<typeof useEntryEditor>;

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { DividedList } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useDateRestriction } from '@/hooks/useEntryEditing';
+import { useFormat } from '@/hooks/useFormat';
+import type { WeekEntry } from '@/hooks/useWeekLog';
+
+import { WeekEntryRow } from './WeekEntryRow';
+
+interface DayRowProps {
+  date: string;
+  isToday: boolean;
+  entries: WeekEntry[];
+  onAdd: () => void;
+  onOpen: (entry: WeekEntry) => void;
+}
+
+export function DayRow({ date, isToday, entries, onAdd, onOpen }: DayRowProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatWeekday } = useFormat();
+  const isEditable = useDateRestriction(date) === null;
+  const color = isToday ? 'primary' : undefined;
+  return (
+    <Row gap="md" alignItems="flex-start">
+      <Column minWidth={40} minHeight={64} alignItems="center" justifyContent="center">
+        <Text variant="caption" color={color} maxScale={1.3}>
+          {formatWeekday(date, 'short')}
+        </Text>
+        <Text variant="value" color={color}>
+          {Number(date.slice(8))}
+        </Text>
+      </Column>
+      <Column flex={1}>
+        {entries.length === 0 && (
+          <Row gap="md" minHeight={64}>
+            <Text variant="caption" flex={1}>
+              {t('week.noHours')}
+            </Text>
+            {isEditable && (
+              <IconButton
+                icon="plus"
+                label={t('week.addHoursOn', { date: formatDate(date, 'long') })}
+                onPress={onAdd}
+              />
+            )}
+          </Row>
+        )}
+        <DividedList>
+          {entries.map((entry) => (
+            <WeekEntryRow key={entry.id} entry={entry} onPress={() => onOpen(entry)} />
+          ))}
+        </DividedList>
+      </Column>
+    </Row>
+  );
+}
