@@ -7,8 +7,7 @@ import type { DatabaseFiles, SqlValue } from '@/lib/services/types';
 
 import { createTemporaryDirectory, registerCleanup } from './cleanup';
 
-function queryRows(database: SqliteDatabase.Database, sql: string, parameters: SqlValue[]) {
-  const statement = database.prepare(sql);
+function queryRows(statement: SqliteDatabase.Statement, parameters: SqlValue[]) {
   if (statement.reader) return statement.raw().all(parameters) as SqlValue[][];
   statement.run(parameters);
   return [];
@@ -28,10 +27,14 @@ export class TestDatabaseFiles implements DatabaseFiles {
   async open(userId: string) {
     const database = new SqliteDatabase(this.getPath(userId));
     this.openedDatabases.push(database);
+    const statements = new Map<string, SqliteDatabase.Statement>();
     return {
       query: async (sql: string, parameters: SqlValue[]) => {
         if (database.open) this.onStatement(sql);
-        return queryRows(database, sql, parameters);
+        const statement = statements.get(sql) ?? database.prepare(sql);
+        // A pragma can take effect when it is prepared, so it is never reused.
+        if (!sql.startsWith('pragma')) statements.set(sql, statement);
+        return queryRows(statement, parameters);
       },
       close: async () => void database.close(),
     };

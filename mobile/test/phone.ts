@@ -122,6 +122,12 @@ export async function syncPhones(...phones: Phone[]): Promise<void> {
   for (const phone of [...phones, ...phones]) await phone.goOnline();
 }
 
+/** Leaves the phones with the same records and no connection. */
+export async function syncAndDisconnect(...phones: Phone[]): Promise<void> {
+  await syncPhones(...phones);
+  for (const phone of phones) await phone.goOffline();
+}
+
 /** A signed-in phone with a complete profile and no server. */
 export async function createOfflinePhone(profileFields: ProfileFields = {}): Promise<Phone> {
   const phone = new Phone(createTestServices());

@@ -1,9 +1,10 @@
 import { listChanges, RecordType } from '@/lib/api/generated';
 import type { Db } from '@/lib/db/database';
+import { listOutboxItems } from '@/lib/db/outboxRepository';
 import { RECORD_TABLES } from '@/lib/db/recordRepository';
 import type { RecordContent } from '@/lib/domain/records';
 
-import type { Phone } from './phone';
+import { type Phone, syncPhones } from './phone';
 
 /** Records that are not deleted, by "<type> <id>". */
 export type Records = Record<string, RecordContent>;
@@ -31,4 +32,11 @@ export async function expectCopiesToMatch(...phones: Phone[]): Promise<void> {
   for (const phone of phones) {
     expect(await phone.read(readLocalRecords)).toEqual(await fetchServerRecords(phone));
   }
+}
+
+/** Connects and syncs the phones, then expects empty outboxes and identical copies. */
+export async function expectFullySynced(...phones: Phone[]): Promise<void> {
+  await syncPhones(...phones);
+  for (const phone of phones) expect(await phone.read(listOutboxItems)).toEqual([]);
+  await expectCopiesToMatch(...phones);
 }

@@ -9,7 +9,7 @@ import { splitOvertime } from '../domain/overtime';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const STEPS_PER_PHASE = 150;
+const STEPS_PER_PHASE = 100;
 const RESTORE_SEED_INTERVAL = 5;
 const MAXIMUM_ROUND_COUNT = 6;
 

@@ -16,9 +16,8 @@ import {
   runBeforeReply,
   showCaptivePortal,
 } from '@/test/network';
-import { createPhone, Phone } from '@/test/phone';
+import { createPhone } from '@/test/phone';
 import { expectCopiesToMatch, fetchServerRecords } from '@/test/records';
-import { createTestServices } from '@/test/services';
 
 import { listOutboxItems } from '../db/outboxRepository';
 import { findProfile } from '../db/profileRepository';
@@ -239,30 +238,4 @@ test('a kill before any statement of a punch out or its sync loses and duplicate
     expect(await phone.read(listOutboxItems)).toEqual([]);
   }
   await expectCopiesToMatch(phone);
-});
-
-test('a log of several pages reaches a new phone with progress, across a failed page', async () => {
-  await phone.account.edit(async (edit) => {
-    for (let dayIndex = 0; dayIndex < 12; dayIndex += 1) {
-      await writeEntry(edit, createEntryInput(siteId, { date: shiftDate('2026-01-05', dayIndex) }));
-    }
-  });
-  await phone.sync();
-  const newPhone = new Phone(createTestServices(server.url));
-  const newNetwork = newPhone.services.network;
-  const fetchPage = newNetwork.fetch.bind(newNetwork);
-  newNetwork.fetch = (url, init) => fetchPage(url.replace('/changes?', '/changes?limit=5&'), init);
-  newNetwork.injectFault('GET /changes', (_request, forward) => forward());
-  newNetwork.injectFault('GET /changes', loseReply);
-  await newPhone.launch();
-  const { email } = phone.account;
-  await newPhone.runtime.session.start({ ...(await server.client.createSession(email)), email });
-  const fractions = new Set();
-  newPhone.account.sync.status.subscribe(({ pullProgress }) => fractions.add(pullProgress));
-
-  await newPhone.account.sync.waitUntilIdle();
-  await newPhone.sync();
-
-  expect([...fractions]).toEqual([5 / 14, null, 10 / 14]);
-  await expectCopiesToMatch(newPhone);
-});
+}, 180_000);

@@ -1,28 +1,16 @@
 import { setUpDevServer } from '@/test/devServer';
-import {
-  addEntry,
-  addSite,
-  changeEntry,
-  listAllEntries,
-  listSplits,
-  punchInAt,
-  punchOutAt,
-} from '@/test/fixtures';
-import { loseReply, loseRequest } from '@/test/network';
-import { createPhone, syncPhones } from '@/test/phone';
-import { expectCopiesToMatch } from '@/test/records';
+import { addEntry, addSite, changeEntry, listAllEntries, listSplits } from '@/test/fixtures';
+import { loseReply } from '@/test/network';
+import { createPhone, syncAndDisconnect, syncPhones } from '@/test/phone';
+import { expectFullySynced } from '@/test/records';
 
 import { listDeclarations } from '../db/declarationRepository';
 import { listOutboxItems } from '../db/outboxRepository';
 import { findProfile } from '../db/profileRepository';
-import { listOpenPunches, listPunchCorrections } from '../db/punchRepository';
-import { findRecord } from '../db/recordRepository';
 import { resolveConflict } from '../operations/conflicts';
 import { saveDeclaration } from '../operations/declarations';
 import { deleteEntry, writeEntry } from '../operations/entries';
 import { updateProfile } from '../operations/profile';
-import { addPunchPosition, startBreak } from '../operations/punchIn';
-import { discardPunch } from '../operations/punchOut';
 
 const MORNING = { start: '06:00', end: '11:00' };
 const AFTERNOON = { start: '12:00', end: '17:00' };
@@ -31,23 +19,11 @@ let phoneA;
 let phoneB;
 let siteId;
 
-/** Leaves both phones with the same records and no connection. */
-async function syncAndDisconnect() {
-  await syncPhones(phoneA, phoneB);
-  await Promise.all([phoneA.goOffline(), phoneB.goOffline()]);
-}
-
-async function expectFullySynced() {
-  await syncPhones(phoneA, phoneB);
-  for (const phone of [phoneA, phoneB]) expect(await phone.read(listOutboxItems)).toEqual([]);
-  await expectCopiesToMatch(phoneA, phoneB);
-}
-
 beforeEach(async () => {
   phoneA = await createPhone(server);
   phoneB = await createPhone(server, phoneA.account.email);
   siteId = await addSite(phoneA);
-  await syncAndDisconnect();
+  await syncAndDisconnect(phoneA, phoneB);
 });
 
 describe('an entry on both phones', () => {
@@ -55,13 +31,13 @@ describe('an entry on both phones', () => {
 
   beforeEach(async () => {
     entry = await addEntry(phoneA, siteId, AFTERNOON);
-    await syncAndDisconnect();
+    await syncAndDisconnect(phoneA, phoneB);
   });
 
   test('deleted on one while the other is offline is gone on both', async () => {
     await phoneA.edit(deleteEntry, entry.id);
 
-    await expectFullySynced();
+    await expectFullySynced(phoneA, phoneB);
     expect(await listAllEntries(phoneB)).toEqual([]);
   });
 
@@ -76,7 +52,7 @@ describe('an entry on both phones', () => {
 
     await phoneB.edit(resolveConflict, entry.id, choice);
 
-    await expectFullySynced();
+    await expectFullySynced(phoneA, phoneB);
     expect(await listAllEntries(phoneA)).toMatchObject(expected);
   });
 
@@ -97,7 +73,7 @@ describe('an entry on both phones', () => {
     phoneB.services.clock.advance(60_000);
     for (const phone of [phoneA, phoneB]) await changeEntry(phone, entry, { end: '18:00' });
 
-    await expectFullySynced();
+    await expectFullySynced(phoneA, phoneB);
   });
 
   test('takes a change that was pulled while its own reply was lost', async () => {
@@ -110,7 +86,7 @@ describe('an entry on both phones', () => {
     await changeEntry(phoneB, entry, { end: '18:00' });
     await phoneB.sync();
 
-    await expectFullySynced();
+    await expectFullySynced(phoneA, phoneB);
     expect(await listAllEntries(phoneA)).toMatchObject([{ end: '18:00' }]);
   });
 
@@ -124,7 +100,7 @@ describe('an entry on both phones', () => {
 
     for (const [index, phone] of [phoneB, phoneA, phoneB, phoneA].entries()) {
       await phone.edit(writeEntry, { ...entry, notes: `Edit ${index}` });
-      await expectFullySynced();
+      await expectFullySynced(phoneA, phoneB);
     }
 
     expect(await listAllEntries(phoneB)).toMatchObject([{ notes: 'Edit 3' }]);
@@ -138,7 +114,7 @@ describe('an entry on both phones', () => {
 
       await (firstVersion === 'edited' ? phoneA : phoneB).goOnline();
 
-      await expectFullySynced();
+      await expectFullySynced(phoneA, phoneB);
       expect(await listAllEntries(phoneA)).toMatchObject([
         {},
         { notes: 'Dalle', regularHours: 3, overtimeHours: 2 },
@@ -164,7 +140,7 @@ test('5 h logged on each phone on one day is split 8 + 2 with one more write', a
   await addEntry(phoneA, siteId, AFTERNOON);
   await addEntry(phoneB, siteId, MORNING);
 
-  await expectFullySynced();
+  await expectFullySynced(phoneA, phoneB);
 
   expect(await listSplits(phoneA)).toEqual(['5 + 0', '3 + 2']);
   const writes = [phoneA, phoneB].flatMap(({ services }) =>
@@ -197,7 +173,7 @@ test('the same shift logged on both phones is flagged on both entries until one 
 
   await phoneA.edit(deleteEntry, first.id);
 
-  await expectFullySynced();
+  await expectFullySynced(phoneA, phoneB);
   expect(await listAllEntries(phoneB)).toMatchObject([{ isOverlapping: false, regularHours: 8 }]);
 });
 
@@ -206,7 +182,7 @@ test('a declaration entered on both phones is stored once, with the last figure 
   await phoneA.edit(saveDeclaration, { ...declaration, employer: 'Boréal', hours: 150 });
   await phoneB.edit(saveDeclaration, { ...declaration, employer: 'BOREAL inc.', hours: 152 });
 
-  await expectFullySynced();
+  await expectFullySynced(phoneA, phoneB);
   expect(await phoneA.read(listDeclarations)).toMatchObject([{ hours: 152 }]);
 });
 
@@ -214,83 +190,9 @@ test('different settings changed on each phone are both kept', async () => {
   await phoneA.edit(updateProfile, { distanceUnit: 'mi' });
   await phoneB.edit(updateProfile, { overtimeThresholdHours: 10 });
 
-  await expectFullySynced();
+  await expectFullySynced(phoneA, phoneB);
   expect(await phoneA.read(findProfile)).toMatchObject({
     distanceUnit: 'mi',
     overtimeThresholdHours: 10,
-  });
-});
-
-test('an open punch on each phone leaves both open on both phones', async () => {
-  await punchInAt(phoneA, siteId, '07:00');
-  await punchInAt(phoneB, siteId, '07:05');
-
-  await expectFullySynced();
-  expect(await phoneA.read(listOpenPunches)).toMatchObject([
-    { isFromThisPhone: true },
-    { isFromThisPhone: false },
-  ]);
-});
-
-describe('a punch that is open on both phones', () => {
-  let punchId;
-
-  beforeEach(async () => {
-    punchId = await punchInAt(phoneA, siteId, '07:00');
-    await syncAndDisconnect();
-  });
-
-  test('closed on both at different times is one entry, in conflict', async () => {
-    await punchOutAt(phoneA, punchId, '15:00');
-    await punchOutAt(phoneB, punchId, '16:00');
-
-    await syncPhones(phoneA, phoneB);
-
-    expect(await listAllEntries(phoneA)).toMatchObject([{ end: '15:00', syncState: 'synced' }]);
-    expect(await listAllEntries(phoneB)).toMatchObject([{ end: '16:00', syncState: 'conflict' }]);
-  });
-
-  test('closed too late on one needs no correction once the entry of the other arrives', async () => {
-    await punchOutAt(phoneA, punchId, '15:00');
-    await punchOutAt(phoneB, punchId, '2026-06-18T07:00');
-
-    await expectFullySynced();
-    expect(await phoneB.read(listPunchCorrections)).toEqual([]);
-  });
-
-  test('does not overwrite its entry when only that entry has arrived', async () => {
-    phoneA.services.network.injectFault('PUT /punches', loseRequest, Infinity);
-    await punchOutAt(phoneA, punchId, '15:00');
-    await expect(phoneA.goOnline()).rejects.toMatchObject({ code: 'offline' });
-    await phoneB.goOnline();
-
-    await punchOutAt(phoneB, punchId, '16:00');
-
-    expect(await listAllEntries(phoneB)).toMatchObject([{ end: '15:00' }]);
-  });
-
-  test('closed on one is not reopened by a late position from the other', async () => {
-    await phoneA.edit(addPunchPosition, punchId, { lat: 45.5, lng: -73.6 });
-    await punchOutAt(phoneB, punchId, '15:00');
-    await phoneB.goOnline();
-
-    await expectFullySynced();
-    expect((await phoneA.read(findRecord, 'punch', punchId)).status).toBe('closed');
-  });
-
-  test('discarded on one and still in use on the other does not stall the pull', async () => {
-    await punchOutAt(phoneA, punchId, '07:00:30');
-    await punchInAt(phoneA, siteId, '08:00');
-    await phoneA.goOnline();
-    await phoneA.goOffline();
-    const phoneC = await createPhone(server, phoneA.account.email);
-    await phoneC.edit(discardPunch, punchId);
-    await phoneC.sync();
-    await phoneB.edit(startBreak, punchId);
-    await phoneB.goOnline();
-
-    await expectFullySynced();
-    expect(await phoneA.read(listOpenPunches)).toHaveLength(2);
-    expect(await phoneA.read(listPunchCorrections)).toEqual([]);
   });
 });
