@@ -7,6 +7,7 @@ import { capitalizeText, createDateFormatter } from '@/i18n/formatDates';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useLocale } from '@/i18n/useLocale';
 import { isInRange, listWeekDates } from '@/lib/domain/dates';
+import { shiftPeriod } from '@/lib/domain/periods';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -18,6 +19,7 @@ export interface CalendarBounds {
   today: string;
   minDate?: string;
   maxDate?: string;
+  hasYearButtons?: boolean;
 }
 
 interface MonthCalendarProps extends CalendarBounds {
@@ -79,12 +81,21 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { formatPeriod, formatWeekday } = useDateFormat();
   const period = month.toString('yyyy-MM');
-  const { minDate, maxDate } = useContext(SelectionContext) ?? {};
+  const { minDate, maxDate, hasYearButtons } = useContext(SelectionContext) ?? {};
   const isFirstMonth = !!minDate && period <= minDate.slice(0, 7);
   const isLastMonth = !!maxDate && period >= maxDate.slice(0, 7);
   return (
     <Column gap="sm" paddingBottom="xs">
       <Row gap="xs" paddingHorizontal="md">
+        {hasYearButtons && (
+          <IconButton
+            tone="neutral"
+            icon="chevrons-left"
+            label={t('common.calendar.previousYear')}
+            isDisabled={!!minDate && shiftPeriod(period, -12) < minDate.slice(0, 7)}
+            onPress={() => addMonth(-12)}
+          />
+        )}
         <IconButton
           tone="neutral"
           icon="chevron-left"
@@ -102,6 +113,15 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
           isDisabled={isLastMonth}
           onPress={() => addMonth(1)}
         />
+        {hasYearButtons && (
+          <IconButton
+            tone="neutral"
+            icon="chevrons-right"
+            label={t('common.calendar.nextYear')}
+            isDisabled={!!maxDate && shiftPeriod(period, 12) > maxDate.slice(0, 7)}
+            onPress={() => addMonth(12)}
+          />
+        )}
       </Row>
       <Row aria-hidden>
         {SAMPLE_WEEK.map((date) => (

@@ -13,7 +13,7 @@ export type TabParamList = {
 
 export type DrawerParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Reports: undefined;
+  Reports: { year: number } | undefined;
   Year: undefined;
   Archive: undefined;
   Offices: undefined;

@@ -24,6 +24,8 @@ export const common = {
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
     chooseStart: 'Tap the first day',
     chooseEnd: 'Tap the last day',
     confirmRange: 'Use these dates',

@@ -26,6 +26,8 @@ export const common: typeof english = {
   calendar: {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
+    previousYear: 'Année précédente',
+    nextYear: 'Année suivante',
     chooseStart: 'Touchez le premier jour',
     chooseEnd: 'Touchez le dernier jour',
     confirmRange: 'Utiliser ces dates',
