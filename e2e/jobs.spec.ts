@@ -93,6 +93,22 @@ test('acceptance check 9: nothing is sent without a confirmation for today', asy
   await expect(page.getByText('No offers yet')).toBeVisible();
 });
 
+test("the dev panel's offer is emitted by the fake PushChannel", async ({
+  account,
+  page,
+  phone,
+}) => {
+  await subscribe(account, ['push']);
+  await confirmAvailability(account);
+  await phone.setPermissions({ notifications: 'granted' });
+  await openJobs(phone, account);
+  await page.goto(`${page.url()}&panel`);
+  await page.getByRole('button', { name: 'Dev panel' }).click();
+  await page.getByRole('button', { name: 'Publish an offer' }).click();
+
+  await expect(page.getByText('Job offer: Electrician')).toBeVisible();
+});
+
 test('a notification opens its offer, whose contacts are tappable', async ({
   account,
   page,

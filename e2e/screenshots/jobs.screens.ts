@@ -30,7 +30,7 @@ test('job offers', async ({ page, phone, server }) => {
   await publishOffer(server, { employer: LONG_NAME.slice(0, 200), description: '' });
   await phone.emitPushMessages();
   await page.getByText('available until midnight').waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'jobs/available');
+  await captureScreen(phone, 'jobs/available', { variants: true, height: 1300 });
 
   await page.getByRole('button', { name: 'Les Entreprises' }).click();
   await page.getByText('How to apply').waitFor();

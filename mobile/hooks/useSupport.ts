@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { cachedTickets, ticketDraft } from '@/lib/db/ticketRepository';
@@ -27,7 +27,7 @@ export function useTicketFormData() {
   const runtime = useRuntime();
   const account = useAccount();
   return useQuery({
-    queryKey: ['ticketFormData'],
+    queryKey: ['ticketFormData', useId()],
     queryFn: async () => ({
       draft: await account.database.read(ticketDraft.get),
       log: await buildDiagnosticLog(runtime, account, `${Platform.OS} ${Platform.Version}`),

@@ -8,8 +8,7 @@ export const support = {
   status: { open: 'Sent', answered: 'Answered', closed: 'Closed' },
   draft: {
     untitled: 'No subject',
-    notSent: 'Not sent · saved on this phone',
-    label: 'Draft',
+    notSent: 'Draft · not sent yet',
     resume: 'Finish my message',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
@@ -25,7 +24,7 @@ export const support = {
     offline: 'You’re offline. Write now, and send when you’re back online.',
     send: 'Send',
     sent: 'Message sent',
-    failed: 'Not sent. Your message is saved on this phone. {{reason}}',
+    failed: 'Not sent. Your message is saved on this phone.',
   },
   log: {
     attach: 'Attach a diagnostic log',
@@ -40,7 +39,7 @@ export const support = {
     agent: 'Aplomb support',
     waiting: 'We have your message. The answer will come here and by email.',
     closed: 'This request is closed. Write again if you still need help.',
-    writeAgain: 'Write a new message',
+    writeAgain: 'Write again',
     missingTitle: 'This message is no longer listed',
   },
 };

@@ -26,7 +26,7 @@ export const jobs: typeof english = {
   },
   alerts: {
     label: 'Alertes d’emploi',
-    on: 'Désactivez pour arrêter tous les messages',
+    on: 'Désactivez pour ne plus rien recevoir',
     off: 'Activez pour recevoir les offres de votre métier',
     pending: 'En attente · enregistré sur ce téléphone',
     pendingStop: 'En attente · les messages cesseront après l’envoi',

@@ -11,8 +11,7 @@ export const support: typeof english = {
   status: { open: 'Envoyé', answered: 'Répondu', closed: 'Fermé' },
   draft: {
     untitled: 'Sans objet',
-    notSent: 'Non envoyé · enregistré sur ce téléphone',
-    label: 'Brouillon',
+    notSent: 'Brouillon · pas encore envoyé',
     resume: 'Terminer mon message',
     discard: 'Supprimer le brouillon',
     discardTitle: 'Supprimer ce brouillon?',
@@ -28,7 +27,7 @@ export const support: typeof english = {
     offline: 'Vous êtes hors ligne. Écrivez maintenant et envoyez au retour de la connexion.',
     send: 'Envoyer',
     sent: 'Message envoyé',
-    failed: 'Non envoyé. Votre message est enregistré sur ce téléphone. {{reason}}',
+    failed: 'Non envoyé. Votre message est enregistré sur ce téléphone.',
   },
   log: {
     attach: 'Joindre un journal de diagnostic',
@@ -44,7 +43,7 @@ export const support: typeof english = {
     agent: 'Soutien Aplomb',
     waiting: 'Nous avons votre message. La réponse arrivera ici et par courriel.',
     closed: 'Cette demande est fermée. Écrivez-nous de nouveau au besoin.',
-    writeAgain: 'Écrire un nouveau message',
+    writeAgain: 'Écrire de nouveau',
     missingTitle: 'Ce message n’est plus dans la liste',
   },
 };

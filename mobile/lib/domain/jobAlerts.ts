@@ -3,9 +3,7 @@ import { z } from 'zod';
 import type { JobOffer, Subscription, SubscriptionWrite } from '@/lib/api/generated';
 
 import { shiftDate, toLocalDate } from './dates';
-import { createTextSchema } from './fieldSchemas';
-
-const MAXIMUM_PHONE_LENGTH = 30;
+import { profileFormSchema } from './profileForm';
 
 export type SubscriptionChanges = Partial<SubscriptionWrite>;
 
@@ -18,9 +16,8 @@ export type OfferListItem =
   | { type: 'day'; date: string }
   | { type: 'offer'; offer: ReceivedOffer; isFirst: boolean; isLast: boolean };
 
-/** The server decides whether the number is a Canadian one. */
 export const phoneFormSchema = z.object({
-  phone: createTextSchema(MAXIMUM_PHONE_LENGTH).min(1, 'validation.required'),
+  phone: profileFormSchema.in.shape.phone.min(1, 'validation.required'),
 });
 
 export function isAvailableOn(subscription: Subscription, date: string): boolean {

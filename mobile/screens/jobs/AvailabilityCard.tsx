@@ -9,12 +9,12 @@ import { useToast } from '@/components/Toast';
 import { useSetAvailability } from '@/hooks/useOffers';
 import { useToday } from '@/hooks/useToday';
 import { getFailureCode } from '@/lib/api/ApiError';
-import type { Subscription } from '@/lib/api/generated';
+import type { LocalSubscription } from '@/lib/db/subscriptionRepository';
 import { isAvailableOn } from '@/lib/domain/jobAlerts';
 
 import { useAlertSettings } from './useAlertSettings';
 
-export function AvailabilityCard({ subscription }: { subscription: Subscription }) {
+export function AvailabilityCard({ subscription }: { subscription: LocalSubscription }) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
@@ -67,7 +67,7 @@ export function AvailabilityCard({ subscription }: { subscription: Subscription 
           onPress={confirmAvailability}
         />
       )}
-      {isAvailable && !subscription.subscribed && (
+      {isAvailable && !subscription.subscribed && !subscription.isPending && (
         <Banner
           icon="bell-off"
           message={t('jobs.availability.alertsOff')}

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -17,7 +16,6 @@ import { useToast } from '@/components/Toast';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTicketActions, useTicketFormData } from '@/hooks/useSupport';
-import { getErrorMessage } from '@/i18n/errorMessages';
 import { hasDraftText, type TicketDraft, ticketSchema } from '@/lib/domain/ticketDraft';
 
 import { DiagnosticLogCard } from './DiagnosticLogCard';
@@ -39,16 +37,15 @@ function useTicketForm(draft: TicketDraft, log: string) {
     [subscribe, scheduleSave],
   );
 
-  const submit = handleSubmit((values) => {
-    // The failure banner is at the top of the form, which the keyboard may have scrolled away.
-    Keyboard.dismiss();
+  const submit = handleSubmit((values) =>
     send.mutate(values, {
       onSuccess() {
         toast.showSuccess(t('support.form.sent'));
         navigation.goBack();
       },
-    });
-  });
+      onError: toast.showError,
+    }),
+  );
 
   async function discard() {
     const isConfirmed = await confirm({
@@ -64,14 +61,14 @@ function useTicketForm(draft: TicketDraft, log: string) {
     navigation.goBack();
   }
 
-  return { control, submit, discard, isSending: send.isPending, sendError: send.error };
+  return { control, submit, discard, isSending: send.isPending, hasFailed: send.isError };
 }
 
 function TicketForm({ draft, log }: { draft: TicketDraft; log: string }) {
   const { t } = useTranslation();
   const { email } = useAccount();
   const isOnline = useIsOnline();
-  const { control, submit, discard, isSending, sendError } = useTicketForm(draft, log);
+  const { control, submit, discard, isSending, hasFailed } = useTicketForm(draft, log);
   const { field: logField } = useController({ control, name: 'includesLog' });
   const hasText = useWatch({ control, compute: hasDraftText });
   const isDisabled = !hasText || isSending;
@@ -87,11 +84,8 @@ function TicketForm({ draft, log }: { draft: TicketDraft; log: string }) {
         <Button icon="send" label={t('support.form.send')} isLoading={isSending} onPress={submit} />
       }
     >
-      {sendError ? (
-        <Banner
-          tone="danger"
-          message={t('support.form.failed', { reason: getErrorMessage(t, sendError) })}
-        />
+      {hasFailed ? (
+        <Banner tone="danger" message={t('support.form.failed')} />
       ) : (
         !isOnline && <Banner icon="wifi-off" message={t('support.form.offline')} />
       )}

@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
-import { Pill } from '@/components/Pill';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -15,26 +14,32 @@ import type { SupportTicket } from '@/lib/api/generated';
 import { hasDraftText } from '@/lib/domain/ticketDraft';
 import { DownloadBanner } from '@/screens/sync/DownloadBanner';
 
-import { STATUS_TONES, TicketStatusPill } from './TicketStatusPill';
+import { TICKET_STATUS_STYLES } from './ticketStatusStyles';
 
-function TicketHistory({ tickets }: { tickets: SupportTicket[] }) {
+function TicketRow({ ticket }: { ticket: SupportTicket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstant } = useFormat();
+  const status = t(`support.status.${ticket.status}`);
+  const lastMessage = ticket.replies.at(-1) ?? ticket;
+  return (
+    <ListRow
+      {...TICKET_STATUS_STYLES[ticket.status]}
+      title={ticket.subject}
+      subtitle={`${status} · ${formatInstant(lastMessage.createdAt, 'shortWithYear')}`}
+      onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
+    />
+  );
+}
+
+function TicketHistory({ tickets }: { tickets: SupportTicket[] }) {
+  const { t } = useTranslation();
   return (
     <>
       <SectionHeader title={t('support.history')} />
       <ListCard>
         {tickets.map((ticket) => (
-          <ListRow
-            key={ticket.id}
-            icon="message-square"
-            tone={STATUS_TONES[ticket.status]}
-            title={ticket.subject}
-            subtitle={formatInstant((ticket.replies.at(-1) ?? ticket).createdAt, 'shortWithYear')}
-            trailing={<TicketStatusPill status={ticket.status} />}
-            onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
-          />
+          <TicketRow key={ticket.id} ticket={ticket} />
         ))}
       </ListCard>
     </>
@@ -69,7 +74,6 @@ export function SupportScreen() {
             tone="warning"
             title={draft.subject.trim() || t('support.draft.untitled')}
             subtitle={t('support.draft.notSent')}
-            trailing={<Pill tone="warning" label={t('support.draft.label')} />}
             onPress={writeAction.onPress}
           />
         </ListCard>

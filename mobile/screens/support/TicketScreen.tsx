@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { Pill } from '@/components/Pill';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -15,7 +16,7 @@ import type { SupportTicket, TicketReply } from '@/lib/api/generated';
 import type { StackScreenProps } from '@/navigation/routes';
 import { DownloadBanner } from '@/screens/sync/DownloadBanner';
 
-import { TicketStatusPill } from './TicketStatusPill';
+import { TICKET_STATUS_STYLES } from './ticketStatusStyles';
 
 function MessageCard({ message, isReply }: { message: TicketReply; isReply: boolean }) {
   const { t } = useTranslation();
@@ -43,7 +44,10 @@ function Conversation({ ticket }: { ticket: SupportTicket }) {
           {ticket.subject}
         </Text>
         <Row>
-          <TicketStatusPill status={ticket.status} />
+          <Pill
+            {...TICKET_STATUS_STYLES[ticket.status]}
+            label={t(`support.status.${ticket.status}`)}
+          />
         </Row>
       </Card>
       <MessageCard message={ticket} isReply={false} />
