@@ -4,7 +4,9 @@
 -- which is how account export and account removal find it.
 
 CREATE TABLE database_state (
-  epoch TEXT NOT NULL
+  epoch TEXT NOT NULL,
+  -- Added to the sequence of each new write to give its revision. A restore raises it.
+  revision_offset INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 INSERT INTO database_state (epoch) VALUES (lower(hex(randomblob(16))));
 
@@ -47,6 +49,8 @@ CREATE TABLE sign_in_codes (
 -- memory of its mutation id, so that a write appends to one table.
 CREATE TABLE record_revisions (
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  -- Counts the user's writes from 1, without gaps. Cursors hold this value.
+  sequence INTEGER NOT NULL,
   revision INTEGER NOT NULL,
   record_type TEXT NOT NULL,
   record_id TEXT NOT NULL,
@@ -62,7 +66,7 @@ CREATE TABLE record_revisions (
   content TEXT
 ) STRICT;
 CREATE INDEX record_revisions_by_record ON record_revisions (user_id, record_type, record_id, revision);
-CREATE UNIQUE INDEX current_records_by_revision ON record_revisions (user_id, revision) WHERE is_current = 1;
+CREATE UNIQUE INDEX current_records_by_sequence ON record_revisions (user_id, sequence) WHERE is_current = 1;
 CREATE INDEX current_entries_by_date ON record_revisions (user_id, entry_date)
   WHERE is_current = 1 AND entry_date IS NOT NULL;
 

@@ -21,6 +21,7 @@ import (
 	"aplomb/server/internal/mail"
 	"aplomb/server/internal/photo"
 	"aplomb/server/internal/ratelimit"
+	"aplomb/server/internal/sms"
 	"aplomb/server/internal/timesheet"
 	"aplomb/server/internal/userfiles"
 )
@@ -31,18 +32,13 @@ var (
 	defaultCodeRule    = ratelimit.Rule{Burst: 5, Interval: 3 * time.Minute}
 )
 
-// SmsSender delivers text messages.
-type SmsSender interface {
-	Send(ctx context.Context, phoneNumber, text string) error
-}
-
 // Options holds what differs between the entry points.
 type Options struct {
 	Config config.Config
 	Clock  clock.Clock
 	Logger *slog.Logger
 	// SmsSender, if set, replaces the gateway at Config.SMSGatewayURL.
-	SmsSender SmsSender
+	SmsSender sms.SmsSender
 	// AddressRule, if set, replaces the limit on unauthenticated requests per client address.
 	AddressRule ratelimit.Rule
 	// CodeRule, if set, replaces the limit on sign-in codes per email.
@@ -121,7 +117,7 @@ func wireCore(options Options, db *database.DB) (*Core, error) {
 		Files:     files,
 		Queue:     queue,
 		Mailer:    mailer,
-		Auth:      auth.NewService(db, options.Clock, mailer, settings.JWTSecret, cmp.Or(options.CodeRule, defaultCodeRule)),
+		Auth:      auth.NewService(db, options.Clock, mailer, settings, cmp.Or(options.CodeRule, defaultCodeRule)),
 		Accounts:  account.NewService(db, options.Clock, settings.DataDirectory, queue),
 		Timesheet: timesheet.NewService(db, options.Clock),
 		Photos:    photo.NewService(db, options.Clock, files),

@@ -7,6 +7,8 @@ import (
 	"crypto/rand"
 	"crypto/sha256"
 	"encoding/base64"
+	"errors"
+	"path/filepath"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -16,6 +18,7 @@ import (
 	"aplomb/server/internal/account"
 	"aplomb/server/internal/apperror"
 	"aplomb/server/internal/clock"
+	"aplomb/server/internal/config"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/mail"
 	"aplomb/server/internal/ratelimit"
@@ -28,16 +31,24 @@ var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodH
 
 // Service issues sign-in codes and sessions.
 type Service struct {
-	db          *database.DB
-	clock       clock.Clock
-	mailer      *mail.Mailer
-	secret      []byte
-	codeLimiter *ratelimit.Limiter
+	db              *database.DB
+	clock           clock.Clock
+	mailer          *mail.Mailer
+	secret          []byte
+	codeLimiter     *ratelimit.Limiter
+	markerDirectory string
 }
 
-// NewService returns a Service. secret signs tokens and keys hashes; codeRule limits code requests per email.
-func NewService(db *database.DB, clock clock.Clock, mailer *mail.Mailer, secret string, codeRule ratelimit.Rule) *Service {
-	return &Service{db: db, clock: clock, mailer: mailer, secret: []byte(secret), codeLimiter: ratelimit.New(clock, codeRule)}
+// NewService returns a Service. codeRule limits code requests per email.
+func NewService(db *database.DB, clock clock.Clock, mailer *mail.Mailer, settings config.Config, codeRule ratelimit.Rule) *Service {
+	return &Service{
+		db:              db,
+		clock:           clock,
+		mailer:          mailer,
+		secret:          []byte(settings.JWTSecret),
+		codeLimiter:     ratelimit.New(clock, codeRule),
+		markerDirectory: filepath.Join(settings.DataDirectory, MarkerDirectoryName),
+	}
 }
 
 // Identity is the authenticated caller.
@@ -107,23 +118,14 @@ func (s *Service) RefreshSession(ctx context.Context, identity Identity) (api.Se
 	return s.signToken(identity, expiresAt)
 }
 
-// RevokeSession deletes the caller's session, with its push token.
-func (s *Service) RevokeSession(ctx context.Context, identity Identity) error {
-	return s.execute(ctx, "DELETE FROM sessions WHERE user_id = ? AND id = ?", identity.UserID, identity.SessionID)
-}
-
-// RevokeOtherSessions deletes the account's other sessions, with their push tokens.
-func (s *Service) RevokeOtherSessions(ctx context.Context, identity Identity) error {
-	return s.execute(ctx, "DELETE FROM sessions WHERE user_id = ? AND id <> ?", identity.UserID, identity.SessionID)
-}
-
-// RemoveExpired deletes expired sessions and old sign-in codes.
+// RemoveExpired deletes expired sessions, their revocation markers and old sign-in codes.
 func (s *Service) RemoveExpired(ctx context.Context) error {
 	now := s.clock.Now()
-	if err := s.execute(ctx, "DELETE FROM sessions WHERE expires_at <= ?", now.UnixMilli()); err != nil {
-		return err
-	}
-	return s.execute(ctx, "DELETE FROM sign_in_codes WHERE expires_at <= ?", now.Add(-failureRetention).UnixMilli())
+	return errors.Join(
+		s.execute(ctx, "DELETE FROM sessions WHERE expires_at <= ?", now.UnixMilli()),
+		s.execute(ctx, "DELETE FROM sign_in_codes WHERE expires_at <= ?", now.Add(-failureRetention).UnixMilli()),
+		s.removeExpiredMarkers(),
+	)
 }
 
 func (s *Service) execute(ctx context.Context, statement string, args ...any) error {

@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"aplomb/server/internal/account"
+	"aplomb/server/internal/auth"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/userfiles"
 )
@@ -50,12 +51,18 @@ func copyData(ctx context.Context, sourceDirectory, outputDirectory, previousBac
 	if err := database.CopyTo(ctx, sourceDirectory, outputDirectory); err != nil {
 		return err
 	}
-	for _, name := range []string{userfiles.DirectoryName, account.MarkerDirectoryName} {
-		if err := copyTree(ctx, name, sourceDirectory, outputDirectory, previousBackup); err != nil {
-			return err
-		}
+	if err := copyTree(ctx, userfiles.DirectoryName, sourceDirectory, outputDirectory, previousBackup); err != nil {
+		return err
 	}
-	return nil
+	return copyMarkers(ctx, sourceDirectory, outputDirectory, previousBackup)
+}
+
+// copyMarkers copies the records of account deletions and session revocations, which a restore must not undo.
+func copyMarkers(ctx context.Context, sourceDirectory, outputDirectory, previousBackup string) error {
+	return errors.Join(
+		copyTree(ctx, account.MarkerDirectoryName, sourceDirectory, outputDirectory, previousBackup),
+		copyTree(ctx, auth.MarkerDirectoryName, sourceDirectory, outputDirectory, previousBackup),
+	)
 }
 
 // copyTree copies the subdirectory root, if it exists. It hard-links the files that previousBackup,

@@ -12,6 +12,8 @@ import (
 	"gorm.io/gorm"
 
 	"aplomb/server/internal/account"
+	"aplomb/server/internal/auth"
+	"aplomb/server/internal/changelog"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/userfiles"
 )
@@ -21,8 +23,8 @@ const (
 	replacedPrefix       = "replaced-"
 )
 
-// Restore replaces the contents of dataDirectory with a backup, under a new database epoch and without
-// the accounts deleted since. The previous contents move to a subdirectory, for RemoveExpiredReplacements.
+// Restore replaces the contents of dataDirectory with a backup, under a new database epoch and without the
+// accounts deleted and sessions revoked since. The previous contents move to a subdirectory, for RemoveExpiredReplacements.
 func Restore(ctx context.Context, backupDirectory, dataDirectory string, now time.Time) (err error) {
 	// SQLite would open an empty file as a valid database.
 	if info, err := os.Stat(filepath.Join(backupDirectory, database.FileName)); err != nil || info.Size() == 0 {
@@ -35,11 +37,11 @@ func Restore(ctx context.Context, backupDirectory, dataDirectory string, now tim
 	stagingDirectory := filepath.Join(dataDirectory, stagingDirectoryName)
 	defer func() { err = errors.Join(err, os.RemoveAll(stagingDirectory), lock.Close()) }()
 
-	if err := stageBackup(ctx, backupDirectory, dataDirectory, stagingDirectory); err != nil {
+	if err := stageBackup(ctx, backupDirectory, dataDirectory, stagingDirectory, now); err != nil {
 		return fmt.Errorf("prepare backup %s: %w", backupDirectory, err)
 	}
 	// The old markers stay, so that a restore that is interrupted and run again still finds them.
-	if err := copyTree(ctx, account.MarkerDirectoryName, stagingDirectory, dataDirectory, ""); err != nil {
+	if err := copyMarkers(ctx, stagingDirectory, dataDirectory, ""); err != nil {
 		return err
 	}
 	if err := moveData(dataDirectory, filepath.Join(dataDirectory, replacedPrefix+now.UTC().Format(timestampLayout))); err != nil {
@@ -53,7 +55,7 @@ func RemoveExpiredReplacements(dataDirectory string, now time.Time) error {
 	return removeExpired(dataDirectory, replacedPrefix, now)
 }
 
-func stageBackup(ctx context.Context, backupDirectory, dataDirectory, stagingDirectory string) error {
+func stageBackup(ctx context.Context, backupDirectory, dataDirectory, stagingDirectory string, now time.Time) error {
 	if err := os.RemoveAll(stagingDirectory); err != nil {
 		return err
 	}
@@ -70,20 +72,20 @@ func stageBackup(ctx context.Context, backupDirectory, dataDirectory, stagingDir
 		markerSources = append(markerSources, latestBackup)
 	}
 	for _, source := range markerSources {
-		if err := copyTree(ctx, account.MarkerDirectoryName, source, stagingDirectory, ""); err != nil {
+		if err := copyMarkers(ctx, source, stagingDirectory, ""); err != nil {
 			return err
 		}
 	}
-	return prepareDatabase(ctx, stagingDirectory)
+	return prepareDatabase(ctx, stagingDirectory, now)
 }
 
-func prepareDatabase(ctx context.Context, directory string) error {
+func prepareDatabase(ctx context.Context, directory string, now time.Time) error {
 	db, err := database.Open(ctx, directory)
 	if err != nil {
 		return err
 	}
 	err = db.Write(ctx, func(tx *gorm.DB) error {
-		return tx.Exec("UPDATE database_state SET epoch = lower(hex(randomblob(16)))").Error
+		return errors.Join(changelog.StartEpoch(tx, now), auth.ApplyRevocations(tx, directory))
 	})
 	if err == nil {
 		err = account.NewRemover(db, directory).ApplyMarkers(ctx)

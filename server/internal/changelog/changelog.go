@@ -4,11 +4,15 @@ package changelog
 import (
 	"database/sql"
 	"errors"
+	"time"
 
 	"gorm.io/gorm"
 
 	"aplomb/server/api"
 )
+
+// minOffsetIncrement exceeds the number of writes that one account can make in an epoch.
+const minOffsetIncrement = 1_000_000_000
 
 // Key identifies a record.
 type Key struct {
@@ -26,7 +30,8 @@ type Head struct {
 	Content         []byte
 	FirstReceivedAt int64
 	rowID           int64
-	userRevision    int64
+	userSequence    int64
+	revisionOffset  int64
 }
 
 // Revision is one accepted write. Content is JSON, or nil for a deletion.
@@ -49,34 +54,43 @@ type EntryColumns struct {
 // A user's newest revision is always current, so the partial index serves as the counter.
 // In this query and the next, the unary plus hides each parameter from SQLite's planner, which
 // otherwise recompiles the statement whenever it is bound. That doubles the writer's cost per write.
-const latestRevisionSQL = "SELECT coalesce(max(revision), 0) FROM record_revisions WHERE user_id = +? AND is_current = 1"
+const latestSequenceSQL = "SELECT coalesce(max(sequence), 0) FROM record_revisions WHERE user_id = +? AND is_current = 1"
 
 const headSQL = `
-	SELECT (` + latestRevisionSQL + `), coalesce(r.rowid, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
-	FROM (SELECT 1) LEFT JOIN record_revisions r ON r.rowid = (
+	SELECT (` + latestSequenceSQL + `), s.revision_offset,
+		coalesce(r.rowid, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
+	FROM database_state s LEFT JOIN record_revisions r ON r.rowid = (
 		SELECT rowid FROM record_revisions WHERE user_id = +? AND record_type = +? AND record_id = +?
 		ORDER BY revision DESC LIMIT 1)`
 
 const insertSQL = `
-	INSERT INTO record_revisions (user_id, revision, record_type, record_id, mutation_id, received_at, is_current,
+	INSERT INTO record_revisions (user_id, sequence, revision, record_type, record_id, mutation_id, received_at, is_current,
 		content, entry_date, employer_key, worked_hours, first_received_at)
-	VALUES (?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?)`
+	VALUES (?, ?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?)`
 
 // Only entries are evidence, so only their past content is kept.
 const supersedeSQL = `
 	UPDATE record_revisions SET is_current = 0, content = iif(record_type = 'entry', content, NULL) WHERE rowid = ?`
 
-// GetLatestRevision returns the number of the user's last accepted write.
-func GetLatestRevision(tx *gorm.DB, userID string) (revision int64, err error) {
-	err = queryRow(tx, latestRevisionSQL, userID).Scan(&revision)
-	return revision, err
+// StartEpoch gives a restored database a new epoch, whose revisions exceed those of all earlier epochs,
+// so that a baseRevision from a lost write matches no new one. The offset is the Unix time in microseconds,
+// since a backup has no record of the epochs that followed it. It stays below 2^53 until the year 2255.
+func StartEpoch(tx *gorm.DB, now time.Time) error {
+	return tx.Exec("UPDATE database_state SET epoch = lower(hex(randomblob(16))), revision_offset = max(revision_offset + ?, ?)",
+		minOffsetIncrement, now.UnixMicro()).Error
+}
+
+// GetLatestSequence returns the count of the user's accepted writes.
+func GetLatestSequence(tx *gorm.DB, userID string) (sequence int64, err error) {
+	err = queryRow(tx, latestSequenceSQL, userID).Scan(&sequence)
+	return sequence, err
 }
 
 // GetHead returns the current state of a record, which need not exist.
 func GetHead(tx *gorm.DB, key Key) (Head, error) {
 	head := Head{Key: key}
 	err := queryRow(tx, headSQL, key.UserID, key.UserID, string(key.Type), key.RecordID).
-		Scan(&head.userRevision, &head.rowID, &head.Revision, &head.FirstReceivedAt, &head.Content)
+		Scan(&head.userSequence, &head.revisionOffset, &head.rowID, &head.Revision, &head.FirstReceivedAt, &head.Content)
 	return head, err
 }
 
@@ -91,7 +105,7 @@ func FindMutation(tx *gorm.DB, key Key, mutationID string) (revision int64, err 
 	return revision, err
 }
 
-// Append stores revision under the user's next number, which it returns.
+// Append stores revision under the user's next revision number, which it returns.
 // head must be the last one read for this user in tx.
 func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 	if head.Revision != 0 {
@@ -99,8 +113,13 @@ func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 			return 0, err
 		}
 	}
-	number := head.userRevision + 1
-	values := []any{head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
+	sequence := head.userSequence + 1
+	number := sequence + head.revisionOffset
+	// The first write is the empty profile. If a restore lost the account, it must rank below the phone's profile.
+	if sequence == 1 {
+		number = 1
+	}
+	values := []any{head.UserID, sequence, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
 	if entry := revision.EntryColumns; entry != nil {
 		values = append(values, entry.Date, entry.EmployerKey, entry.WorkedHours, entry.FirstReceivedAt)
 	} else {

@@ -18,12 +18,12 @@ const maxPageBytes = 4 << 20
 // SQLite formats each api.Change around the stored JSON, so no record is decoded and a row
 // costs two column reads. Types and ids are validated ASCII and need no escaping.
 const changesSQL = `
-	SELECT revision, CAST(concat('{"type":"', record_type, '","id":"', record_id, '","revision":', revision,
+	SELECT sequence, CAST(concat('{"type":"', record_type, '","id":"', record_id, '","revision":', revision,
 		iif(content IS NULL, ',"deleted":true', ',"deleted":false,"record":'), content, '}') AS BLOB)
-	FROM record_revisions WHERE user_id = ? AND is_current = 1 AND revision > ?
-	ORDER BY revision LIMIT ?`
+	FROM record_revisions WHERE user_id = ? AND is_current = 1 AND sequence > ?
+	ORDER BY sequence LIMIT ?`
 
-// PageRequest selects up to Limit of a user's records whose revision is above Cursor.
+// PageRequest selects up to Limit of a user's records whose sequence is above Cursor.
 type PageRequest struct {
 	UserID string
 	Cursor int64
@@ -39,12 +39,13 @@ func EncodePage(ctx context.Context, db *database.DB, request PageRequest, outpu
 	if err != nil {
 		return err
 	}
-	latestRevision, err := GetLatestRevision(tx, request.UserID)
+	// Phones show cursor / latestRevision as progress, so both are sequences, which a restore leaves without a gap.
+	latestSequence, err := GetLatestSequence(tx, request.UserID)
 	if err != nil {
 		return err
 	}
 	fmt.Fprintf(output, `],"cursor":%d,"hasMore":%t,"latestRevision":%d,"databaseEpoch":%q}`,
-		cursor, cursor < latestRevision, latestRevision, db.Epoch())
+		cursor, cursor < latestSequence, latestSequence, db.Epoch())
 	return nil
 }
 

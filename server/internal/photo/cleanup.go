@@ -36,7 +36,7 @@ func (s *Service) RemoveUnreferenced(ctx context.Context) error {
 // removeUnreferencedRows scans the entries outside the writer. If the user writes meanwhile,
 // the scan is stale and the user is left for the next run.
 func (s *Service) removeUnreferencedRows(ctx context.Context, userID string) (removedPhotos []Photo, err error) {
-	scannedRevision, err := changelog.GetLatestRevision(s.db.Read(ctx), userID)
+	scannedSequence, err := changelog.GetLatestSequence(s.db.Read(ctx), userID)
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +50,7 @@ func (s *Service) removeUnreferencedRows(ctx context.Context, userID string) (re
 	}
 	now := s.clock.Now()
 	err = s.db.Write(ctx, func(tx *gorm.DB) error {
-		if revision, err := changelog.GetLatestRevision(tx, userID); err != nil || revision != scannedRevision {
+		if sequence, err := changelog.GetLatestSequence(tx, userID); err != nil || sequence != scannedSequence {
 			return err
 		}
 		// Toggles the mark of each photo whose mark disagrees with the scan.
