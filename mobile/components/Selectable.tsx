@@ -12,6 +12,7 @@ interface SelectableProps {
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
+  accessibilityLabel?: string;
   style: ViewStyle;
   children: ReactNode;
 }
@@ -22,6 +23,7 @@ export function Selectable({
   isSelected,
   onPress,
   isDisabled = false,
+  accessibilityLabel,
   style,
   children,
 }: SelectableProps) {
@@ -29,6 +31,7 @@ export function Selectable({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => {

@@ -1,3 +1,7 @@
+import { listOpenDifferences } from '@/lib/db/hoursCheckRepository';
+
+import { useLocalQuery } from './useLocalQuery';
+
 export interface OpenDifference {
   period: string;
   employer: string;
@@ -8,5 +12,6 @@ export interface OpenDifference {
 
 /** Flagged differences that the user has not marked as settled, latest period first. */
 export function useOpenDifferences(): OpenDifference[] {
-  return [];
+  const { data = [] } = useLocalQuery(['openDifferences'], listOpenDifferences);
+  return data.map((row) => ({ ...row, differenceHours: row.differenceHours ?? 0 }));
 }

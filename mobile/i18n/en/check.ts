@@ -90,8 +90,6 @@ export const check = {
     removed: 'Figure removed',
   },
   employer: {
-    goneTitle: 'Nothing left for this employer',
-    goneMessage: 'It has no logged or declared hours any more.',
     statementName: 'On the statement: {{name}}',
     settle: 'Mark as settled',
     settled: 'Settled. It comes back if the difference changes.',
@@ -106,7 +104,8 @@ export const check = {
     bySector: 'Hours by sector',
   },
   history: {
-    title: '12 periods',
+    title: '12 periods to {{period}}',
+    chart: 'Chart of logged and declared hours. The list below gives each period.',
     running: 'Running difference',
     runningAfter: 'Running difference: {{hours}}',
     even: 'Nothing missing overall',

@@ -95,8 +95,6 @@ export const check: typeof english = {
     removed: 'Chiffre retiré',
   },
   employer: {
-    goneTitle: 'Plus rien pour cet employeur',
-    goneMessage: 'Il n’a plus d’heures au carnet ni d’heures déclarées.',
     statementName: 'Sur le relevé : {{name}}',
     settle: 'Marquer comme réglé',
     settled: 'Réglé. L’écart reviendra s’il change.',
@@ -111,7 +109,9 @@ export const check: typeof english = {
     bySector: 'Heures par secteur',
   },
   history: {
-    title: '12 périodes',
+    title: '12 périodes jusqu’en {{period}}',
+    chart:
+      'Graphique des heures du carnet et des heures déclarées. La liste ci-dessous détaille chaque période.',
     running: 'Écart cumulé',
     runningAfter: 'Écart cumulé : {{hours}}',
     even: 'Rien ne manque au total',

@@ -1,3 +1,59 @@
 import type { declaredImport as english } from '../en/declaredImport';
 
-export const declaredImport: typeof english = {};
+export const declaredImport: typeof english = {
+  title: 'Importer des heures déclarées',
+  subtitle: 'À partir d’un tableur',
+  introTitle: 'Plusieurs mois d’un coup',
+  intro:
+    'Choisissez un fichier Excel (.xlsx), CSV ou TSV avec ces trois colonnes. Vous verrez tout avant l’enregistrement.',
+  limits:
+    'En-têtes en français ou en anglais, dans n’importe quel ordre. Les lignes d’un même mois et d’un même employeur s’additionnent. Maximum de 2 Mo et de 10 000 lignes.',
+  columns: { period: 'Période', employer: 'Employeur', hours: 'Heures' },
+  exampleEmployer: 'Construction ABC',
+  template: {
+    share: 'Obtenir le modèle',
+    fileName: 'heures-declarees.csv',
+    periodHeader: 'Période (aaaa-mm)',
+  },
+  chooseFile: 'Choisir un fichier',
+  chooseAnother: 'Choisir un autre fichier',
+  offline:
+    'Il faut une connexion pour lire un fichier. Vous pouvez quand même saisir les heures dans la vérification.',
+  failure: '{{fileName}} n’a pas été importé. {{cause}}',
+  tooLarge: 'Il dépasse 2 Mo. Divisez-le et importez chaque partie.',
+  noRows: 'Il a un en-tête, mais aucune ligne. Ajoutez une ligne par mois et par employeur.',
+  count: { new: 'Nouveaux', replaces: 'Modifiés', unchanged: 'Inchangés' },
+  status: { new: 'Nouveau', replaces: 'Remplace {{hours}}', unchanged: 'Inchangé' },
+  problemsHeading: 'Mis de côté',
+  declarationsHeading: 'Heures déclarées',
+  problemWarning_one:
+    '{{count}} problème : ce qu’il touche est mis de côté, donc un total peut être trop bas. Corrigez le fichier et choisissez-le de nouveau, ou importez le reste.',
+  problemWarning_other:
+    '{{count}} problèmes : ce qu’ils touchent est mis de côté, donc un total peut être trop bas. Corrigez le fichier et choisissez-le de nouveau, ou importez le reste.',
+  lines_one: 'Ligne {{lines}}',
+  lines_other: 'Lignes {{lines}}',
+  moreLines: '{{lines}} et {{count}} de plus',
+  lineValue: '{{line}} : « {{value}} »',
+  summedLines: '{{count}} lignes additionnées',
+  unknownEmployer: 'Absent de votre carnet. Même employeur que…',
+  confirm_one: 'Importer {{count}} chiffre',
+  confirm_other: 'Importer {{count}} chiffres',
+  nothingToImport: 'Tout ceci est déjà enregistré.',
+  imported_one: '{{count}} chiffre importé',
+  imported_other: '{{count}} chiffres importés',
+  problem: {
+    missing_period: 'La période est vide.',
+    invalid_period: 'Ce n’est pas un mois. Écrivez-le comme 2026-05.',
+    ambiguous_period: 'Cette date peut désigner deux mois différents. Écrivez-la comme 2026-05.',
+    missing_employer: 'L’employeur est vide.',
+    employer_too_long: 'Le nom de l’employeur dépasse 200 caractères.',
+    missing_hours: 'Les heures sont vides. Écrivez 0 si rien n’a été déclaré.',
+    invalid_hours: 'Ce n’est pas un nombre d’heures. Écrivez-le comme 152,5.',
+    ambiguous_hours:
+      'Ce nombre peut se lire de deux façons. Écrivez-le comme 152.5, avec un point.',
+    hours_out_of_range: 'Les heures doivent être entre 0 et 744.',
+    malformed_line: 'Cette ligne a un guillemet non fermé ou trop de colonnes.',
+    sum_out_of_range:
+      '{{employer}} totalise {{hours}} en {{period}}. Un mois compte au plus 744 h.',
+  },
+};

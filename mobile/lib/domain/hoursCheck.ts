@@ -35,6 +35,16 @@ export function hasDifference(comparison: EmployerComparison): boolean {
   return status !== 'noFigure' && status !== 'matches';
 }
 
+/** The row of an employer with neither logged nor declared hours in `period`. */
+export function createEmptyComparison(
+  period: string,
+  employer: string,
+  employerKey: string,
+): PeriodComparison {
+  const hours = { loggedHours: 0, declaredHours: null, differenceHours: null };
+  return { ...hours, period, employer, employerKey, isSettled: false };
+}
+
 /** One row per period and employer, in the order of `periods`. */
 export function comparePeriods(
   periods: string[],

@@ -1,0 +1,64 @@
+import type { ImportPreview } from '../api/generated';
+import type { Employer } from '../db/employerRepository';
+import { findPendingBasisQuestion, readImportContext } from '../db/hoursCheckRepository';
+import { findRecord } from '../db/recordRepository';
+import { planImport } from '../domain/importPlan';
+import { getDeclarationId } from '../domain/recordIds';
+import { saveDeclaration } from './declarations';
+import { deleteRecord, type Edit, saveRecord } from './edit';
+
+interface DeclaredHoursInput {
+  period: string;
+  /** Null hours remove the employer's declaration. */
+  changes: (Employer & { hours: number | null })[];
+  /** A typed name, which may be an alias. */
+  addition?: { employer: string; hours: number };
+}
+
+interface SettlementInput {
+  period: string;
+  employerKey: string;
+  /** The difference that the user saw. Null marks it as not settled. */
+  differenceHours: number | null;
+}
+
+/** Saves typed figures. Returns the basis question to ask, if any. */
+export async function enterDeclaredHours(
+  edit: Edit,
+  { period, changes, addition }: DeclaredHoursInput,
+) {
+  for (const { employer, employerKey, hours } of changes) {
+    const id = getDeclarationId(period, employerKey);
+    const previous = await findRecord(edit.db, 'declaredHours', id);
+    if (hours !== null) {
+      // The previous statementEmployer is kept, since removing its alias relies on it.
+      const declaration = { ...previous, id, period, employer, employerKey, hours };
+      await saveRecord(edit, 'declaredHours', { ...declaration, source: 'manual' });
+    } else if (previous) {
+      await deleteRecord(edit, 'declaredHours', id);
+    }
+  }
+  if (addition) await saveDeclaration(edit, { ...addition, period, source: 'manual' });
+  return findPendingBasisQuestion(edit.db, [period]);
+}
+
+export async function settleDifference(edit: Edit, input: SettlementInput): Promise<void> {
+  const id = getDeclarationId(input.period, input.employerKey);
+  const declaration = await findRecord(edit.db, 'declaredHours', id);
+  if (!declaration) return;
+  const settledDifferenceHours = input.differenceHours ?? undefined;
+  await saveRecord(edit, 'declaredHours', { ...declaration, settledDifferenceHours });
+}
+
+/** Saves a file's new and changed figures. Returns the basis question to ask, if any. */
+export async function importDeclaredHours(edit: Edit, preview: ImportPreview) {
+  const { declarations } = planImport(preview, await readImportContext(edit.db));
+  for (const { status, period, employer, employerKey, statementEmployer, hours } of declarations) {
+    if (status === 'unchanged') continue;
+    const id = getDeclarationId(period, employerKey);
+    const declaration = { id, period, employer, employerKey, statementEmployer, hours };
+    await saveRecord(edit, 'declaredHours', { ...declaration, source: 'import' });
+  }
+  const periods = [...new Set(declarations.map(({ period }) => period))].sort();
+  return findPendingBasisQuestion(edit.db, periods);
+}
