@@ -1,3 +1,62 @@
 import type { year as english } from '../en/year';
 
-export const year: typeof english = {};
+export const year: typeof english = {
+  subtitle: 'Heures, trajets et dépenses',
+  previous: 'Année précédente',
+  next: 'Année suivante',
+  soFar: 'À ce jour',
+  emptyTitle: 'Aucune heure en {{year}}',
+  emptyMessage: 'Vos heures poinçonnées s’additionnent ici, avec vos trajets et vos dépenses.',
+  openWeek: 'Ajouter des heures',
+  dayCount_one: '{{count}} jour',
+  dayCount_other: '{{count}} jours',
+  hours: {
+    worked_one: 'au carnet, sur {{count}} jour',
+    worked_other: 'au carnet, sur {{count}} jours',
+    showMonths: 'Voir chaque mois',
+    hideMonths: 'Masquer les mois',
+    bySector: 'Heures par secteur',
+    byEmployer: 'Heures par employeur',
+  },
+  tax: {
+    title: 'Pour vos impôts',
+    distance: 'Distance parcourue',
+    expenses: 'Dépenses',
+    note: 'Ce sont les totaux de votre carnet, pas un remboursement. Demandez à votre comptable ce que vous pouvez déduire.',
+    export: 'Exporter {{year}} vers Excel',
+  },
+  travel: {
+    title: 'Jours d’indemnité de déplacement',
+    subtitle: 'Selon l’aller simple depuis votre domicile',
+    band: 'Plus de {{over}}, jusqu’à {{upTo}}',
+    lastBand: 'Plus de {{over}}',
+    unknown_one:
+      'La distance du chantier manque pour {{count}} jour : le compte peut être trop bas.',
+    unknown_other:
+      'La distance du chantier manque pour {{count}} jours : le compte peut être trop bas.',
+    note: 'C’est la règle générale des secteurs industriel, institutionnel et commercial. Certains métiers ont des exceptions, et les distances peuvent être estimées. Un jour compte une fois, pour son chantier le plus éloigné.',
+  },
+  apprentice: {
+    title: 'Apprentissage',
+    invitation: 'Êtes-vous en apprentissage?',
+    invitationHint: 'Suivez vos heures jusqu’à votre prochaine période.',
+    edit: 'Modifier l’apprentissage',
+    period: 'Période {{number}} sur {{total}}',
+    progress: '{{hours}} sur {{total}}',
+    toNextPeriod: 'Encore {{hours}} avant la période {{number}}',
+    toEnd: 'Encore {{hours}} dans votre dernière période',
+    complete: 'Vous avez les heures de toutes les périodes',
+    balance: 'Solde de départ',
+    declared: 'Déclarées depuis',
+    note: 'Seules les heures déclarées saisies dans Vérifier comptent ici. Votre dossier à la CCQ fait foi.',
+    balanceHint:
+      'Le total de votre carnet d’apprentissage de la CCQ. Laissez vide si vous commencez.',
+    balancePeriod: 'Le solde inclut les heures jusqu’en',
+    balancePeriodHint: 'Les heures déclarées après le {{date}} s’y ajoutent.',
+    periodCount: 'Périodes de votre métier',
+    periodCountHint: '{{hours}} chacune',
+    stop: 'Je ne suis pas en apprentissage',
+    saved: 'Apprentissage enregistré',
+    stopped: 'Apprentissage masqué. Votre solde est conservé.',
+  },
+};

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { playHaptic } from '@/components/haptics';
+import { useInvalidFormToast } from '@/components/useInvalidFormToast';
+import { useReportBlockers, useSendReport } from '@/hooks/useReports';
+import { getErrorMessage } from '@/i18n/errorMessages';
+import { getFailureCode } from '@/lib/api/ApiError';
+import type { Profile, Report } from '@/lib/api/generated';
+import { createReportFormSchema, type ReportScope } from '@/lib/domain/reportScope';
+
+function useSendErrorMessage() {
+  const { t } = useTranslation();
+  return (error: unknown): string => {
+    const reason = getErrorMessage(t, error);
+    switch (getFailureCode(error)) {
+      // Only the reply may have been lost, so the report is not known to be unsent.
+      case 'offline':
+        return t('reports.error.unconfirmed', { reason });
+      case 'rate_limited':
+        return t('reports.error.notSent', { reason: t('reports.error.rateLimited') });
+      case 'payload_too_large':
+        return t('reports.error.notSent', { reason: t('reports.error.tooLarge') });
+      default:
+        return t('reports.error.notSent', { reason });
+    }
+  };
+}
+
+export function useReportForm(
+  scope: ReportScope,
+  profile: Profile,
+  onQueued: (report: Report) => void,
+) {
+  const { t } = useTranslation();
+  const showInvalidToast = useInvalidFormToast();
+  const describeError = useSendErrorMessage();
+  const send = useSendReport();
+  const blockers = useReportBlockers(scope);
+  const needsName = scope.format === 'pdf' && !profile.name;
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createReportFormSchema(needsName)),
+    defaultValues: { recipient: profile.email, name: '' },
+  });
+  const { isDirty } = useFormState({ control });
+
+  function handleResult(report: Report | null) {
+    playHaptic(report ? 'success' : 'error');
+    if (!report) return;
+    // The next report goes to the user again, unless they type another address for it.
+    reset();
+    onQueued(report);
+  }
+
+  const submit = handleSubmit((values) => {
+    Keyboard.dismiss();
+    send.mutate(
+      { scope, ...values },
+      { onSuccess: handleResult, onError: () => playHaptic('error') },
+    );
+  }, showInvalidToast);
+
+  function getFailureMessage(): string | null {
+    if (!isEqual(send.variables?.scope, scope)) return null;
+    if (send.error) return describeError(send.error);
+    const isBlocked = send.data === null && blockers.length > 0;
+    return isBlocked ? t('reports.error.notSent', { reason: t('reports.error.blocked') }) : null;
+  }
+
+  const failureMessage = getFailureMessage();
+  return {
+    scope,
+    profile,
+    control,
+    needsName,
+    isDirty,
+    isSending: send.isPending,
+    failureMessage,
+    // Sending syncs first, so a pending record is worth naming only after that has failed.
+    blockers: blockers.filter(
+      (blocker) => failureMessage || blocker.kind !== 'unsent' || blocker.item.status !== 'pending',
+    ),
+    submit,
+  };
+}
+
+export type ReportForm = ReturnType<typeof useReportForm>;
