@@ -23,7 +23,10 @@ async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlV
 
 export const databaseFiles: DatabaseFiles = {
   async open(userId) {
-    const database = await openDatabaseAsync(getDatabaseName(userId));
+    const database = await openDatabaseAsync(getDatabaseName(userId), {
+      // queryRows finalizes each statement, and the library's own pass can race with the close.
+      finalizeUnusedStatementsBeforeClosing: false,
+    });
     return {
       query: (sql, parameters) => queryRows(database, sql, parameters),
       close: () => database.closeAsync(),
