@@ -73,16 +73,11 @@ func (f *fixture) createAvailableWorker(channels ...api.AlertChannel) *apptest.C
 	return worker
 }
 
-// seedAvailableWorkers inserts users on three channels who match newIntake, far faster than the API can.
+// seedAvailableWorkers inserts users who match newIntake.
 func seedAvailableWorkers(tb testing.TB, server *apptest.Server, workerCount int) {
-	executeSQL(tb, server, fmt.Sprintf(`
-		WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < %d)
-		INSERT INTO users (id, email, profile, created_at)
-		SELECT lower(hex(randomblob(18))), 'seeded' || n || '@example.com',
-			json_object('trade', 'electrician', 'regions', json_array('quebec', 'estrie'), 'phone', format('+1514%%07d', n)), 0
-		FROM numbers;
-		INSERT INTO alert_subscriptions (user_id, is_subscribed, has_email, has_sms, available_until)
-		SELECT id, 1, 1, 1, %d FROM users WHERE email LIKE 'seeded%%'`, workerCount, server.Clock.Now().Add(time.Hour).UnixMilli()))
+	require.NoError(tb, server.Core.Database.Write(tb.Context(), func(tx *gorm.DB) error {
+		return apptest.InsertAvailableWorkers(tx, workerCount, server.Clock.Now().Add(time.Hour))
+	}))
 }
 
 func (f *fixture) postOffer(intake api.OfferIntake) *apptest.Response {
