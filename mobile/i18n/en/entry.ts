@@ -1,7 +1,7 @@
 export const entry = {
   title: 'Site entry',
   newEntry: 'New entry',
-  unsavedChanges: 'not saved yet',
+  unsavedChanges: 'unsaved changes',
   missing: 'This entry is no longer there',
   missingHint: 'It was deleted on this phone or on another one.',
   source: {
@@ -50,7 +50,7 @@ export const entry = {
   },
   copy: {
     title: 'Copy to other days',
-    subtitle: 'Copies the site, times, break and distance. Not notes, photos or expenses.',
+    subtitle: 'Only the site, times, break and distance.',
     action_one: 'Copy to {{count}} day',
     action_other: 'Copy to {{count}} days',
     saveAction_one: 'Save and copy to {{count}} day',

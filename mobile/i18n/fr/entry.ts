@@ -3,7 +3,7 @@ import type { entry as english } from '../en/entry';
 export const entry: typeof english = {
   title: 'Journée de chantier',
   newEntry: 'Nouvelle journée',
-  unsavedChanges: 'pas encore enregistrée',
+  unsavedChanges: 'modifications à enregistrer',
   missing: 'Cette journée n’existe plus',
   missingHint: 'Elle a été supprimée sur ce téléphone ou sur un autre.',
   source: {
@@ -52,8 +52,7 @@ export const entry: typeof english = {
   },
   copy: {
     title: 'Copier à d’autres jours',
-    subtitle:
-      'Copie le chantier, les heures, la pause et la distance. Pas les notes, les photos ni les dépenses.',
+    subtitle: 'Seulement le chantier, les heures, la pause et la distance.',
     action_one: 'Copier à {{count}} jour',
     action_other: 'Copier à {{count}} jours',
     saveAction_one: 'Enregistrer et copier à {{count}} jour',

@@ -36,10 +36,9 @@ function useHeaderTexts({ values, stored, isChanged }: EntryEditor) {
 
 /** The form's content beside the entry as it is stored now. */
 function getVersions({ base, values, preview, stored }: EntryEditor): EntryVersions | null {
-  const shift = preview?.entry ?? base.version;
-  if (!shift) return null;
-  const { siteId, date, start, end, breakMin, notes, photoIds, expenses } = values;
-  const local = { ...shift, siteId, date, start, end, breakMin, notes, photoIds, expenses };
+  if (!preview?.entry) return null;
+  const { notes, photoIds, expenses } = values;
+  const local = { ...preview.entry, notes, photoIds, expenses };
   return { entryId: base.entryId, local, remote: stored?.entry ?? null };
 }
 

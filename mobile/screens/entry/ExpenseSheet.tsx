@@ -11,6 +11,7 @@ import type { Expense } from '@/lib/api/generated';
 import { isExpenseChanged, upsertExpense } from '@/lib/domain/expenseForm';
 
 import { EXPENSE_CATEGORIES, EXPENSE_ICONS } from './expenseCategories';
+import { NoteField } from './NoteField';
 import { PhotoGrid } from './PhotoGrid';
 import type { EntryEditor } from './useEntryEditor';
 
@@ -41,14 +42,7 @@ function ExpenseFields({ editor }: { editor: EntryEditor }) {
         suffix="$"
         maxLength={12}
       />
-      {(!isReadOnly || values.note !== '') && (
-        <FormTextField
-          {...fieldProps}
-          name="note"
-          label={t('entry.expenses.note')}
-          multiline={isReadOnly}
-        />
-      )}
+      <NoteField {...fieldProps} name="note" label={t('entry.expenses.note')} />
       {(!isReadOnly || !!values.photoId) && (
         <>
           <Text variant="label">{t('entry.expenses.receipt')}</Text>

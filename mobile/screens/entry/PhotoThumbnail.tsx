@@ -35,7 +35,12 @@ export function PhotoThumbnail({ entryId, photoId }: { entryId: string; photoId:
   return (
     <ThumbnailFrame>
       {!!uri && (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {!uri && isFetching && <ActivityIndicator color={colors.mutedText} aria-hidden />}
       {!uri && !isFetching && (

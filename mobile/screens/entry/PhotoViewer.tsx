@@ -34,7 +34,6 @@ function PhotoPager(props: PhotoViewerProps & { initialIndex: number }) {
   function showPhoto(newIndex: number) {
     listRef.current?.scrollToIndex({ index: newIndex, animated: false });
     setIndex(newIndex);
-    setIsZoomed(false);
   }
 
   async function removePhoto() {
@@ -109,7 +108,7 @@ function PhotoPager(props: PhotoViewerProps & { initialIndex: number }) {
             tone="header"
             icon="chevron-left"
             label={t('entry.photos.previous')}
-            isDisabled={index <= 0}
+            isDisabled={isZoomed || index <= 0}
             onPress={() => showPhoto(index - 1)}
           />
           <Text variant="label" color="onBrand" align="center" flex={1}>
@@ -119,7 +118,7 @@ function PhotoPager(props: PhotoViewerProps & { initialIndex: number }) {
             tone="header"
             icon="chevron-right"
             label={t('entry.photos.next')}
-            isDisabled={index >= photoIds.length - 1}
+            isDisabled={isZoomed || index >= photoIds.length - 1}
             onPress={() => showPhoto(index + 1)}
           />
         </Row>

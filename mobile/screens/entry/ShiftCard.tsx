@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FieldMessage } from '@/components/FieldMessage';
-import { FormTextField } from '@/components/FormTextField';
 import { Column } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
@@ -18,6 +17,7 @@ import { getEntryHours } from '@/lib/domain/totals';
 
 import { BreakChips } from './BreakChips';
 import { DistanceField } from './DistanceField';
+import { NoteField } from './NoteField';
 import { ShiftSummary } from './ShiftSummary';
 import { SiteAndDateRow } from './SiteAndDateRow';
 import type { EntryEditor } from './useEntryEditor';
@@ -124,16 +124,14 @@ export function ShiftCard({ editor }: { editor: EntryEditor }) {
           <DistanceField editor={editor} />
         </Column>
       )}
-      {(!isOnlyViewed || values.notes !== '') && (
-        <FormTextField
-          multiline
-          control={form.control}
-          name="notes"
-          label={t('entry.notes')}
-          placeholder={t('entry.notesPlaceholder')}
-          isReadOnly={isReadOnly}
-        />
-      )}
+      <NoteField
+        multiline
+        control={form.control}
+        name="notes"
+        label={t('entry.notes')}
+        placeholder={t('entry.notesPlaceholder')}
+        isReadOnly={isReadOnly}
+      />
     </Card>
   );
 }

@@ -18,13 +18,13 @@ import type { EntryEditor } from './useEntryEditor';
 
 /** The actions that end an edit. Each leaves the screen on success and keeps the form on failure. */
 export function useEntryActions(editor: EntryEditor) {
-  const { base, form, stored, isChanged, autosave, attachment } = editor;
+  const { base, form, stored, isChanged, preview, autosave, attachment } = editor;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const confirm = useConfirm();
   const { formatDate, formatHours, formatWeekday } = useFormat();
-  const { describeError } = useViolationMessage();
+  const { describeError, describeViolation } = useViolationMessage();
   const submission = useSubmitEntry();
   const deletion = useDeleteEntry();
   const isLeaving = useRef(false);
@@ -44,8 +44,10 @@ export function useEntryActions(editor: EntryEditor) {
     } catch (error) {
       isLeaving.current = false;
       const hasChanged = error instanceof RuleViolation && error.violation.code === 'entry_changed';
-      if (hasChanged) setRefusedCopyDates(copyDates);
-      else toast.showError(describeError(error));
+      if (!hasChanged) toast.showError(describeError(error));
+      // Invalid times are fixed first, since they could not be the version to keep.
+      else if (preview?.violation) toast.showError(describeViolation(preview.violation));
+      else setRefusedCopyDates(copyDates);
     }
   }
 
@@ -97,7 +99,7 @@ export function useEntryActions(editor: EntryEditor) {
   function chooseVersion(choice: 'local' | 'remote') {
     setRefusedCopyDates(null);
     if (choice === 'local') void submit(stored?.base.version ?? null, refusedCopyDates ?? []);
-    else if (stored) editor.loadBase(stored.base);
+    else if (stored) editor.setBase(stored.base);
     else void leaveAfter(autosave.discardDraft);
   }
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useDraftAutosave } from '@/hooks/useEntryDrafts';
@@ -8,7 +8,6 @@ import { useDateRestriction, useStoredEntry } from '@/hooks/useEntryEditing';
 import { type EntryPreview, useEntryPreview } from '@/hooks/useEntryPreview';
 import {
   distanceSchema,
-  type EntryBase,
   type EntryDraft,
   entryFormSchema,
   type EntryFormValues,
@@ -54,17 +53,12 @@ export function useEntryEditor(initialDraft: EntryDraft) {
     ? { entry: stored.entry, violation: null }
     : livePreview;
 
-  function loadBase(newBase: EntryBase) {
-    setBase(newBase);
-    form.reset(newBase.values);
-  }
-
-  const isOutdated = !!stored && !hasSameEnteredContent(base.version, stored.base.version);
-  const shouldFollow = isOutdated && base.version !== null && !hasDraft && !attachment.isImporting;
-  const followStoredEntry = useEffectEvent(() => stored && loadBase(stored.base));
-  useEffect(() => {
-    if (shouldFollow) followStoredEntry();
-  }, [shouldFollow, stored]);
+  // An editor with nothing to lose follows the changes that arrive from another phone.
+  const canFollow = stored && base.version && !hasDraft && !expenseEditor.isOpen;
+  if (canFollow && !hasSameEnteredContent(base.version, stored.base.version)) setBase(stored.base);
+  useLayoutEffect(() => {
+    if (base !== initialDraft.base) form.reset(base.values);
+  }, [base, initialDraft.base, form]);
 
   return {
     base,
@@ -81,7 +75,8 @@ export function useEntryEditor(initialDraft: EntryDraft) {
     expenseEditor,
     autosave,
     attachment,
-    loadBase,
+    /** Replaces the form's content. */
+    setBase,
   };
 }
 

@@ -1,16 +1,16 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { DrawerActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useBackupState, useSyncStatus } from '@/hooks/useSyncStatus';
+import { navigationRef } from '@/navigation/navigationRef';
 
 import { useLastBackupText } from './useLastBackupText';
 
 /** The drawer's footer. It opens the list of unsent changes. */
 export function SyncStatusRow() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const backupState = useBackupState();
   const lastBackupText = useLastBackupText();
   const isOnline = useIsOnline();
@@ -33,8 +33,9 @@ export function SyncStatusRow() {
   }
 
   function openUnsent() {
-    navigation.dispatch(DrawerActions.closeDrawer());
-    navigation.navigate('Unsent');
+    // The drawer's content is outside its navigator, so useNavigation cannot reach the drawer.
+    navigationRef.dispatch(DrawerActions.closeDrawer());
+    navigationRef.navigate('Unsent');
   }
 
   return (

@@ -25,7 +25,7 @@ export function DayRow({ date, isToday, entries, onAdd, onOpen }: DayRowProps) {
   const color = isToday ? 'primary' : undefined;
   return (
     <Row gap="md" alignItems="flex-start">
-      <Column minWidth={40} minHeight={64} alignItems="center" justifyContent="center">
+      <Column minWidth={40} paddingVertical={11} alignItems="center">
         <Text variant="caption" color={color} maxScale={1.3}>
           {formatWeekday(date, 'short')}
         </Text>
