@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import { automaticHoursMode, registeredRegions } from '../db/automaticHoursRepository';
 import type { Db } from '../db/database';
 import { findProfile } from '../db/profileRepository';
@@ -9,6 +7,7 @@ import {
   REGION_RADIUS_METERS,
   selectRegions,
 } from '../domain/geofence/regions';
+import { isSameJson } from '../domain/isSameJson';
 import type { AccountRefresh } from '../reminders/watchAccount';
 import type { Account } from '../session/account';
 import { dispatchEvent } from './dispatchEvent';
@@ -36,8 +35,13 @@ export async function syncRegions({ account, cause, isActive }: AccountRefresh):
   // First, because the initial events can arrive before the registration returns.
   await dispatchEvent(account, { type: 'regionsChanged', regions });
   const expected = regions.map((region) => ({ ...region, radiusMeters: REGION_RADIUS_METERS }));
-  if (isEqual(expected, await database.read(registeredRegions.get))) return;
-  await services.geofencing.setRegions(expected);
+  if (isSameJson(expected, await database.read(registeredRegions.get))) return;
+  try {
+    await services.geofencing.setRegions(expected);
+  } catch (error) {
+    // The next refresh tries again, and the notifications of this one do not depend on it.
+    return services.crashReporter.recordError(error);
+  }
   if (!isActive()) return services.geofencing.setRegions([]);
   await database.transaction((db) => registeredRegions.set(db, expected));
 }

@@ -15,6 +15,7 @@ import {
 import type { PresenceEvent } from '../domain/geofence/presence';
 import { getExactHomePosition } from '../domain/geofence/regions';
 import type { GeofenceContext, GeofenceState } from '../domain/geofence/state';
+import { isSameJson } from '../domain/isSameJson';
 import type { Edit } from './edit';
 import { endBreak, punchIn, startBreak } from './punchIn';
 import { discardPunch, punchOut } from './punchOut';
@@ -82,9 +83,7 @@ export async function applyGeofenceEvent(edit: Edit, event: PresenceEvent): Prom
   const { state, context } = await readGeofenceSnapshot(edit.db, edit.now);
   if (context.mode === 'off' && state.questions.length === 0) return false;
   const decision = decide(state, event, context);
-  if (JSON.stringify(decision.state) !== JSON.stringify(state)) {
-    await geofenceState.set(edit.db, decision.state);
-  }
+  if (!isSameJson(decision.state, state)) await geofenceState.set(edit.db, decision.state);
   await runPunchCommands(edit, decision.commands);
   return decision.commands.length > 0;
 }

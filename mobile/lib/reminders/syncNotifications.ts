@@ -1,7 +1,6 @@
-import isEqual from 'fast-deep-equal';
-
 import { defineLocalValue } from '../db/localValueRepository';
 import { HOUR_MS } from '../domain/geofence/intervals';
+import { isSameJson } from '../domain/isSameJson';
 import type { LocalNotification } from '../services/types';
 import type { AccountRefresh } from './watchAccount';
 
@@ -25,7 +24,7 @@ function needsPosting(
     return triggerAtMs !== posted?.triggerAtMs && nowMs - triggerAtMs <= MAX_OVERDUE_MS;
   }
   // A restart of the phone clears shown notifications.
-  return (cause === 'launch' && !!isOngoing) || !isEqual(expected, posted);
+  return (cause === 'launch' && !!isOngoing) || !isSameJson(expected, posted);
 }
 
 /** Makes `notifications` the only shown and scheduled ones of `groupName`. */
@@ -53,5 +52,5 @@ export async function syncNotifications(
     if (!refresh.isActive()) return services.notifications.cancel(notification.id);
   }
   const current = expected.map(toPosted);
-  if (!isEqual(current, stored)) await database.transaction((db) => storage.set(db, current));
+  if (!isSameJson(current, stored)) await database.transaction((db) => storage.set(db, current));
 }

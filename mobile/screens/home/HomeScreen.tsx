@@ -13,6 +13,7 @@ import { getWeekRange } from '@/lib/domain/dates';
 import { openTab } from '@/navigation/navigationRef';
 import { AutomaticEntriesCard } from '@/screens/automaticHours/AutomaticEntriesCard';
 import { PunchSection } from '@/screens/punch/PunchSection';
+import { ReminderOfferCard } from '@/screens/reminders/ReminderOfferCard';
 import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
 
 import { AlertsCard } from './AlertsCard';
@@ -49,6 +50,7 @@ export function HomeScreen() {
       </QueryState>
       <ConnectionBanner />
       <AutomaticEntriesCard />
+      <ReminderOfferCard />
       <QueryState query={weekQuery}>
         {(entries) => <WeekSummaryCard today={today} entries={entries} />}
       </QueryState>

@@ -1,0 +1,63 @@
+import {
+  arriveAt,
+  enableAutomaticHours,
+  leaveAt,
+  openSetting,
+  ROAD_POSITION,
+} from '../support/automaticHours';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test.beforeEach(({ phone }) => phone.setClock('2026-06-07T18:00'));
+
+test('automatic hours settings', async ({ account, phone, page }) => {
+  await phone.setPermissions({ backgroundLocation: 'blocked' });
+  await phone.setPosition(ROAD_POSITION);
+  await phone.signIn(account);
+  await openSetting(page, 'Automatic hours');
+  await page.getByRole('radio', { name: 'Punch for me' }).waitFor();
+  await captureScreen(phone, 'automaticHours/off');
+
+  await page.getByRole('radio', { name: 'Punch for me' }).click();
+  await page.getByRole('button', { name: 'Continue' }).waitFor();
+  await captureScreen(phone, 'automaticHours/consent', { variants: true });
+
+  await page.getByRole('button', { name: /^Continue/ }).click();
+  await page.getByText('No site yet').waitFor();
+  await captureScreen(phone, 'automaticHours/denied-and-empty');
+
+  await account.seedSite();
+  await account.seedSite({ name: 'Duplex des Érables', lat: 45.571, lng: -73.692 });
+  await account.seedSite({ name: 'École du Parc', positionPrecision: 'town' });
+  await phone.setPermissions({ backgroundLocation: 'granted', notifications: 'granted' });
+  await phone.synchronize();
+  await page.getByRole('button', { name: 'Tour Horizon' }).waitFor();
+  await captureScreen(phone, 'automaticHours/on', { variants: true, height: 1200 });
+});
+
+test('automatic hours on Home', async ({ account, phone, page }) => {
+  await account.seedSite();
+  await phone.signIn(account);
+  await enableAutomaticHours(phone, 'Punch for me');
+  await arriveAt(phone, '2026-06-08T07:00');
+  await page.getByText('You arrived at 07:00').waitFor();
+  await captureScreen(phone, 'automaticHours/arrival');
+
+  await leaveAt(phone, '2026-06-08T12:00');
+  await arriveAt(phone, '2026-06-08T12:30');
+  await leaveAt(phone, '2026-06-08T16:30');
+  await phone.setClock('2026-06-08T16:50');
+  await page.getByText('You left at 16:30').waitFor();
+  await captureScreen(phone, 'automaticHours/departure');
+
+  await arriveAt(phone, '2026-06-09T07:00');
+  await leaveAt(phone, '2026-06-09T15:00');
+  await arriveAt(phone, '2026-06-10T07:00');
+  await leaveAt(phone, '2026-06-11T06:00');
+  await page.getByText('Did you work on').waitFor();
+  await captureScreen(phone, 'automaticHours/review', { variants: true, height: 1200 });
+
+  await page.getByRole('button', { name: 'Add my hours' }).click();
+  await page.getByRole('button', { name: 'Save 8 h' }).waitFor();
+  await captureScreen(phone, 'automaticHours/question', { variants: true });
+});

@@ -1,0 +1,65 @@
+import type { AutomaticHoursMode } from '@/lib/domain/automaticHoursMode';
+import { setAutomaticHoursMode } from '@/lib/operations/automaticHours';
+import type { GeofenceEvent } from '@/lib/services/types';
+import { startRuntime } from '@/lib/startRuntime';
+
+import { listAllEntries, setTime } from './fixtures';
+import type { Phone } from './phone';
+
+/** Test services answer in microtasks, so background work has ended by the next macrotask. */
+export function waitUntilIdle(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Does what the entry module does and no more. Returns before the stored session is open. */
+export async function startInBackground(phone: Phone): Promise<void> {
+  await waitUntilIdle();
+  phone.kill();
+  phone.runtime = startRuntime(phone.services);
+}
+
+export async function relaunch(phone: Phone): Promise<void> {
+  await startInBackground(phone);
+  await waitUntilIdle();
+}
+
+export async function resumeAt(phone: Phone, time: string): Promise<void> {
+  setTime(phone, time);
+  phone.runtime.session.resume();
+  await waitUntilIdle();
+}
+
+export async function emitAt(
+  phone: Phone,
+  time: string,
+  type: GeofenceEvent['type'],
+  siteId: string,
+) {
+  setTime(phone, time);
+  await phone.services.geofencing.emitEvent({ type, siteId });
+}
+
+/** Also reports each region's initial state as outside, as the system does at registration. */
+export async function enableAutomaticHours(phone: Phone, mode: AutomaticHoursMode): Promise<void> {
+  await phone.edit(setAutomaticHoursMode, mode);
+  await waitUntilIdle();
+  const { geofencing } = phone.services;
+  for (const { siteId } of geofencing.regions) await geofencing.emitEvent({ type: 'exit', siteId });
+}
+
+/** Returns a function that delivers the response to the posted notification `id`, as it is now. */
+export function captureTap(phone: Phone, id: string, target: 'body' | 'action' = 'action') {
+  const { notifications } = phone.services;
+  const notification = notifications.posted.get(id);
+  const actionId = target === 'action' ? notification?.action?.id : null;
+  if (!notification || actionId === undefined) throw new Error(`no ${target} to tap for id ${id}`);
+  return () => notifications.emitResponse({ actionId, data: notification.data });
+}
+
+/** Each entry as "06-17 07:00-15:30 break 30 geofence". */
+export async function listEntrySummaries(phone: Phone): Promise<string[]> {
+  return (await listAllEntries(phone)).map(
+    ({ date, start, end, breakMin, entrySource }) =>
+      `${date.slice(5)} ${start}-${end} break ${breakMin} ${entrySource}`,
+  );
+}
