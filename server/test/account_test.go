@@ -35,6 +35,7 @@ func fillAccount(t *testing.T, server *apptest.Server, user *apptest.Client) str
 	user.Put("/sites/"+uuid.NewString(), apptest.NewSite()).RequireStatus(http.StatusOK)
 	user.Put("/punches/"+uuid.NewString(), apptest.NewPunch()).RequireStatus(http.StatusOK)
 	user.Put("/declared-hours/"+uuid.NewString(), apptest.NewDeclaredHours()).RequireStatus(http.StatusOK)
+	user.Put("/employer-aliases/"+uuid.NewString(), newEmployerAlias(personalText)).RequireStatus(http.StatusOK)
 	user.Put("/push-token", api.PushTokenWrite{PushToken: personalText}).RequireStatus(http.StatusNoContent)
 	user.Put("/subscription", api.SubscriptionWrite{Subscribed: true, Channels: []api.AlertChannel{api.AlertChannelEmail, api.AlertChannelPush}}).
 		RequireStatus(http.StatusOK)

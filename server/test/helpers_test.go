@@ -81,6 +81,13 @@ func newEntryEdit(baseRevision int64, notes string) api.EntryWrite {
 	return write
 }
 
+func newEmployerAlias(alias string) api.EmployerAliasWrite {
+	site := apptest.NewSite()
+	return api.EmployerAliasWrite{Mutation: site.Mutation, EmployerAlias: api.EmployerAlias{
+		Alias: alias, AliasKey: alias, Employer: site.Employer, EmployerKey: site.EmployerKey, UpdatedAt: site.UpdatedAt,
+	}}
+}
+
 // storedEntry is an entry that was written once.
 type storedEntry struct {
 	id       string

@@ -43,6 +43,8 @@ type Options struct {
 	AddressRule ratelimit.Rule
 	// CodeRule, if set, replaces the limit on sign-in codes per email.
 	CodeRule ratelimit.Rule
+	// UserRule, if set, replaces the per-user limit of every operation.
+	UserRule ratelimit.Rule
 }
 
 // Core holds the services that features are built on.
@@ -134,7 +136,8 @@ func wireRouter(options Options, core *Core) (http.Handler, error) {
 		return nil, err
 	}
 	routerOptions := httpapi.Options{
-		Config: core.Config, Clock: core.Clock, Logger: core.Logger, AddressRule: cmp.Or(options.AddressRule, defaultAddressRule),
+		Config: core.Config, Clock: core.Clock, Logger: core.Logger,
+		AddressRule: cmp.Or(options.AddressRule, defaultAddressRule), UserRule: options.UserRule,
 	}
 	return httpapi.NewRouter(routerOptions, httpapi.Handlers{
 		HealthHandlers:   &httpapi.HealthHandlers{Database: core.Database},

@@ -14,6 +14,7 @@ import (
 
 	"aplomb/server/internal/auth"
 	"aplomb/server/internal/clock"
+	"aplomb/server/internal/ratelimit"
 )
 
 func newTestContext(t *testing.T) *gin.Context {
@@ -56,7 +57,7 @@ func TestErrorDuringDownloadAbortsTheConnection(t *testing.T) {
 }
 
 func TestEveryLimitNamesAnOperation(t *testing.T) {
-	operations, err := loadOperations(clock.System{})
+	operations, err := loadOperations(clock.System{}, ratelimit.Rule{})
 	require.NoError(t, err)
 	var operationIDs []string
 	for _, operation := range operations {

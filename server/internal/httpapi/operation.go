@@ -37,7 +37,7 @@ type operation struct {
 	validationOptions *openapi3filter.Options
 }
 
-func loadOperations(clock clock.Clock) (map[operationKey]*operation, error) {
+func loadOperations(clock clock.Clock, ruleOverride ratelimit.Rule) (map[operationKey]*operation, error) {
 	spec, err := api.LoadSpec()
 	if err != nil {
 		return nil, err
@@ -51,7 +51,7 @@ func loadOperations(clock clock.Clock) (map[operationKey]*operation, error) {
 				route:          &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: definition},
 				securityScheme: getSecurityScheme(definition),
 				maxBodyBytes:   cmp.Or(uploadLimit, defaultMaxBodyBytes),
-				limiter:        ratelimit.New(clock, cmp.Or(userRules[definition.OperationID], defaultUserRule)),
+				limiter:        ratelimit.New(clock, cmp.Or(ruleOverride, userRules[definition.OperationID], defaultUserRule)),
 				validationOptions: &openapi3filter.Options{
 					ExcludeRequestBody: isUpload,
 					KeepValidatedValue: true,

@@ -33,11 +33,13 @@ type Options struct {
 	Logger *slog.Logger
 	// AddressRule limits, per client address, the requests that have no valid credentials.
 	AddressRule ratelimit.Rule
+	// UserRule, if set, replaces the per-user limit of every operation.
+	UserRule ratelimit.Rule
 }
 
 // NewRouter returns the handler of all routes.
 func NewRouter(options Options, handlers Handlers) (http.Handler, error) {
-	operations, err := loadOperations(options.Clock)
+	operations, err := loadOperations(options.Clock, options.UserRule)
 	if err != nil {
 		return nil, err
 	}

@@ -109,9 +109,11 @@ func (m *Mailer) startSession(connection net.Conn) (*smtp.Client, error) {
 	if err := client.Hello(getDomain(m.from.Address)); err != nil {
 		return nil, err
 	}
-	if m.server.Scheme == "smtp" && m.requiresTLS {
+	// A password is encrypted on loopback too, if the server offers it.
+	isOffered, _ := client.Extension("STARTTLS")
+	if m.server.Scheme == "smtp" && (m.requiresTLS || (isOffered && m.server.User != nil)) {
 		if err := client.StartTLS(&tls.Config{ServerName: host}); err != nil {
-			return nil, fmt.Errorf("STARTTLS is required: %w", err)
+			return nil, fmt.Errorf("STARTTLS: %w", err)
 		}
 	}
 	if user := m.server.User; user != nil {
