@@ -21,6 +21,8 @@ export async function completeProfile(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Carpenter-joiner' }).click();
   await page.getByRole('textbox', { name: 'Home address' }).fill('12 rue Victoria, Longueuil');
   await page.getByRole('button', { name: /^Longueuil/ }).click();
+  await page.getByRole('button', { name: /^Regions/ }).click();
   await page.getByRole('checkbox', { name: 'Estrie' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Start my log' }).click();
 }

@@ -20,6 +20,8 @@ export const profile = {
   homeAddress: 'Home address',
   homeRequired: 'Pick a search result, tap the map or use your position.',
   regions: 'Where you want to work',
-  regionsHint: 'Choose one region or more.',
+  regionsHint: 'You get job offers from these regions.',
+  regionsField: 'Regions',
+  chooseRegions: 'Choose one or more',
   regionRequired: 'Choose at least one region.',
 };

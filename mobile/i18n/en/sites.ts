@@ -4,7 +4,7 @@ export const sites = {
   emptyTitle: 'Add your first site',
   emptyMessage:
     'Name the site and your employer once. After that, one tap records your hours and kilometres.',
-  search: 'Search by site or employer',
+  search: 'Site or employer',
   noMatch: 'No site to show',
   filter: 'Sites to show',
   active: 'Active',

@@ -22,6 +22,8 @@ export const profile: typeof english = {
   homeAddress: 'Adresse du domicile',
   homeRequired: 'Choisissez un résultat, touchez la carte ou utilisez votre position.',
   regions: 'Où vous voulez travailler',
-  regionsHint: 'Choisissez une ou plusieurs régions.',
+  regionsHint: 'Vous recevez les offres d’emploi de ces régions.',
+  regionsField: 'Régions',
+  chooseRegions: 'Choisissez-en une ou plusieurs',
   regionRequired: 'Choisissez au moins une région.',
 };

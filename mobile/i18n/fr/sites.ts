@@ -6,7 +6,7 @@ export const sites: typeof english = {
   emptyTitle: 'Ajoutez votre premier chantier',
   emptyMessage:
     'Nommez le chantier et votre employeur une fois. Ensuite, un geste suffit pour inscrire vos heures et vos kilomètres.',
-  search: 'Chercher un chantier ou un employeur',
+  search: 'Chantier ou employeur',
   noMatch: 'Aucun chantier à afficher',
   filter: 'Chantiers à afficher',
   active: 'Actifs',

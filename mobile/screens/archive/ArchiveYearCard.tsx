@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { TileRow } from '@/components/TileRow';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import type { ArchiveYear } from '@/lib/domain/archive';
 import { getEntryHours } from '@/lib/domain/totals';
+import { TotalsFigures } from '@/screens/entry/TotalsFigures';
 
 interface ArchiveYearCardProps {
   archiveYear: ArchiveYear;
@@ -20,8 +19,8 @@ interface ArchiveYearCardProps {
 
 export function ArchiveYearCard({ archiveYear, isOpen, onPress }: ArchiveYearCardProps) {
   const { t } = useTranslation();
-  const { formatHours, formatDistance } = useFormat();
-  const { year, entryCount, regularHours, overtimeHours, km } = archiveYear;
+  const { formatHours } = useFormat();
+  const { year, entryCount, km } = archiveYear;
   return (
     <Column paddingBottom="md">
       <Card paddingTop="md">
@@ -41,19 +40,7 @@ export function ArchiveYearCard({ archiveYear, isOpen, onPress }: ArchiveYearCar
           />
         </Touchable>
         <Divider />
-        <TileRow>
-          <Figure
-            label={t('common.regular')}
-            value={formatHours(regularHours)}
-            dotColor="regularHours"
-          />
-          <Figure
-            label={t('common.overtime')}
-            value={formatHours(overtimeHours)}
-            dotColor="overtimeHours"
-          />
-          <Figure label={t('home.travel')} value={formatDistance(Math.round(km))} />
-        </TileRow>
+        <TotalsFigures {...archiveYear} km={Math.round(km)} />
       </Card>
     </Column>
   );

@@ -2,21 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/BarChart';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
 import { Divider } from '@/components/Layout';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { TileRow } from '@/components/TileRow';
 import { useFormat } from '@/hooks/useFormat';
 import { listWeekDates } from '@/lib/domain/dates';
 import type { EntryRecord } from '@/lib/domain/records';
 import { sumEntries } from '@/lib/domain/totals';
+import { TotalsFigures } from '@/screens/entry/TotalsFigures';
 
 const CHART_SCALE_HOURS = 10;
 
 export function WeekSummaryCard({ today, entries }: { today: string; entries: EntryRecord[] }) {
   const { t } = useTranslation();
-  const { formatHours, formatDistance, formatWeekday } = useFormat();
+  const { formatHours, formatWeekday } = useFormat();
   const totals = sumEntries(entries);
   const days = listWeekDates(today).map((date) => ({
     date,
@@ -48,19 +47,7 @@ export function WeekSummaryCard({ today, entries }: { today: string; entries: En
         }))}
       />
       <Divider />
-      <TileRow>
-        <Figure
-          label={t('common.regular')}
-          value={formatHours(totals.regularHours)}
-          dotColor="regularHours"
-        />
-        <Figure
-          label={t('common.overtime')}
-          value={formatHours(totals.overtimeHours)}
-          dotColor="overtimeHours"
-        />
-        <Figure label={t('home.travel')} value={formatDistance(totals.km)} />
-      </TileRow>
+      <TotalsFigures {...totals} />
     </Card>
   );
 }

@@ -17,7 +17,7 @@ export type OfficeWithDistance = (typeof OFFICES)[number] & { km: number };
 
 const MAP_HEIGHT = 200;
 /** The distance that fits the map's height at zoom level 0. Each level halves it. */
-const KM_AT_ZOOM_ZERO = 9000;
+const KM_AT_ZOOM_ZERO = 6500;
 
 interface NearestOfficeCardProps {
   office: OfficeWithDistance;

@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CheckboxChips } from '@/components/Chips';
 import { FormTextField } from '@/components/FormTextField';
 import { ListRow } from '@/components/ListRow';
+import { OptionSheet } from '@/components/OptionSheet';
 import { SelectField } from '@/components/SelectField';
-import { REGIONS, TRADES } from '@/constants/catalog';
+import { ValueField } from '@/components/ValueField';
+import { getRegionName, REGIONS, TRADES } from '@/constants/catalog';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { useLocale } from '@/i18n/useLocale';
 import { LocationField } from '@/screens/location/LocationField';
@@ -68,6 +71,14 @@ export function HomeCard({ control }: { control: ProfileControl }) {
 export function RegionsCard({ control }: { control: ProfileControl }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'regions' });
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+
+  function toggleRegion(regionId: string) {
+    const otherIds = field.value.filter((id) => id !== regionId);
+    field.onChange(field.value.includes(regionId) ? otherIds : [...otherIds, regionId]);
+  }
+
   return (
     <Card>
       <ListRow
@@ -76,13 +87,22 @@ export function RegionsCard({ control }: { control: ProfileControl }) {
         title={t('profile.regions')}
         subtitle={t('profile.regionsHint')}
       />
-      <CheckboxChips
-        isLabelHidden
-        label={t('profile.regions')}
-        options={REGIONS.map(({ id, name }) => ({ value: id, label: name }))}
-        values={field.value}
-        onChange={field.onChange}
+      <ValueField
+        label={t('profile.regionsField')}
+        placeholder={t('profile.chooseRegions')}
+        icon="chevron-down"
+        value={field.value.map(getRegionName).join(', ')}
+        onPress={() => setIsOpen(true)}
         error={fieldState.error && getValidationMessage(t, fieldState.error.message)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={close}
+        title={t('profile.regions')}
+        options={REGIONS.map(({ id, name }) => ({ value: id, label: name }))}
+        selected={field.value}
+        onSelect={toggleRegion}
+        footer={<Button label={t('common.done')} onPress={close} />}
       />
     </Card>
   );

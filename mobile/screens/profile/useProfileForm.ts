@@ -10,6 +10,11 @@ import {
   type ProfileFormValues,
 } from '@/lib/domain/profileForm';
 
+/** The server stores +15145550142, which people read as 514 555-0142. */
+function formatPhoneNumber(phone: string): string {
+  return phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '$1 $2-$3');
+}
+
 export type ProfileControl = Control<ProfileFormValues, unknown, ProfileFormOutput>;
 
 export function useProfileForm(profile: Partial<Profile> = {}) {
@@ -23,7 +28,7 @@ export function useProfileForm(profile: Partial<Profile> = {}) {
       certificateNo: profile.certificateNo ?? '',
       home: toLocationValue(homeAddress, homeLat, homeLng, homePrecision),
       regions: profile.regions ?? [],
-      phone: profile.phone ?? '',
+      phone: formatPhoneNumber(profile.phone ?? ''),
       hourlyRate: formatMoneyInput(profile.hourlyRateCents || null),
     },
   });

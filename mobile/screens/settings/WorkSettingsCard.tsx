@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/Chips';
 import { Divider } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useUpdateProfile } from '@/hooks/useProfile';
@@ -23,7 +24,6 @@ export function WorkSettingsCard({ profile }: { profile: Profile }) {
     <Card>
       <Stepper
         label={t('settings.threshold')}
-        description={t('settings.thresholdHint')}
         value={profile.overtimeThresholdHours ?? DEFAULT_THRESHOLD_HOURS}
         min={LIMITS.minimumThresholdHours}
         max={LIMITS.maximumThresholdHours}
@@ -31,6 +31,7 @@ export function WorkSettingsCard({ profile }: { profile: Profile }) {
         formatValue={formatHours}
         onChange={(overtimeThresholdHours) => saveFields({ overtimeThresholdHours })}
       />
+      <Text variant="caption">{t('settings.thresholdHint')}</Text>
       <Divider />
       <ChoiceChips<DistanceUnit>
         label={t('settings.distanceUnit')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/Chips';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -76,16 +77,18 @@ export function SitesScreen({ navigation }: TabScreenProps<'Sites'>) {
               onChangeText={setSearchText}
             />
             {hasArchived && (
-              <ChoiceChips<Filter>
-                isLabelHidden
-                label={t('sites.filter')}
-                options={[
-                  { value: 'active', label: t('sites.active') },
-                  { value: 'archived', label: t('sites.archived') },
-                ]}
-                value={filter}
-                onChange={setChosenFilter}
-              />
+              <Card padding="sm">
+                <ChoiceChips<Filter>
+                  isLabelHidden
+                  label={t('sites.filter')}
+                  options={[
+                    { value: 'active', label: t('sites.active') },
+                    { value: 'archived', label: t('sites.archived') },
+                  ]}
+                  value={filter}
+                  onChange={setChosenFilter}
+                />
+              </Card>
             )}
           </>
         )
