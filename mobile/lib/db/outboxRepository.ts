@@ -12,15 +12,14 @@ function matchKey({ type, id }: RecordKey) {
   return and(eq(outbox.type, type), eq(outbox.id, id));
 }
 
-/** Marks a record as edited. `previousContent` is its content before this edit. */
-export async function enqueueEdit(
+/** Marks records as edited. `baseContent` is a record's content before this edit. */
+export async function enqueueEdits(
   db: Db,
-  key: RecordKey,
-  previousContent: RecordContent | null,
+  edits: (RecordKey & { baseContent: RecordContent | null })[],
 ): Promise<void> {
   await db
     .insert(outbox)
-    .values({ ...key, status: 'pending', hasUnsentEdit: true, baseContent: previousContent })
+    .values(edits.map((edit) => ({ ...edit, status: 'pending' as const, hasUnsentEdit: true })))
     .onConflictDoUpdate({
       target: [outbox.type, outbox.id],
       set: {

@@ -1,7 +1,7 @@
 import type { RecordType } from '../api/generated';
 import type { Db } from '../db/database';
-import { enqueueEdit } from '../db/outboxRepository';
-import { findContent, storeContents } from '../db/recordRepository';
+import { enqueueEdits } from '../db/outboxRepository';
+import { listRecordsById, storeContents } from '../db/recordRepository';
 import { toTimestamp } from '../domain/dates';
 import type { EditConditions } from '../domain/editWindow';
 import type { ContentByType, RecordContent, WithId } from '../domain/records';
@@ -15,15 +15,33 @@ export interface Edit extends EditConditions {
 
 type TimestampedType = Exclude<RecordType, 'profile'>;
 
-/** Writes the row and its outbox item. Null content deletes the record. */
-export async function writeContent(
+// Keeps each statement far below SQLite's limit of 32,766 parameters.
+const WRITE_BATCH_SIZE = 500;
+
+async function writeContents(
   { db }: Edit,
+  type: RecordType,
+  rows: { id: string; content: RecordContent | null }[],
+): Promise<void> {
+  for (let offset = 0; offset < rows.length; offset += WRITE_BATCH_SIZE) {
+    const batch = rows.slice(offset, offset + WRITE_BATCH_SIZE);
+    const ids = batch.map(({ id }) => id);
+    const storedRows = await listRecordsById(db, type, ids);
+    const storedContents = new Map(storedRows.map(({ id, content }) => [id, content]));
+    const edits = ids.map((id) => ({ type, id, baseContent: storedContents.get(id) ?? null }));
+    await enqueueEdits(db, edits);
+    await storeContents(db, type, batch);
+  }
+}
+
+/** Writes the row and its outbox item. Null content deletes the record. */
+export function writeContent(
+  edit: Edit,
   type: RecordType,
   id: string,
   content: RecordContent | null,
 ): Promise<void> {
-  await enqueueEdit(db, { type, id }, await findContent(db, type, id));
-  await storeContents(db, type, [{ id, content }]);
+  return writeContents(edit, type, [{ id, content }]);
 }
 
 // Repositories add these properties to the records that they return. They are not content.
@@ -35,15 +53,31 @@ const NON_CONTENT_PROPERTIES = [
   'isFromThisPhone',
 ];
 
-/** Saves a record with the current time as its updatedAt. */
+/** Saves records, whose ids must be distinct, with the current time as their updatedAt. */
+export function saveRecords<Type extends TimestampedType>(
+  edit: Edit,
+  type: Type,
+  records: WithId<Omit<ContentByType[Type], 'updatedAt'>>[],
+): Promise<void> {
+  const updatedAt = toTimestamp(edit.now);
+  const rows = records.map((record) => {
+    const fields = Object.entries(record).filter(
+      ([name]) => !NON_CONTENT_PROPERTIES.includes(name),
+    );
+    return {
+      id: record.id,
+      content: { ...Object.fromEntries(fields), updatedAt } as RecordContent,
+    };
+  });
+  return writeContents(edit, type, rows);
+}
+
 export function saveRecord<Type extends TimestampedType>(
   edit: Edit,
   type: Type,
   record: WithId<Omit<ContentByType[Type], 'updatedAt'>>,
 ): Promise<void> {
-  const fields = Object.entries(record).filter(([name]) => !NON_CONTENT_PROPERTIES.includes(name));
-  const content = { ...Object.fromEntries(fields), updatedAt: toTimestamp(edit.now) };
-  return writeContent(edit, type, record.id, content as RecordContent);
+  return saveRecords(edit, type, [record]);
 }
 
 export function deleteRecord(edit: Edit, type: TimestampedType, id: string): Promise<void> {

@@ -4,6 +4,7 @@ import { createOfflinePhone } from '@/test/phone';
 import { listDeclarations } from '../db/declarationRepository';
 import { listEmployerAliases } from '../db/employerRepository';
 import { listComparisons, listOpenDifferences } from '../db/hoursCheckRepository';
+import { listOutboxItems } from '../db/outboxRepository';
 import { addEmployerAlias, removeEmployerAlias } from './employerAliases';
 import { enterDeclaredHours, importDeclaredHours, settleDifference } from './hoursCheck';
 import { updateProfile } from './profile';
@@ -120,6 +121,17 @@ describe('open differences', () => {
   });
 });
 
+// More rows than one write batch holds.
+const MANY_ROWS = Array.from({ length: 1200 }, (_, index) => ['2026-03', `Employer ${index}`, 8]);
+
+test('a large import saves and queues every declaration', async () => {
+  await importRows(...MANY_ROWS);
+
+  const outboxItems = await phone.read(listOutboxItems);
+  expect(await phone.read(listDeclarations)).toHaveLength(MANY_ROWS.length);
+  expect(outboxItems.filter(({ type }) => type === 'declaredHours')).toHaveLength(MANY_ROWS.length);
+});
+
 test('an import that fails partway saves nothing', async () => {
   let insertCount = 0;
   phone.services.databaseFiles.onStatement = (sql) => {
@@ -128,7 +140,7 @@ test('an import that fails partway saves nothing', async () => {
     }
   };
 
-  await expect(importRows(['2026-03', 'A', 8], ['2026-04', 'A', 8])).rejects.toThrow();
+  await expect(importRows(...MANY_ROWS)).rejects.toThrow();
 
   expect(await phone.read(listDeclarations)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { findRecord } from '../db/recordRepository';
 import { planImport } from '../domain/importPlan';
 import { getDeclarationId } from '../domain/recordIds';
 import { saveDeclaration } from './declarations';
-import { deleteRecord, type Edit, saveRecord } from './edit';
+import { deleteRecord, type Edit, saveRecord, saveRecords } from './edit';
 
 interface DeclaredHoursInput {
   period: string;
@@ -53,12 +53,21 @@ export async function settleDifference(edit: Edit, input: SettlementInput): Prom
 /** Saves a file's new and changed figures. Returns the basis question to ask, if any. */
 export async function importDeclaredHours(edit: Edit, preview: ImportPreview) {
   const { declarations } = planImport(preview, await readImportContext(edit.db));
-  for (const { status, period, employer, employerKey, statementEmployer, hours } of declarations) {
-    if (status === 'unchanged') continue;
-    const id = getDeclarationId(period, employerKey);
-    const declaration = { id, period, employer, employerKey, statementEmployer, hours };
-    await saveRecord(edit, 'declaredHours', { ...declaration, source: 'import' });
-  }
+  const records = declarations
+    .filter(({ status }) => status !== 'unchanged')
+    .map(({ period, employer, employerKey, statementEmployer, hours }) => {
+      const id = getDeclarationId(period, employerKey);
+      return {
+        id,
+        period,
+        employer,
+        employerKey,
+        statementEmployer,
+        hours,
+        source: 'import' as const,
+      };
+    });
+  await saveRecords(edit, 'declaredHours', records);
   const periods = [...new Set(declarations.map(({ period }) => period))].sort();
   return findPendingBasisQuestion(edit.db, periods);
 }
