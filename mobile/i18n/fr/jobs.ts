@@ -11,7 +11,7 @@ export const jobs: typeof english = {
   availability: {
     label: 'Disponible pour travailler',
     off: 'Pas confirmé aujourd’hui · expire à minuit',
-    on: 'Confirmé pour aujourd’hui · expire à minuit',
+    on: 'Confirmé aujourd’hui · expire à minuit',
     sending: 'Envoi en cours…',
     confirm: 'Je suis disponible aujourd’hui',
     confirmed: 'Vous êtes disponible jusqu’à minuit',
