@@ -62,7 +62,6 @@ test('a blocked permission leads to the phone settings, then monitoring starts',
 });
 
 test('a simulated week gives the right entries with no tap', async ({ account, phone, page }) => {
-  test.slow();
   await enableAutomaticHours(phone, 'Punch for me');
   const drivePast = ['08T06:20', '08T06:22'];
   const dayWithLunchRun = ['08T07:00', '08T12:00', '08T12:30', '08T16:30'];
@@ -114,14 +113,14 @@ test('a missed exit logs nothing until the worker gives the end', async ({
   await phone.setClock('2026-06-08T09:00');
   await phone.setPosition('unavailable');
   await leaveAt(phone, '2026-06-09T06:00');
-  await expect(page.getByText('Did you work on Monday, June 8?')).toBeVisible();
+  await expect(page.getByText('Did you work on June 8?')).toBeVisible();
   expect(await listSyncedEntries(phone, account)).toEqual([]);
 
   await page.getByRole('button', { name: 'Add my hours' }).click();
   await page.getByRole('button', { name: /^End,/ }).click();
   await phone.pickTime('16:00');
   await page.getByRole('button', { name: 'Save 9 h' }).click();
-  await expect(page.getByText('Did you work on Monday, June 8?')).toBeHidden();
+  await expect(page.getByText('Did you work on June 8?')).toBeHidden();
   expect(await listSyncedEntries(phone, account)).toEqual(['2026-06-08 07:00-16:00 0 manual']);
 });
 
@@ -133,6 +132,6 @@ test('a short stop can be left out', async ({ account, phone, page }) => {
   await page.getByRole('button', { name: 'I didn’t work' }).click();
   await page.getByRole('button', { name: 'Leave it out' }).click();
 
-  await expect(page.getByText('Did you work on Monday, June 8?')).toBeHidden();
+  await expect(page.getByText('Did you work on June 8?')).toBeHidden();
   expect(await listSyncedEntries(phone, account)).toEqual([]);
 });

@@ -1,7 +1,9 @@
+import { startAutomaticHours } from '@/lib/automaticHours/startAutomaticHours';
 import type { AutomaticHoursMode } from '@/lib/domain/automaticHoursMode';
 import { setAutomaticHoursMode } from '@/lib/operations/automaticHours';
+import { startReminders } from '@/lib/reminders/startReminders';
+import { createRuntime } from '@/lib/runtime';
 import type { GeofenceEvent } from '@/lib/services/types';
-import { startRuntime } from '@/lib/startRuntime';
 
 import { listAllEntries, setTime } from './fixtures';
 import type { Phone } from './phone';
@@ -11,11 +13,13 @@ export function waitUntilIdle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-/** Does what the entry module does and no more. Returns before the stored session is open. */
+/** Starts both features as the entry module does. Returns before the stored session is open. */
 export async function startInBackground(phone: Phone): Promise<void> {
   await waitUntilIdle();
   phone.kill();
-  phone.runtime = startRuntime(phone.services);
+  phone.runtime = createRuntime(phone.services);
+  startAutomaticHours(phone.runtime);
+  startReminders(phone.runtime);
 }
 
 export async function relaunch(phone: Phone): Promise<void> {

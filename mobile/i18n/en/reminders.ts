@@ -15,7 +15,7 @@ export const reminders = {
       description: 'On the 16th, the day after your employer’s report is due.',
     },
   },
-  note: 'Reminders come from this phone, so they work with no signal.',
+  note: 'Reminders work with no signal.',
   notificationsOff: 'Notifications are off for Aplomb, so nothing can remind you.',
   allowNotifications: 'Allow notifications',
   offer: {

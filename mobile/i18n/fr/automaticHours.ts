@@ -41,11 +41,11 @@ export const automaticHours: typeof english = {
   consent: {
     title: 'Avant d’activer',
     instructions:
-      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées et vos départs. Quand votre téléphone le demande, choisissez « Toujours » ou « Toujours autoriser ».',
+      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées et vos départs. Quand votre téléphone le demande, choisissez «\u00A0Toujours\u00A0» ou «\u00A0Toujours autoriser\u00A0».',
     accept: 'Continuer',
   },
   locationOff:
-    'Les heures automatiques exigent la localisation à « Toujours ». D’ici là, rien n’est détecté.',
+    'Les heures automatiques exigent la localisation à «\u00A0Toujours\u00A0». D’ici là, rien n’est détecté.',
   allowLocation: 'Autoriser la localisation',
   homeUnknown:
     'Placez votre domicile exact, pour que le temps chez vous près d’un chantier ne compte jamais.',
@@ -83,7 +83,7 @@ export const automaticHours: typeof english = {
       'Votre téléphone était au chantier {{site}}, et ces heures ne sont pas inscrites.',
     from: 'dès {{time}}',
     until: 'jusqu’à {{time}}',
-    accept: 'Inscrire mes heures',
+    accept: 'Inscrire',
     decline: 'Pas travaillé',
     sheetTitle: 'Inscrire vos heures',
     guessedTimes: 'Vérifiez le début et la fin : Aplomb n’a pas pu détecter les deux.',

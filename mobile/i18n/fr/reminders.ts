@@ -18,7 +18,7 @@ export const reminders: typeof english = {
       description: 'Le 16, au lendemain de l’échéance du rapport de votre employeur.',
     },
   },
-  note: 'Les rappels viennent de ce téléphone : ils fonctionnent sans réseau.',
+  note: 'Les rappels fonctionnent sans réseau.',
   notificationsOff: 'Les notifications d’Aplomb sont désactivées : aucun rappel ne s’affichera.',
   allowNotifications: 'Autoriser les notifications',
   offer: {

@@ -20,6 +20,9 @@ import type { Edit } from './edit';
 import { endBreak, punchIn, startBreak } from './punchIn';
 import { discardPunch, punchOut } from './punchOut';
 
+/** Older entries stay in the log, and are only no longer offered for review. */
+const MAX_REVIEW_COUNT = 28;
+
 async function listLoggedIntervals(db: Db, state: GeofenceState, now: Date) {
   const startTimes = [...state.presence.stays, ...state.questions].map(({ startMs }) => startMs);
   const startDate = toLocalDate(new Date(Math.min(now.getTime(), ...startTimes)));
@@ -52,10 +55,9 @@ export async function punchOutForReview(edit: Edit, punchId: string, at: Date): 
   const entryId = result.entry.id;
   const reviews = await entryReviews.get(edit.db);
   const earlierBreaks = reviews.find((review) => review.entryId === entryId)?.breaks ?? [];
-  await entryReviews.set(edit.db, [
-    { entryId, breaks: [...earlierBreaks, ...listEndedBreaks(punch)] },
-    ...reviews.filter((review) => review.entryId !== entryId),
-  ]);
+  const review = { entryId, breaks: [...earlierBreaks, ...listEndedBreaks(punch)] };
+  const otherReviews = reviews.filter((other) => other.entryId !== entryId);
+  await entryReviews.set(edit.db, [review, ...otherReviews].slice(0, MAX_REVIEW_COUNT));
 }
 
 export async function runPunchCommands(edit: Edit, commands: PunchCommand[]): Promise<void> {

@@ -54,7 +54,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
           </Column>
         ))}
       <Button
-        variant="text"
+        variant="muted"
         label={t(`automaticHours.prompt.${type}.decline`)}
         onPress={() => declinePrompt(atMs).catch(toast.showError)}
       />

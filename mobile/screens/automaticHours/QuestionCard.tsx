@@ -9,6 +9,7 @@ import { TileRow } from '@/components/TileRow';
 import { useToast } from '@/components/Toast';
 import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalizeText } from '@/i18n/formatDates';
 import { getQuestionId, suggestShift } from '@/lib/domain/geofence/questions';
 import type { Question } from '@/lib/domain/geofence/state';
 
@@ -18,7 +19,7 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
-  const { formatDate, formatTime, formatTimeRange } = useFormat();
+  const { formatDate, formatTime, formatTimeRange, formatWeekday } = useFormat();
   const getSiteNames = useSiteNames();
   const { dismissQuestion } = useAutomaticHoursActions();
   const { date, start, end } = suggestShift(question);
@@ -46,8 +47,12 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
         isCompact
         icon="help-circle"
         tone="warning"
-        title={t('automaticHours.question.title', { date: formatDate(date, 'long') })}
-        subtitle={[getSiteNames(question.siteIds), describeKnownTimes(question)]
+        title={t('automaticHours.question.title', { date: formatDate(date) })}
+        subtitle={[
+          capitalizeText(formatWeekday(date)),
+          getSiteNames(question.siteIds),
+          describeKnownTimes(question),
+        ]
           .filter(Boolean)
           .join(' · ')}
       />

@@ -59,7 +59,7 @@ export function ReviewCard({ reviewedEntries }: { reviewedEntries: ReviewedEntry
 
   return (
     <Card>
-      <Column>
+      <Column gap="xs">
         <ListRow
           isCompact
           icon="zap"
