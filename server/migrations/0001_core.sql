@@ -69,6 +69,8 @@ CREATE INDEX record_revisions_by_record ON record_revisions (user_id, record_typ
 CREATE UNIQUE INDEX current_records_by_sequence ON record_revisions (user_id, sequence) WHERE is_current = 1;
 CREATE INDEX current_entries_by_date ON record_revisions (user_id, entry_date)
   WHERE is_current = 1 AND entry_date IS NOT NULL;
+CREATE INDEX current_declarations_by_period ON record_revisions (user_id, content ->> 'period')
+  WHERE is_current = 1 AND record_type = 'declaredHours';
 
 CREATE TABLE photos (
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,

@@ -87,17 +87,15 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	if err != nil {
 		return Identity{}, apperror.New(api.ErrorCodeUnauthorized, "the bearer token is missing or invalid")
 	}
-	// Cancellation would cost more than this primary key lookup.
-	tx := s.db.Read(context.WithoutCancel(ctx))
 	var hasSession bool
-	err = tx.Raw("SELECT EXISTS (SELECT 1 FROM sessions WHERE id = ? AND user_id = ?)", claims.SessionID, claims.UserID).Row().Scan(&hasSession)
+	err = s.db.ReadRow("SELECT EXISTS (SELECT 1 FROM sessions WHERE id = ? AND user_id = ?)", claims.SessionID, claims.UserID).Scan(&hasSession)
 	if err != nil {
 		return Identity{}, err
 	}
 	if hasSession && s.clock.Now().Before(claims.ExpiresAt.Time) {
 		return claims.Identity, nil
 	}
-	isDeleted, err := account.IsDeleted(tx, claims.UserID)
+	isDeleted, err := account.IsDeleted(s.db.Read(ctx), claims.UserID)
 	if err != nil {
 		return Identity{}, err
 	}

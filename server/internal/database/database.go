@@ -98,6 +98,11 @@ func (db *DB) Read(ctx context.Context) *gorm.DB {
 	return db.reader.WithContext(ctx)
 }
 
+// ReadRow runs a query that every request makes, without the cost of GORM's statement builder or of cancellation.
+func (db *DB) ReadRow(query string, args ...any) *sql.Row {
+	return db.readerPool.QueryRow(query, args...)
+}
+
 // ReadSnapshot runs read in a read-only transaction, so its statements see one state.
 func (db *DB) ReadSnapshot(ctx context.Context, read func(tx *gorm.DB) error) error {
 	return db.Read(ctx).Transaction(read)

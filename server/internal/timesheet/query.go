@@ -35,10 +35,18 @@ type EmployerHours struct {
 	Hours       float64
 }
 
-// The index is named because the planner could otherwise scan all the user's current records.
-const recordsOfTypeSQL = `
-	SELECT record_id, content FROM record_revisions INDEXED BY record_revisions_by_record
-	WHERE user_id = ? AND record_type = ? AND is_current = 1 AND content IS NOT NULL`
+// The indexes are named because the planner could otherwise scan all the user's current records.
+const (
+	declarationsSQL = `
+		SELECT content FROM record_revisions INDEXED BY current_declarations_by_period
+		WHERE user_id = ? AND record_type = 'declaredHours' AND is_current = 1 AND content ->> 'period' BETWEEN ? AND ?
+		ORDER BY content ->> 'period', content ->> 'employerKey', revision`
+
+	punchesSQL = `
+		SELECT record_id, content FROM record_revisions INDEXED BY record_revisions_by_record
+		WHERE user_id = ? AND record_type = 'punch' AND is_current = 1 AND content IS NOT NULL
+			AND record_id IN (SELECT value FROM json_each(?))`
+)
 
 type recordRow[Record any] struct {
 	RecordID        string
@@ -84,8 +92,7 @@ func SumHoursByEmployer(tx *gorm.DB, userID, startDate, endDate string) ([]Emplo
 // ListDeclaredHours returns the declarations from startPeriod to endPeriod inclusive, ordered by period and employer key.
 func ListDeclaredHours(tx *gorm.DB, userID, startPeriod, endPeriod string) ([]api.DeclaredHours, error) {
 	var rows []recordRow[api.DeclaredHours]
-	err := tx.Raw(recordsOfTypeSQL+" AND content ->> 'period' BETWEEN ? AND ? ORDER BY content ->> 'period', content ->> 'employerKey', revision",
-		userID, api.RecordTypeDeclaredHours, startPeriod, endPeriod).Scan(&rows).Error
+	err := tx.Raw(declarationsSQL, userID, startPeriod, endPeriod).Scan(&rows).Error
 	declarations := make([]api.DeclaredHours, len(rows))
 	for index, row := range rows {
 		declarations[index] = row.Content
@@ -101,7 +108,7 @@ func GetPunches(tx *gorm.DB, userID string, ids []string) (map[string]api.Punch,
 		return nil, err
 	}
 	var rows []recordRow[api.Punch]
-	err = tx.Raw(recordsOfTypeSQL+" AND record_id IN (SELECT value FROM json_each(?))", userID, api.RecordTypePunch, string(encodedIDs)).Scan(&rows).Error
+	err = tx.Raw(punchesSQL, userID, string(encodedIDs)).Scan(&rows).Error
 	punches := make(map[string]api.Punch, len(rows))
 	for _, row := range rows {
 		punches[row.RecordID] = row.Content
