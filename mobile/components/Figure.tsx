@@ -7,11 +7,17 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useColors } from './useColors';
 
-export function LegendLabel({ label, color }: { label: string; color?: ColorName }) {
+interface LegendLabelProps {
+  label: string;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function LegendLabel({ label, color, isCentered = false }: LegendLabelProps) {
   return (
     <Row gap={5} maxWidth="100%">
       {color && <Column width={10} height={10} borderRadius="pill" backgroundColor={color} />}
-      <Text variant="caption" maxScale={1.6}>
+      <Text variant="caption" align={isCentered ? 'center' : 'left'} maxScale={1.6}>
         {label}
       </Text>
     </Row>
@@ -38,7 +44,7 @@ export function Figure({ value, label, color, dotColor, isCentered = false }: Fi
       <Text variant="figure" color={color}>
         {value}
       </Text>
-      <LegendLabel label={label} color={dotColor} />
+      <LegendLabel label={label} color={dotColor} isCentered={isCentered} />
     </View>
   );
 }

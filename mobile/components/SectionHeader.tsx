@@ -16,7 +16,8 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action, trailing, isInCard = false }: SectionHeaderProps) {
   return (
     <Row
-      columnGap="md"
+      gap="md"
+      flexWrap={action ? 'wrap' : 'nowrap'}
       justifyContent="space-between"
       paddingHorizontal={isInCard ? 0 : 'xs'}
       paddingTop={isInCard ? 0 : 'xs'}
@@ -27,7 +28,7 @@ export function SectionHeader({ title, action, trailing, isInCard = false }: Sec
       {trailing}
       {action && (
         // The negative margin keeps the touch target from making the header taller.
-        <Column marginVertical={-space.md} maxWidth="60%">
+        <Column marginVertical={-space.md} maxWidth="100%">
           <Button variant="text" {...action} />
         </Column>
       )}
