@@ -77,7 +77,8 @@ export const check = {
   },
   form: {
     title: 'Declared hours',
-    hint: 'You logged {{hours}}. Enter 0 if nothing was declared.',
+    hint: 'You logged {{hours}}.',
+    emptyHint: 'You logged {{hours}}. Enter 0 if nothing was declared.',
     remove: 'Remove the figure for {{employer}}',
     willRemove: 'Saving removes the {{hours}} you entered.',
     addEmployer: 'Add another employer',

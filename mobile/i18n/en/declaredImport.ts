@@ -24,9 +24,9 @@ export const declaredImport = {
   problemsHeading: 'Left out',
   declarationsHeading: 'Declared hours',
   problemWarning_one:
-    '{{count}} problem: what it concerns is left out, so a total may be too low. Fix the file and choose it again, or import the rest.',
+    '{{count}} line is left out, so a total may be too low. You can fix the file and choose it again.',
   problemWarning_other:
-    '{{count}} problems: what they concern is left out, so a total may be too low. Fix the file and choose it again, or import the rest.',
+    '{{count}} lines are left out, so a total may be too low. You can fix the file and choose it again.',
   lines_one: 'Line {{lines}}',
   lines_other: 'Lines {{lines}}',
   moreLines: '{{lines}} and {{count}} more',

@@ -82,7 +82,8 @@ export const check: typeof english = {
   },
   form: {
     title: 'Heures déclarées',
-    hint: '{{hours}} à votre carnet. Inscrivez 0 si rien n’a été déclaré.',
+    hint: '{{hours}} à votre carnet.',
+    emptyHint: '{{hours}} à votre carnet. Inscrivez 0 si rien n’a été déclaré.',
     remove: 'Retirer le chiffre de {{employer}}',
     willRemove: 'Le chiffre de {{hours}} sera retiré à l’enregistrement.',
     addEmployer: 'Ajouter un autre employeur',

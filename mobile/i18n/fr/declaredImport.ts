@@ -27,9 +27,9 @@ export const declaredImport: typeof english = {
   problemsHeading: 'Mis de côté',
   declarationsHeading: 'Heures déclarées',
   problemWarning_one:
-    '{{count}} problème : ce qu’il touche est mis de côté, donc un total peut être trop bas. Corrigez le fichier et choisissez-le de nouveau, ou importez le reste.',
+    '{{count}} ligne est mise de côté : un total peut être trop bas. Vous pouvez corriger le fichier et le choisir de nouveau.',
   problemWarning_other:
-    '{{count}} problèmes : ce qu’ils touchent est mis de côté, donc un total peut être trop bas. Corrigez le fichier et choisissez-le de nouveau, ou importez le reste.',
+    '{{count}} lignes sont mises de côté : un total peut être trop bas. Vous pouvez corriger le fichier et le choisir de nouveau.',
   lines_one: 'Ligne {{lines}}',
   lines_other: 'Lignes {{lines}}',
   moreLines: '{{lines}} et {{count}} de plus',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Column } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
+import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,6 +11,9 @@ import { getComparisonStatus } from '@/lib/domain/comparison';
 import { hasDifference } from '@/lib/domain/hoursCheck';
 
 import { useDifferenceText } from './useDifferenceText';
+
+// With less room than this at 100% text size, the pill wraps so that names are not split.
+const MIN_NAME_WIDTH = 160;
 
 interface ComparisonRowProps {
   comparison: EmployerComparison & { isSettled?: boolean };
@@ -39,21 +42,25 @@ function StatusPill({ comparison }: Pick<ComparisonRowProps, 'comparison'>) {
 export function ComparisonRow({ comparison, onPress, title, note }: ComparisonRowProps) {
   const { t } = useTranslation();
   const { formatHours } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const describeDifference = useDifferenceText();
   const { employer, loggedHours, declaredHours, differenceHours, isSettled } = comparison;
   const logged = formatHours(loggedHours);
   const content = (
     <Column paddingVertical="md" gap="xxs">
-      <ListRow
-        isCompact
-        title={title ?? employer}
-        subtitle={
-          declaredHours === null
-            ? t('check.row.logged', { logged })
-            : t('check.row.loggedAndDeclared', { logged, declared: formatHours(declaredHours) })
-        }
-        trailing={<StatusPill comparison={comparison} />}
-      />
+      <Row columnGap="md" rowGap="xs" flexWrap="wrap">
+        <Column flexGrow={1} flexShrink={1} flexBasis={MIN_NAME_WIDTH * fontScale}>
+          <Text variant="label" numberOfLines={3}>
+            {title ?? employer}
+          </Text>
+          <Text variant="caption">
+            {declaredHours === null
+              ? t('check.row.logged', { logged })
+              : t('check.row.loggedAndDeclared', { logged, declared: formatHours(declaredHours) })}
+          </Text>
+        </Column>
+        <StatusPill comparison={comparison} />
+      </Row>
       {hasDifference(comparison) && (
         <Text variant="caption" color={isSettled ? 'mutedText' : 'danger'}>
           {describeDifference(differenceHours ?? 0)}

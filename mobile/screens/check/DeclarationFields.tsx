@@ -44,7 +44,9 @@ export function HoursField({ control, index, comparison, autoFocus, onSubmit }: 
           hint={
             isCleared
               ? t('check.form.willRemove', { hours: formatHours(declaredHours) })
-              : t('check.form.hint', { hours: formatHours(loggedHours) })
+              : t(declaredHours === null ? 'check.form.emptyHint' : 'check.form.hint', {
+                  hours: formatHours(loggedHours),
+                })
           }
         />
       </Column>

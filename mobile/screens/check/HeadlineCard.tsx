@@ -58,7 +58,10 @@ function Estimate({ missingHours }: { missingHours: number }) {
     return <Caption>{t('check.headline.estimate', { amount })}</Caption>;
   }
   return (
-    <Touchable onPress={() => navigation.navigate('Profile')} style={{ marginVertical: -space.sm }}>
+    <Touchable
+      onPress={() => navigation.navigate('Profile')}
+      style={{ marginVertical: -space.sm, paddingVertical: space.sm }}
+    >
       <Text variant="caption" weight="semibold" color="primary" align="center">
         {t('check.headline.addRate')}
       </Text>

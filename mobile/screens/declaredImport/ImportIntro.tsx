@@ -23,17 +23,17 @@ function ExampleRow({ period, employer, hours, isHeader = false }: ExampleRowPro
   const textProps = {
     variant: 'note',
     weight: isHeader ? 'bold' : 'regular',
-    maxScale: 1.1,
+    maxScale: 1,
   } as const;
   return (
     <Row gap="sm" paddingVertical="sm">
-      <Text {...textProps} flex={4}>
+      <Text {...textProps} flex={5.5}>
         {period}
       </Text>
-      <Text {...textProps} flex={7}>
+      <Text {...textProps} flex={8}>
         {employer}
       </Text>
-      <Text {...textProps} flex={3.5} align="right">
+      <Text {...textProps} flex={4} align="right">
         {hours}
       </Text>
     </Row>

@@ -21,6 +21,7 @@ import {
   planImport,
   type PlannedDeclaration,
 } from '@/lib/domain/importPlan';
+import { sumBy } from '@/lib/domain/totals';
 import { openTab } from '@/navigation/navigationRef';
 import { AliasSheet } from '@/screens/check/AliasSheet';
 import { BasisQuestionSheet } from '@/screens/check/BasisQuestionSheet';
@@ -61,7 +62,9 @@ function PlanSummary({ plan: { declarations, problems } }: { plan: ImportPlan })
       {problems.length > 0 && (
         <Banner
           tone="danger"
-          message={t('declaredImport.problemWarning', { count: problems.length })}
+          message={t('declaredImport.problemWarning', {
+            count: sumBy(problems, (problem) => problem.lineNumbers.length),
+          })}
         />
       )}
     </>
