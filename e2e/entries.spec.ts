@@ -180,6 +180,7 @@ test('overlapping entries are flagged until one is deleted', async ({ account, p
   await getButton(page, 'Delete this entry').click();
   await getButton(page, 'Delete').click();
 
+  await expect(getEntryRow(page, 'Monday, June 8')).toHaveCount(1);
   await expect(getEntryRow(page, 'Monday, June 8')).toHaveAccessibleName(/8\sh, Backed up$/);
 });
 

@@ -145,3 +145,43 @@ test('conflicts and unsent changes', async ({ account, phone, page }) => {
   await page.getByText('saved for').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'sync/unsent', { variants: true, height: 1000 });
 });
+
+test('archived, changed and deleted entries', async ({ account, phone, page }) => {
+  const site = await account.seedSite({ name: LONG_NAME.slice(0, 200).trim() });
+  const expense = { id: randomUUID(), category: 'parking' as const, amountCents: 1200 };
+  await account.seedEntry(site, {
+    date: '2025-12-23',
+    photoIds: [randomUUID()],
+    expenses: [{ ...expense, note: 'Underground lot', photoId: randomUUID() }],
+  });
+  const entry = await account.seedEntry(site, { date: '2026-01-05' });
+  await phone.setClock('2026-01-06T18:00');
+  await phone.signIn(account);
+  await openWeek(page);
+  await getEntryRow(page, 'Monday, January 5').click();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Crane delay');
+  await changeRemoteEntry(account, entry.id, { km: 42, expenses: [{ ...expense, note: '' }] });
+  await phone.synchronize();
+  await getButton(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Latest saved' }).click();
+  await captureScreen(phone, 'entry/changed');
+  await getButton(page, 'Keep this version').click();
+  await getButton(page, /^Parking/).waitFor();
+  await changeRemoteEntry(account, entry.id, null);
+  await phone.synchronize();
+  await page.getByText('This entry is no longer there').waitFor();
+  await captureScreen(phone, 'entry/deleted');
+  await getButton(page, 'Back').click();
+
+  await phone.setOffline(true);
+  await getButton(page, 'Previous week').click();
+  await getButton(page, 'Previous week').click();
+  await getEntryRow(page, 'Tuesday, December 23').click();
+  await getButton(page, 'Photo 1, not loaded').waitFor();
+  await captureScreen(phone, 'entry/archived');
+  await getButton(page, /^Parking/).click();
+  await captureScreen(phone, 'entry/archived-expense');
+  await page.getByRole('dialog').getByRole('button', { name: 'Photo 1' }).click();
+  await page.getByText('It will load once you’re connected.').waitFor();
+  await captureScreen(phone, 'entry/viewer-offline');
+});
