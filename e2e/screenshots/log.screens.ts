@@ -120,8 +120,9 @@ test('conflicts and unsent changes', async ({ account, phone, page }) => {
   await getEntryRow(page, 'Monday, June 8').click();
   await getButton(page, 'Delete this entry').click();
   await getButton(page, 'Delete').click();
-  await changeRemoteEntry(account, changedEntry.id, { end: '16:00', overtimeHours: 1 });
-  await changeRemoteEntry(account, deletedEntry.id, { notes: 'Rain, sent home' });
+  const updatedAt = '2026-06-10T19:10:00-04:00';
+  await changeRemoteEntry(account, changedEntry.id, { end: '16:00', overtimeHours: 1, updatedAt });
+  await changeRemoteEntry(account, deletedEntry.id, { notes: 'Rain, sent home', updatedAt });
   await refuseRequests(page, '**/photos', { code: 'invalid_image' });
   await phone.setOffline(false);
   await getButton(page, /^Tuesday.*2 versions$/).click();

@@ -33,7 +33,8 @@ export const sync: typeof english = {
   reason: {
     conflict: 'Modifiée aussi sur un autre téléphone. Choisissez la version à garder.',
     rejected: 'L’envoi a été refusé. Vérifiez, puis enregistrez de nouveau.',
-    rejectedField: 'L’envoi a été refusé. Vérifiez « {{field}} », puis enregistrez de nouveau.',
+    rejectedField:
+      'L’envoi a été refusé. Vérifiez «\u00A0{{field}}\u00A0», puis enregistrez de nouveau.',
     rejectedDeletion: 'Cette suppression a été refusée. Renvoyez-la ou écrivez au soutien.',
     photoMissing: 'Cette photo n’est plus sur ce téléphone. Retirez-la de la journée.',
     offline: 'L’envoi se fera au retour de la connexion.',

@@ -88,7 +88,7 @@ export function VersionDifferences(props: VersionDifferencesProps) {
         <Column key={field}>
           <Text variant="caption">{t(`sync.field.${field}`)}</Text>
           <Text weight="medium">{texts[field] || '—'}</Text>
-          <Row gap="sm" flexWrap="wrap">
+          <Row gap="sm" flexWrap="wrap" paddingTop="xs">
             {listDistinctPhotoIds(field, props).map((photoId) => (
               <PhotoThumbnail key={photoId} entryId={props.entryId} photoId={photoId} />
             ))}
