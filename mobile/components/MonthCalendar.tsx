@@ -6,7 +6,7 @@ import { radius, space } from '@/constants/tokens';
 import { capitalizeText, createDateFormatter } from '@/i18n/formatDates';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useLocale } from '@/i18n/useLocale';
-import { isInRange, listWeekDates } from '@/lib/domain/dates';
+import { getYear, isInRange, listWeekDates } from '@/lib/domain/dates';
 import { shiftPeriod } from '@/lib/domain/periods';
 
 import { IconButton } from './IconButton';
@@ -79,7 +79,7 @@ interface CalendarHeaderProps {
 
 function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
   const { t } = useTranslation();
-  const { formatPeriod, formatWeekday } = useDateFormat();
+  const { formatMonth, formatWeekday } = useDateFormat();
   const period = month.toString('yyyy-MM');
   const { minDate, maxDate, hasYearButtons } = useContext(SelectionContext) ?? {};
   const isFirstMonth = !!minDate && period <= minDate.slice(0, 7);
@@ -104,7 +104,7 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
           onPress={() => addMonth(-1)}
         />
         <Text variant="heading" align="center" flex={1} maxScale={1.4}>
-          {capitalizeText(formatPeriod(period))}
+          {`${capitalizeText(formatMonth(period, hasYearButtons ? 'short' : 'long'))} ${getYear(period)}`}
         </Text>
         <IconButton
           tone="neutral"
@@ -149,7 +149,6 @@ function setCalendarLocale(locale: string) {
 
 /** One month, Monday first, with the days from `startDate` to `endDate` selected. */
 export function MonthCalendar(props: MonthCalendarProps) {
-  const colors = useColors();
   const locale = useLocale();
   useEffect(() => setCalendarLocale(locale), [locale]);
   return (
@@ -160,7 +159,8 @@ export function MonthCalendar(props: MonthCalendarProps) {
         hideExtraDays
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
-        theme={{ calendarBackground: colors.surface, weekVerticalMargin: 1 }}
+        // The library reads its theme only once, so a colour would outlive a change of theme.
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
         // Seven 48 px days need most of the sheet's padding on a small phone.
         style={{ marginHorizontal: -space.md, paddingLeft: 0, paddingRight: 0, minHeight: 378 }}
       />

@@ -48,7 +48,7 @@ export const reports = {
   },
   complaint: {
     previewTitle: 'What the PDF will say',
-    missing: 'Missing',
+    missing: 'Missing from the reports',
     evidence: 'Then each day with its site, times and punches, and a line for your signature.',
     noDifference: 'No difference is claimed. The PDF is still a record of your hours.',
     emptyTitle: 'Nothing to put in the PDF',
@@ -61,7 +61,7 @@ export const reports = {
   blocker: {
     title_one: 'Fix this before you send',
     title_other: 'Fix these {{count}} things before you send',
-    overlap: 'Overlaps another entry, {{times}}. Change or delete one.',
+    overlap: '{{times}} overlaps another entry.',
     punchTitle: 'Punch · {{time}}',
     punch: 'Its hours aren’t in your log yet. Correct it on Home.',
     more_one: 'And {{count}} more',
@@ -69,7 +69,7 @@ export const reports = {
   },
   error: {
     notSent: 'Not sent. {{reason}}',
-    unconfirmed: '{{reason}} Trying again won’t send it twice.',
+    unconfirmed: 'Aplomb can’t be reached. Try again: it won’t be sent twice.',
     blocked: 'Fix what’s listed at the top first.',
     rateLimited: 'You can send 20 reports in 24 hours. Try again later, or share one you sent.',
     tooLarge: 'There are too many entries for one file. Choose fewer dates.',
@@ -92,7 +92,7 @@ export const reports = {
     queuedHint: 'You can close this and follow it in Reports and export.',
     sentHint: 'If it’s not in the inbox, look in junk mail.',
     recipient: 'To {{recipient}}',
-    requestedAt: 'Asked for {{time}}',
+    requestedAt: 'Requested {{time}}',
     share: 'Share the file',
   },
   failure: {

@@ -47,7 +47,7 @@ export const year = {
     note: 'Only the declared hours you enter in Check count here. Your CCQ record is the official one.',
     balanceHint: 'The total on your CCQ apprenticeship record. Leave it empty if you’re starting.',
     balancePeriod: 'Balance includes hours up to',
-    balancePeriodHint: 'Hours declared after {{date}} are added to it.',
+    balancePeriodHint: 'Declared hours for work after {{date}} are added to it.',
     periodCount: 'Periods in your trade',
     periodCountHint: '{{hours}} each',
     stop: 'I’m not an apprentice',

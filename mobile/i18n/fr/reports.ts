@@ -50,7 +50,7 @@ export const reports: typeof english = {
   },
   complaint: {
     previewTitle: 'Ce que dira le PDF',
-    missing: 'En moins',
+    missing: 'En moins aux rapports',
     evidence:
       'Suivent chaque journée avec son chantier, ses heures et ses poinçons, puis une ligne pour votre signature.',
     noDifference: 'Aucun écart n’est invoqué. Le PDF reste un relevé de vos heures.',
@@ -65,7 +65,7 @@ export const reports: typeof english = {
   blocker: {
     title_one: 'À corriger avant l’envoi',
     title_other: '{{count}} éléments à corriger avant l’envoi',
-    overlap: 'Chevauche d’autres heures, {{times}}. Modifiez ou supprimez l’une des deux journées.',
+    overlap: '{{times}} chevauche d’autres heures.',
     punchTitle: 'Poinçon · {{time}}',
     punch: 'Ses heures ne sont pas encore au carnet. Corrigez-le à l’accueil.',
     more_one: 'Et {{count}} autre',
@@ -73,7 +73,7 @@ export const reports: typeof english = {
   },
   error: {
     notSent: 'Non envoyé. {{reason}}',
-    unconfirmed: '{{reason}} Un nouvel essai ne l’enverra pas en double.',
+    unconfirmed: 'Aplomb est injoignable. Réessayez : rien ne sera envoyé en double.',
     blocked: 'Corrigez d’abord ce qui est indiqué en haut.',
     rateLimited:
       'Vous pouvez envoyer 20 rapports en 24 heures. Réessayez plus tard ou partagez un rapport déjà envoyé.',

@@ -52,7 +52,7 @@ export const year: typeof english = {
     balanceHint:
       'Le total de votre carnet d’apprentissage de la CCQ. Laissez vide si vous commencez.',
     balancePeriod: 'Le solde inclut les heures jusqu’en',
-    balancePeriodHint: 'Les heures déclarées après le {{date}} s’y ajoutent.',
+    balancePeriodHint: 'Les heures déclarées pour le travail fait après le {{date}} s’y ajoutent.',
     periodCount: 'Périodes de votre métier',
     periodCountHint: '{{hours}} chacune',
     stop: 'Je ne suis pas en apprentissage',

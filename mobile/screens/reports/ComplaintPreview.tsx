@@ -31,17 +31,16 @@ export function ComplaintPreview({ comparisons }: { comparisons: EmployerCompari
   return (
     <Card>
       <SectionHeader isInCard title={t('reports.complaint.previewTitle')} />
-      <TileRow>
-        <StatTile label={t('check.logged')} value={formatHours(loggedHours)} />
+      {missingHours > 0 && (
         <StatTile
-          label={t('check.declared')}
-          value={hasFigure ? formatHours(declaredHours) : '—'}
-        />
-        <StatTile
-          tone={missingHours > 0 ? 'danger' : 'neutral'}
+          tone="danger"
           label={t('reports.complaint.missing')}
-          value={hasFigure ? formatSignedHours(-missingHours) : '—'}
+          value={formatSignedHours(-missingHours)}
         />
+      )}
+      <TileRow minTileWidth={120}>
+        <StatTile label={t('check.logged')} value={formatHours(loggedHours)} />
+        {hasFigure && <StatTile label={t('check.declared')} value={formatHours(declaredHours)} />}
       </TileRow>
       <Column>
         <DividedList>

@@ -60,7 +60,7 @@ export function ReportSheet({ report, onClose }: ReportSheetProps) {
       title={t(`reports.format.${report?.format ?? 'pdf'}`)}
       subtitle={report && formatDateRange(report.startDate, report.endDate, 'shortWithYear')}
       footer={
-        <Column gap="sm">
+        <Column gap="sm" paddingTop="xs">
           {report?.hasFile && (
             <Button
               icon="share-2"

@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { usePeriodBasis } from '@/hooks/useHoursCheck';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useReports, useServerHoursCheck } from '@/hooks/useReports';
 import { capitalizeText } from '@/i18n/formatDates';
@@ -30,6 +31,7 @@ function ComplaintForm({ route, navigation, profile }: ScreenProps & { profile: 
   const { formatDateRange, formatPeriod } = useFormat();
   const [employerKey, setEmployerKey] = useState(route.params.employerKey);
   const [reportId, setReportId] = useState<string>();
+  const isOnline = useIsOnline();
   const { period } = route.params;
   const periodBasis = usePeriodBasis();
   const range = getPeriodRange(period, periodBasis);
@@ -51,13 +53,15 @@ function ComplaintForm({ route, navigation, profile }: ScreenProps & { profile: 
       footer={<SendFooter form={form} />}
     >
       <SendNotices blockers={form.blockers} />
-      <QueryState query={hoursCheck}>
-        {({ employers }) => (
-          <ComplaintPreview
-            comparisons={employers.filter((row) => includesEmployer(scope, row.employerKey))}
-          />
-        )}
-      </QueryState>
+      {(isOnline || hoursCheck.data) && (
+        <QueryState query={hoursCheck}>
+          {({ employers }) => (
+            <ComplaintPreview
+              comparisons={employers.filter((row) => includesEmployer(scope, row.employerKey))}
+            />
+          )}
+        </QueryState>
+      )}
       <DeliveryCard form={form} onEmployerChange={setEmployerKey} />
       <ComplaintAdvice />
       <ReportSheet report={report} onClose={closeReport} />

@@ -13,6 +13,8 @@ import { openTab } from '@/navigation/navigationRef';
 import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
 import { UnsentRow } from '@/screens/sync/UnsentRow';
 
+import { needsCorrection } from './useReportForm';
+
 const MAXIMUM_ROW_COUNT = 5;
 
 function BlockerRow({ blocker }: { blocker: ReportBlocker }) {
@@ -49,11 +51,14 @@ function BlockerRow({ blocker }: { blocker: ReportBlocker }) {
 
 function BlockerCard({ blockers }: { blockers: ReportBlocker[] }) {
   const { t } = useTranslation();
+  const isWaiting = !blockers.some(needsCorrection);
   const hiddenCount = blockers.length - MAXIMUM_ROW_COUNT;
   return (
     <Card gap={0} paddingBottom={hiddenCount > 0 ? 'lg' : 'xs'}>
-      <Text variant="heading" role="heading" color="danger">
-        {t('reports.blocker.title', { count: blockers.length })}
+      <Text variant="heading" role="heading" color={isWaiting ? 'text' : 'danger'}>
+        {isWaiting
+          ? t('sync.unsent.waiting')
+          : t('reports.blocker.title', { count: blockers.length })}
       </Text>
       <DividedList>
         {blockers.slice(0, MAXIMUM_ROW_COUNT).map((blocker, index) => (

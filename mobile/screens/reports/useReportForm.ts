@@ -10,22 +10,27 @@ import { useReportBlockers, useSendReport } from '@/hooks/useReports';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { getFailureCode } from '@/lib/api/ApiError';
 import type { Profile, Report } from '@/lib/api/generated';
+import type { ReportBlocker } from '@/lib/db/reportBlockerRepository';
 import { createReportFormSchema, type ReportScope } from '@/lib/domain/reportScope';
+
+/** False for a record that a completed sync would send. */
+export function needsCorrection(blocker: ReportBlocker): boolean {
+  return blocker.kind !== 'unsent' || blocker.item.status !== 'pending';
+}
 
 function useSendErrorMessage() {
   const { t } = useTranslation();
   return (error: unknown): string => {
-    const reason = getErrorMessage(t, error);
     switch (getFailureCode(error)) {
       // Only the reply may have been lost, so the report is not known to be unsent.
       case 'offline':
-        return t('reports.error.unconfirmed', { reason });
+        return t('reports.error.unconfirmed');
       case 'rate_limited':
         return t('reports.error.notSent', { reason: t('reports.error.rateLimited') });
       case 'payload_too_large':
         return t('reports.error.notSent', { reason: t('reports.error.tooLarge') });
       default:
-        return t('reports.error.notSent', { reason });
+        return t('reports.error.notSent', { reason: getErrorMessage(t, error) });
     }
   };
 }
@@ -80,9 +85,7 @@ export function useReportForm(
     isSending: send.isPending,
     failureMessage,
     // Sending syncs first, so a pending record is worth naming only after that has failed.
-    blockers: blockers.filter(
-      (blocker) => failureMessage || blocker.kind !== 'unsent' || blocker.item.status !== 'pending',
-    ),
+    blockers: blockers.filter((blocker) => failureMessage || needsCorrection(blocker)),
     submit,
   };
 }

@@ -61,7 +61,7 @@ function ProgressCard({ progress, onEdit }: { progress: ApprenticeProgress; onEd
         </Text>
       </Column>
       <Divider />
-      <TileRow minTileWidth={120}>
+      <TileRow minTileWidth={140}>
         <Figure
           label={t('year.apprentice.balance')}
           value={formatHours(progress.openingBalanceHours)}

@@ -56,7 +56,7 @@ export function HoursCard({ summary, today }: { summary: YearSummary; today: str
           isHighlighted: today.startsWith(month),
         }))}
       />
-      <TileRow minTileWidth={120}>
+      <TileRow minTileWidth={140}>
         <Figure
           isCentered
           label={t('common.regular')}

@@ -1,0 +1,25 @@
+import { captureScreen } from '../support/captureScreen';
+import { openDrawerScreen } from '../support/drawer';
+import { test } from '../support/fixtures';
+
+test('an empty year', async ({ account, page, phone }) => {
+  await phone.signIn(account);
+  await openDrawerScreen(page, 'My year');
+  await page.getByText('Are you an apprentice?').waitFor();
+  await captureScreen(phone, 'year/empty');
+
+  await page.getByRole('button', { name: 'Are you an apprentice?' }).click();
+  await page.getByRole('textbox', { name: 'Opening balance' }).fill('2400');
+  await captureScreen(phone, 'year/apprentice-sheet', { variants: true });
+});
+
+test('a full year', async ({ page, phone, server }) => {
+  await phone.signIn(await server.getDemoAccount());
+  await openDrawerScreen(page, 'My year');
+  await page.getByRole('button', { name: 'Previous year' }).click();
+  await page.getByText('For your tax return').waitFor();
+  await captureScreen(phone, 'year/filled', { variants: true, height: 2200 });
+
+  await page.getByRole('button', { name: 'Show each month' }).click();
+  await captureScreen(phone, 'year/months');
+});
