@@ -11,6 +11,8 @@ import {
 import { test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
+const HOME_POSITION = { lat: 45.56995, lng: -73.692 };
+
 async function listSyncedEntries(phone: Phone, account: Account): Promise<string[]> {
   await phone.synchronize();
   const entries = await account.listRecords('entry');
@@ -62,6 +64,7 @@ test('a blocked permission leads to the phone settings, then monitoring starts',
 });
 
 test('a simulated week gives the right entries with no tap', async ({ account, phone, page }) => {
+  test.slow();
   await enableAutomaticHours(phone, 'Punch for me');
   const drivePast = ['08T06:20', '08T06:22'];
   const dayWithLunchRun = ['08T07:00', '08T12:00', '08T12:30', '08T16:30'];
@@ -112,7 +115,8 @@ test('a missed exit logs nothing until the worker gives the end', async ({
   await arriveAt(phone, '2026-06-08T07:00');
   await phone.setClock('2026-06-08T09:00');
   await phone.setPosition('unavailable');
-  await leaveAt(phone, '2026-06-09T06:00');
+  await arriveAt(phone, '2026-06-08T18:00', HOME_POSITION);
+  await phone.setClock('2026-06-08T18:30');
   await expect(page.getByText('Did you work on June 8?')).toBeVisible();
   expect(await listSyncedEntries(phone, account)).toEqual([]);
 

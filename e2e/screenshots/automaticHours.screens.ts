@@ -61,3 +61,20 @@ test('automatic hours on Home', async ({ account, phone, page }) => {
   await page.getByRole('button', { name: 'Save 8 h' }).waitFor();
   await captureScreen(phone, 'automaticHours/question', { variants: true });
 });
+
+test('overlapping sites with a long name', async ({ account, phone, page }) => {
+  await account.seedSite();
+  await account.seedSite({
+    name: 'Agrandissement du centre hospitalier, '.repeat(6).slice(0, 200),
+  });
+  await phone.signIn(account);
+  await enableAutomaticHours(phone, 'Remind me');
+  await arriveAt(phone, '2026-06-08T07:00');
+  await page.getByRole('button', { name: 'Punch in at 07:00, Tour Horizon' }).waitFor();
+  await captureScreen(phone, 'automaticHours/overlap-arrival', { variants: true, height: 1200 });
+
+  await leaveAt(phone, '2026-06-08T15:00');
+  await phone.setClock('2026-06-08T18:00');
+  await page.getByText('Did you work on').waitFor();
+  await captureScreen(phone, 'automaticHours/overlap-question');
+});

@@ -23,8 +23,8 @@ export function overrideGeofencing(geofencing: Geofencing): SimulatedGeofencing 
   const hasDevPosition = () => useDevState.getState().position !== null;
   let handleEvent: (event: GeofenceEvent) => Promise<void> = async () => undefined;
 
-  function listRegionStates(): GeofenceEvent[] {
-    const { position, monitoredRegions } = useDevState.getState();
+  function listRegionStates(position = useDevState.getState().position): GeofenceEvent[] {
+    const { monitoredRegions } = useDevState.getState();
     if (position === null || position === 'unavailable') return [];
     return monitoredRegions.map((region) => ({
       type: isInsideRegion(position, region) ? 'enter' : 'exit',
@@ -58,10 +58,14 @@ export function overrideGeofencing(geofencing: Geofencing): SimulatedGeofencing 
 
     async setPosition(position) {
       const previousStates = listRegionStates();
-      useDevState.setState({ position });
-      await deliverEvents(
-        listRegionStates().filter(({ type }, index) => type !== previousStates[index]?.type),
+      const events = listRegionStates(position).filter(
+        ({ type }, index) => type !== previousStates[index]?.type,
       );
+      // A phone with a fix is still next to a region when it reports the exit.
+      const promptExits = events.filter(({ type }) => type === 'exit' && previousStates.length > 0);
+      await deliverEvents(promptExits);
+      useDevState.setState({ position });
+      await deliverEvents(events.filter((event) => !promptExits.includes(event)));
     },
   };
 }

@@ -165,16 +165,21 @@ describe('punch for me', () => {
     expect(await listAllEntries(phone)).toMatchObject([{ end: '17:00', breakMin: 120, km: 30 }]);
   });
 
-  test('an exit reported at a launch far from the site is asked about', async () => {
+  test('an exit reported far from the site is asked about', async () => {
     await emitAt(phone, '07:00', 'enter', tower);
     phone.services.location.getPosition.mockResolvedValue({ lat: HOME.homeLat, lng: HOME.homeLng });
-    setTime(phone, '18:00');
-    await startInBackground(phone);
     await emitAt(phone, '18:00', 'exit', tower);
     await resumeAt(phone, '20:00');
     expect(await listEntrySummaries(phone)).toEqual([]);
     expect(await phone.read(listOpenPunches)).toEqual([]);
     expect(await listStoredQuestions()).toMatchObject([{ reason: 'unknownDeparture' }]);
+  });
+
+  test('an exit reported a few streets from the site is trusted', async () => {
+    phone.services.location.getPosition.mockResolvedValue({ lat: 45.51, lng: TOWER.lng });
+    await visitSite(tower, '07:00', '15:30');
+    await resumeAt(phone, '20:00');
+    expect(await listEntrySummaries(phone)).toEqual(['06-17 07:00-15:30 break 0 geofence']);
   });
 
   test('an entry typed for the same hours is not doubled', async () => {

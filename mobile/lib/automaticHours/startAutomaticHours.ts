@@ -1,6 +1,5 @@
 import { geofenceState } from '../db/automaticHoursRepository';
 import { getStraightLineKm } from '../domain/distance';
-import { MINUTE_MS } from '../domain/geofence/intervals';
 import { isOngoing } from '../domain/geofence/presence';
 import { acceptPrompt } from '../operations/automaticHours';
 import { createNotificationText } from '../reminders/notificationText';
@@ -13,9 +12,8 @@ import { dispatchEvent } from './dispatchEvent';
 import { GEOFENCE_NOTIFICATION_KIND, listGeofenceNotifications } from './listGeofenceNotifications';
 import { syncRegions } from './syncRegions';
 
-/** Each launch repeats the state of every region within this time. */
-const LAUNCH_REPORT_MS = MINUTE_MS;
-const DELAYED_EXIT_KM = 3;
+/** Farther than a vehicle goes during the few minutes that the system takes to report an exit. */
+const DELAYED_EXIT_KM = 5;
 
 /** The region of the stay that `event` ends, if any. */
 async function findExitedRegion({ database }: Account, { type, siteId }: GeofenceEvent) {
@@ -27,7 +25,6 @@ async function findExitedRegion({ database }: Account, { type, siteId }: Geofenc
 
 export function startAutomaticHours(runtime: Runtime): void {
   const { session, preferences, services, notificationRouter } = runtime;
-  const launchedAtMs = services.clock.getTime().getTime();
 
   const requestRefresh = watchAccount(runtime, async (refresh) => {
     await syncRegions(refresh);
@@ -45,9 +42,8 @@ export function startAutomaticHours(runtime: Runtime): void {
     await dispatchEvent(account, event);
     // The system may suspend the app as soon as this handler returns.
     await requestRefresh();
-    const runningMs = Math.abs(services.clock.getTime().getTime() - launchedAtMs);
-    if (!exitedRegion || runningMs > LAUNCH_REPORT_MS) return;
-    // A phone that was switched off on the site reports its exit when it next starts, far away.
+    if (!exitedRegion) return;
+    // A phone that lost power or location on the site reports its exit when it gets them back.
     const position = await services.location.getPosition();
     if (!position || getStraightLineKm(position, exitedRegion) <= DELAYED_EXIT_KM) return;
     await dispatchEvent(account, { type: 'delayedExit', siteId: event.siteId });

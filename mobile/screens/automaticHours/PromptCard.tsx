@@ -44,7 +44,11 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
       {!(type === 'arrival' && isAutomatic) &&
         siteIds.map((siteId) => (
           <Column key={siteId} gap="xs">
-            {siteIds.length > 1 && <Text variant="caption">{getSiteNames([siteId])}</Text>}
+            {siteIds.length > 1 && (
+              <Text variant="caption" numberOfLines={2}>
+                {getSiteNames([siteId])}
+              </Text>
+            )}
             <Button
               variant="tinted"
               label={acceptLabel}
