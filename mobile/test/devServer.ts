@@ -34,6 +34,8 @@ export class DevServer {
   private directory = '';
   private child: ChildProcess | null = null;
 
+  constructor(private readonly hasDemoAccount = false) {}
+
   get url(): string {
     return `http://${this.address}`;
   }
@@ -82,8 +84,8 @@ export class DevServer {
     const binaryPath = process.env.APLOMB_DEV_SERVER_BINARY;
     if (!binaryPath) throw new Error('APLOMB_DEV_SERVER_BINARY is not set');
     const dataDirectory = path.join(this.directory, 'data');
-    const flags = ['-address', this.address, '-data-directory', dataDirectory, '-demo=false'];
-    this.child = spawn(binaryPath, [...flags, ...extraArguments]);
+    const flags = ['-address', this.address, '-data-directory', dataDirectory];
+    this.child = spawn(binaryPath, [...flags, `-demo=${this.hasDemoAccount}`, ...extraArguments]);
     this.address = await waitForAddress(this.child);
   }
 
@@ -102,8 +104,8 @@ export async function startDevServer(): Promise<DevServer> {
 }
 
 /** Runs one server for all the tests of the calling file. */
-export function setUpDevServer(): DevServer {
-  const server = new DevServer();
+export function setUpDevServer({ hasDemoAccount = false } = {}): DevServer {
+  const server = new DevServer(hasDemoAccount);
   beforeAll(() => server.start());
   afterAll(() => server.stop());
   return server;
