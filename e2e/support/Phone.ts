@@ -99,7 +99,7 @@ export class Phone {
     return this.page.evaluate(() => aplombDev.emitPushMessages());
   }
 
-  /** 0 when the phone has no database for `userId`. */
+  /** 0 when the phone has no database for `userId`, who must be signed out. */
   countStoredTables(userId: string): Promise<number> {
     return this.page.evaluate(async (id) => {
       const connection = await aplombDev.runtime.services.databaseFiles.open(id);

@@ -23,10 +23,7 @@ async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlV
 
 export const databaseFiles: DatabaseFiles = {
   async open(userId) {
-    const database = await openDatabaseAsync(getDatabaseName(userId), {
-      // queryRows finalizes each statement, and the library's own pass can race with the close.
-      finalizeUnusedStatementsBeforeClosing: false,
-    });
+    const database = await openDatabaseAsync(getDatabaseName(userId));
     return {
       query: (sql, parameters) => queryRows(database, sql, parameters),
       close: () => database.closeAsync(),
