@@ -55,6 +55,7 @@ test('a PDF limited to one employer names no other', async ({ account, page, pho
   const text = await readPdfText(await server.waitForAttachment(account.email, '.pdf'));
   expect(text).toContain('Construction Boréal');
   expect(text).not.toMatch(/Méridien|École du Parc/);
+  await expect(page.getByRole('dialog')).toContainText('2026 · Construction Boréal');
 });
 
 test('the PDF is in the app’s language', async ({ account, page, phone, server }) => {

@@ -738,6 +738,7 @@ components:
         endDate: { $ref: '#/components/schemas/LocalDate' }
         format: { $ref: '#/components/schemas/ReportFormat' }
         recipient: { $ref: '#/components/schemas/EmailAddress' }
+        employerKey: { $ref: '#/components/schemas/EmployerKey' }
         status: { $ref: '#/components/schemas/ReportStatus' }
         failureCode: { $ref: '#/components/schemas/ReportFailureCode' }
         fileName: { type: string }

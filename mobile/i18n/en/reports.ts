@@ -34,6 +34,7 @@ export const reports = {
   employer: {
     label: 'Employer',
     all: 'All employers',
+    one: 'One employer',
     absent: 'Your choice has no hours on these dates',
     allHint: 'Choose one to keep the others out of the PDF.',
     oneHint: 'The PDF names no other employer.',

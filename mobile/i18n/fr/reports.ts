@@ -36,6 +36,7 @@ export const reports: typeof english = {
   employer: {
     label: 'Employeur',
     all: 'Tous les employeurs',
+    one: 'Un seul employeur',
     absent: 'Votre choix n’a aucune heure à ces dates',
     allHint: 'Choisissez-en un pour exclure les autres du PDF.',
     oneHint: 'Le PDF ne nomme aucun autre employeur.',

@@ -13,15 +13,17 @@ import type { useReports } from '@/hooks/useReports';
 import type { Report } from '@/lib/api/generated';
 
 import { FORMAT_ICONS, STATUS_APPEARANCES } from './reportAppearance';
+import { useReportScope } from './useReportScope';
 
 const PAGE_SIZE = 10;
 
 function ReportRow({ report, onPress }: { report: Report; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatDateRange, formatInstant } = useFormat();
-  const { format, status, failureCode, startDate, endDate, createdAt } = report;
+  const { formatInstant } = useFormat();
+  const describeScope = useReportScope();
+  const { format, status, failureCode, createdAt } = report;
   const details = [
-    formatDateRange(startDate, endDate, 'shortWithYear'),
+    describeScope(report),
     failureCode
       ? t(`reports.failure.${failureCode}`)
       : t('reports.outcome.requestedAt', { time: formatInstant(createdAt, 'short') }),

@@ -11,6 +11,7 @@ import { useShareReport } from '@/hooks/useReports';
 import type { Report } from '@/lib/api/generated';
 
 import { STATUS_APPEARANCES } from './reportAppearance';
+import { useReportScope } from './useReportScope';
 
 function ReportOutcome({ report }: { report: Report }) {
   const { t } = useTranslation();
@@ -51,14 +52,14 @@ interface ReportSheetProps {
 export function ReportSheet({ report, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { formatDateRange } = useFormat();
+  const describeScope = useReportScope();
   const share = useShareReport();
   return (
     <Sheet
       isOpen={report !== undefined}
       onClose={onClose}
       title={t(`reports.format.${report?.format ?? 'pdf'}`)}
-      subtitle={report && formatDateRange(report.startDate, report.endDate, 'shortWithYear')}
+      subtitle={report && describeScope(report)}
       footer={
         <Column gap="sm" paddingTop="xs">
           {report?.hasFile && (

@@ -99,12 +99,17 @@ func (r report) getStoredFileName() string {
 }
 
 func (r report) toAPI() api.Report {
+	var employerKey *string
+	if r.EmployerKey != "" {
+		employerKey = &r.EmployerKey
+	}
 	return api.Report{
 		Id:          r.ID,
 		StartDate:   r.StartDate,
 		EndDate:     r.EndDate,
 		Format:      r.Format,
 		Recipient:   r.Recipient,
+		EmployerKey: employerKey,
 		Status:      r.Status,
 		FailureCode: r.FailureCode,
 		FileName:    r.getFileName(),
