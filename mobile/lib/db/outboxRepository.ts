@@ -4,7 +4,7 @@ import type { RecordType } from '../api/generated';
 import type { RecordContent } from '../domain/records';
 import type { Db } from './database';
 import type { RecordKey } from './recordRepository';
-import { outbox, revisions } from './schema';
+import { outbox } from './schema';
 
 export type OutboxItem = typeof outbox.$inferSelect;
 
@@ -58,17 +58,6 @@ export function listPendingKeys(db: Db): Promise<RecordKey[]> {
     .from(outbox)
     .where(eq(outbox.status, 'pending'))
     .orderBy(sql`rowid`);
-}
-
-/** True if a pending entry was edited from a revision that the server once acknowledged. */
-export async function hasPendingEntryUpdate(db: Db): Promise<boolean> {
-  const rows = await db
-    .select({ id: outbox.id })
-    .from(outbox)
-    .innerJoin(revisions, and(eq(revisions.type, outbox.type), eq(revisions.id, outbox.id)))
-    .where(and(eq(outbox.type, 'entry'), eq(outbox.status, 'pending')))
-    .limit(1);
-  return rows.length > 0;
 }
 
 export function countOutboxItems(db: Db) {

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { entries, photos } from './schema';
@@ -34,11 +34,6 @@ export async function requeueUploadedPhotos(db: Db): Promise<void> {
 
 export function listQueuedPhotos(db: Db): Promise<PhotoRow[]> {
   return db.select().from(photos).where(isAwaitingUpload).orderBy(photos.takenAt);
-}
-
-export async function countQueuedPhotos(db: Db): Promise<number> {
-  const [row] = await db.select({ photoCount: count() }).from(photos).where(isAwaitingUpload);
-  return row?.photoCount ?? 0;
 }
 
 export async function clearPhotoFailures(db: Db): Promise<void> {

@@ -117,7 +117,7 @@ test('a closed punch is not reopened by a phone that only saw it open', async ()
   await expectCopiesToMatch(phone, otherPhone);
 });
 
-test('a revision number that the restored server has reused lets no edit overwrite another', async () => {
+test('an edit based on a lost revision never overwrites one made after the restore', async () => {
   await changeEntry(phone, entry, { end: '16:00' });
   await syncAndRestore();
   await otherPhone.sync();

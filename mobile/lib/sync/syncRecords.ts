@@ -1,5 +1,4 @@
-import type { Db } from '../db/database';
-import { hasPendingEntryUpdate, listPendingKeys } from '../db/outboxRepository';
+import { listPendingKeys } from '../db/outboxRepository';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { EpochChange, startRestoreRecovery } from './restore';
@@ -9,16 +8,10 @@ import type { SyncContext } from './types';
 
 type ProgressListener = (completedFraction: number) => void;
 
-/**
- * After a restore, the pull tells which queued records the server really lacks. And since a restored
- * server reuses revision numbers, the epoch is checked before an entry's baseRevision is trusted.
- */
-async function needsPullBeforePush(db: Db): Promise<boolean> {
-  return (await isRecoveringFromRestore.get(db)) || hasPendingEntryUpdate(db);
-}
-
 async function pushThenPull(context: SyncContext, onProgress: ProgressListener): Promise<void> {
-  if (await context.database.read(needsPullBeforePush)) await pullChanges(context, onProgress);
+  // After a restore, the pull tells which queued records the server really lacks.
+  if (await context.database.read(isRecoveringFromRestore.get))
+    await pullChanges(context, onProgress);
   const serverError = await pushOutbox(context);
   await pullChanges(context, onProgress);
   await splitSyncedDays(context);

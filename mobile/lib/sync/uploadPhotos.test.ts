@@ -6,7 +6,7 @@ import { answerJson, createDelay, loseReply, loseRequest } from '@/test/network'
 import { createPhone } from '@/test/phone';
 import { expectCopiesToMatch } from '@/test/records';
 
-import { countQueuedPhotos } from '../db/photoRepository';
+import { listQueuedPhotos } from '../db/photoRepository';
 import { photos } from '../db/schema';
 import { addDraftPhoto, loadPhotoUri } from '../operations/photos';
 import { retryUnsent } from '../operations/retryUnsent';
@@ -125,11 +125,11 @@ describe('a file that the server refuses', () => {
   });
 
   test('no longer counts as unsent once it is removed from its entry', async () => {
-    expect(await phone.read(countQueuedPhotos)).toBe(1);
+    expect(await phone.read(listQueuedPhotos)).toHaveLength(1);
 
     await changeEntry(phone, entry, { photoIds: [] });
 
-    expect(await phone.read(countQueuedPhotos)).toBe(0);
+    expect(await phone.read(listQueuedPhotos)).toHaveLength(0);
   });
 });
 
