@@ -8,7 +8,7 @@ import {
   listComparisons,
 } from '@/lib/db/hoursCheckRepository';
 import { chooseInitialPeriod, listHistoryPeriods } from '@/lib/domain/hoursCheck';
-import { getPeriodOfDate, getPeriodRange } from '@/lib/domain/periods';
+import { DEFAULT_PERIOD_BASIS, getPeriodOfDate, getPeriodRange } from '@/lib/domain/periods';
 import { sumBy } from '@/lib/domain/totals';
 import { addEmployerAlias, removeEmployerAlias } from '@/lib/operations/employerAliases';
 import { enterDeclaredHours, settleDifference } from '@/lib/operations/hoursCheck';
@@ -39,7 +39,7 @@ async function readInitialPeriod(db: Db, today: string): Promise<string> {
 }
 
 export function usePeriodBasis(): PeriodBasis {
-  return useProfile()?.periodBasis ?? 'regulator';
+  return useProfile()?.periodBasis ?? DEFAULT_PERIOD_BASIS;
 }
 
 export function useCurrentPeriod(): string {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { Db } from '@/lib/db/database';
 import { countUnreadOffers, findOffers } from '@/lib/db/offerRepository';
-import { findSubscription } from '@/lib/db/subscriptionRepository';
+import { findPendingChanges, findSubscription } from '@/lib/db/subscriptionRepository';
 import type { SubscriptionChanges } from '@/lib/domain/jobAlerts';
 import { getJobAlertClient } from '@/lib/jobAlerts/JobAlertClient';
 import { saveProfilePhone } from '@/lib/jobAlerts/subscriptionRequests';
@@ -18,6 +18,10 @@ async function readJobAlerts(db: Db) {
 
 export function useUnreadOfferCount(): number {
   return useLocalQuery(['unreadOfferCount'], countUnreadOffers).data ?? 0;
+}
+
+export function useHasUnsentSubscription(): boolean {
+  return !!useLocalQuery(['pendingSubscription'], findPendingChanges).data;
 }
 
 export function useJobAlerts() {

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Db } from '@/lib/db/database';
 import { countOutboxItems } from '@/lib/db/outboxRepository';
-import { countQueuedPhotos } from '@/lib/db/photoRepository';
+import { listUnsentPhotos } from '@/lib/db/unsentRepository';
 import { sumBy } from '@/lib/domain/totals';
 import { lastSyncedAt } from '@/lib/sync/syncState';
 
@@ -10,14 +10,19 @@ import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 
 async function readBackupState(db: Db) {
-  const groups = await countOutboxItems(db);
+  const photos = (await listUnsentPhotos(db)).map(({ type, status }) => ({
+    type,
+    status,
+    itemCount: 1,
+  }));
+  const groups = [...(await countOutboxItems(db)), ...photos];
   const countItems = (isCounted: (group: (typeof groups)[number]) => boolean) =>
     sumBy(groups.filter(isCounted), (group) => group.itemCount);
   return {
     /** Records and photos that the server does not have, whatever the reason. */
-    unsentCount: countItems(() => true) + (await countQueuedPhotos(db)),
-    unsentEntryCount: countItems(({ type }) => type === 'entry'),
-    /** Records that are rejected or in conflict. */
+    unsentCount: countItems(() => true),
+    unsentEntryCount: countItems(({ type, status }) => type === 'entry' && status === 'pending'),
+    /** Records and photos that are rejected or in conflict. */
     blockedCount: countItems(({ status }) => status !== 'pending'),
     lastSyncedAt: await lastSyncedAt.get(db),
   };

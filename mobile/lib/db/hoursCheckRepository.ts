@@ -10,7 +10,7 @@ import {
   type PeriodHours,
 } from '../domain/hoursCheck';
 import type { ImportContext } from '../domain/importPlan';
-import { getPeriodRange } from '../domain/periods';
+import { DEFAULT_PERIOD_BASIS, getPeriodRange } from '../domain/periods';
 import type { Db } from './database';
 import { listDeclarations } from './declarationRepository';
 import { listEmployerAliases, listEmployers } from './employerRepository';
@@ -18,7 +18,7 @@ import { findProfile } from './profileRepository';
 import { entries } from './schema';
 
 export async function getPeriodBasis(db: Db): Promise<PeriodBasis> {
-  return (await findProfile(db))?.periodBasis ?? 'regulator';
+  return (await findProfile(db))?.periodBasis ?? DEFAULT_PERIOD_BASIS;
 }
 
 /** One statement for any number of periods. Each employer has the name on its latest entry. */

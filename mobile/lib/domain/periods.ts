@@ -8,6 +8,8 @@ import type { PeriodBasis } from '@/lib/api/generated';
 
 import { type DateRange, shiftDate, toLocalDate } from './dates';
 
+export const DEFAULT_PERIOD_BASIS: PeriodBasis = 'regulator';
+
 export function shiftPeriod(period: string, monthCount: number): string {
   return toLocalDate(addMonths(parseISO(period), monthCount)).slice(0, 7);
 }

@@ -19,6 +19,7 @@ class JobAlertClient {
   private queueTail: Promise<unknown> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private isStopped = false;
   private unsentPushToken: string | null = null;
 
   constructor(private readonly account: Account) {}
@@ -57,6 +58,12 @@ class JobAlertClient {
     return this.enqueue(() => pollPushMessages(this.account, handler));
   }
 
+  /** Cancels retries, once the account is closed. */
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
   private requestSync(): void {
     // runSync schedules the retry, and the screen shows what is still pending.
     this.sync().catch(() => undefined);
@@ -89,6 +96,7 @@ class JobAlertClient {
   }
 
   private scheduleRetry(error: unknown): void {
+    if (this.isStopped) return;
     this.failureCount += 1;
     this.retryTimer = setTimeout(
       () => {

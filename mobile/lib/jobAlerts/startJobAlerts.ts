@@ -54,7 +54,8 @@ function watchAccount(runtime: Runtime, account: Account, onChange: () => void):
       .sync()
       .catch((error) => reportFailure(runtime, account, error));
   });
-  return [stopWatchingSync, account.database.onChange(onChange)];
+  const stopRetries = () => getJobAlertClient(account).stop();
+  return [stopWatchingSync, account.database.onChange(onChange), stopRetries];
 }
 
 export function startJobAlerts(runtime: Runtime): void {

@@ -6,6 +6,7 @@ import { useConfirm } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
 import { useToast } from '@/components/Toast';
 import { useRevokeOtherSessions } from '@/hooks/useAccountActions';
+import { useHasUnsentSubscription } from '@/hooks/useOffers';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useBackupState } from '@/hooks/useSyncStatus';
 
@@ -16,7 +17,8 @@ export function SessionCard() {
   const confirm = useConfirm();
   const { session } = useRuntime();
   const revocation = useRevokeOtherSessions();
-  const unsentCount = useBackupState()?.unsentCount ?? 0;
+  const hasUnsentSubscription = useHasUnsentSubscription();
+  const unsentCount = (useBackupState()?.unsentCount ?? 0) + (hasUnsentSubscription ? 1 : 0);
 
   async function signOut() {
     const hasUnsentChanges = unsentCount > 0;
