@@ -47,6 +47,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'bench', testMatch: 'bench/*.bench.ts', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testMatch: 'screenshots/*.screens.ts',
