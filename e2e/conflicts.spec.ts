@@ -26,7 +26,7 @@ test.beforeEach(async ({ account, phone, page }) => {
 
 for (const { title, end } of [
   { title: 'This phone', end: '15:30' },
-  { title: 'Saved online', end: '16:00' },
+  { title: 'Backed-up version', end: '16:00' },
 ]) {
   test(`a conflict is resolved with "${title}"`, async ({ account, phone, page }) => {
     await phone.setOffline(true);
@@ -74,7 +74,7 @@ test('a deletion made elsewhere can be accepted from the unsent list', async ({
   await phone.setOffline(false);
   await getButton(page, 'See what to fix').click();
   await getButton(page, /Choose the version to keep/).click();
-  await page.getByRole('radio', { name: 'Saved online' }).click();
+  await page.getByRole('radio', { name: 'Backed-up version' }).click();
   await getButton(page, 'Delete the entry').click();
   await getButton(page, 'Check for changes').waitFor();
   await getButton(page, 'Back').click();

@@ -84,7 +84,7 @@ test('a new user’s month ends in a complaint with every hour counted once', as
     await workDays(phone, [19]);
     await phone.setOffline(false);
     await workDays(phone, [20, 21, 22]);
-    await expect(page.getByText('All saved')).toBeVisible();
+    await expect(page.getByText('All backed up')).toBeVisible();
   });
 
   const newPhone = await createPhone();
@@ -92,7 +92,7 @@ test('a new user’s month ends in a complaint with every hour counted once', as
     await newPhone.setClock(toMayTime(24, '18:00'));
     await signInWithCode(newPhone.page, server, email);
     await workDays(newPhone, [25, 26, 27, 28, 29]);
-    await expect(newPhone.page.getByText('All saved')).toBeVisible();
+    await expect(newPhone.page.getByText('All backed up')).toBeVisible();
   });
 
   await test.step('a short declaration and a complaint, on the first phone', async () => {

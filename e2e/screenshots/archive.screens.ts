@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 test('an empty archive', async ({ account, phone, page }) => {
   await phone.signIn(account);
   await openDrawerScreen(page, 'Archive');
-  await page.getByText('No past year yet').waitFor();
+  await page.getByText('No past years yet').waitFor();
   await captureScreen(phone, 'archive/empty');
 });
 

@@ -23,7 +23,7 @@ test('automatic hours settings', async ({ account, phone, page }) => {
   await captureScreen(phone, 'automaticHours/consent', { variants: true });
 
   await page.getByRole('button', { name: /^Continue/ }).click();
-  await page.getByText('No site yet').waitFor();
+  await page.getByText('No sites yet').waitFor();
   await captureScreen(phone, 'automaticHours/denied-and-empty');
 
   await account.seedSite();

@@ -23,7 +23,7 @@ export const automaticHours = {
     heading: 'Your location stays yours',
     employer: {
       title: 'Your employer sees nothing',
-      description: 'Nothing goes to an employer or the regulator unless you send it yourself.',
+      description: 'Nothing goes to an employer or the CCQ unless you send it yourself.',
     },
     stored: {
       title: 'Only times are kept',
@@ -37,7 +37,7 @@ export const automaticHours = {
   consent: {
     title: 'Before you turn this on',
     instructions:
-      'Aplomb uses your location even when it’s closed, to notice when you reach or leave a site. When your phone asks, choose “Always” or “Allow all the time”.',
+      'Aplomb uses your location even when it’s closed, to notice when you reach or leave a site. At each departure, it reads your position once and doesn’t keep it. When your phone asks, choose “Always” or “Allow all the time”.',
     accept: 'Continue',
   },
   locationOff:
@@ -47,7 +47,7 @@ export const automaticHours = {
   editHome: 'Pin my home',
   sites: {
     heading: 'Your sites',
-    emptyTitle: 'No site yet',
+    emptyTitle: 'No sites yet',
     emptyMessage: 'Add a site and put its pin on the map.',
     add: 'Add a site',
     status: {
@@ -84,8 +84,8 @@ export const automaticHours = {
     dismissTitle: 'Leave this time out?',
     dismissMessage: 'No hours will be logged for it.',
     dismissConfirm: 'Leave it out',
-    more_one: '{{count}} more day to confirm after these',
-    more_other: '{{count}} more days to confirm after these',
+    more_one: '{{count}} more shift to confirm after these',
+    more_other: '{{count}} more shifts to confirm after these',
     reason: {
       unknownDeparture: 'Your phone didn’t notice when you left.',
       unknownArrival: 'Your phone didn’t notice when you arrived.',
@@ -108,6 +108,6 @@ export const automaticHours = {
     confirm_one: 'Looks right',
     confirm_other: 'These {{count}} look right',
     confirmed: 'Hours confirmed',
-    hint: 'Already in your log. Tap a day to change it.',
+    hint: 'Already in your log. Tap an entry to change it.',
   },
 };

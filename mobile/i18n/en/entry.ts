@@ -85,7 +85,7 @@ export const entry = {
     state: { pending: 'waiting to be sent', rejected: 'not sent', unavailable: 'not loaded' },
     waiting_one: '{{count}} photo is on this phone, waiting to be sent.',
     waiting_other: '{{count}} photos are on this phone, waiting to be sent.',
-    offline: 'This photo is saved online. It will load once you’re connected.',
+    offline: 'This photo is backed up. It will load once you’re connected.',
     notUploaded: 'This photo hasn’t arrived from the phone that took it.',
     previous: 'Previous photo',
     next: 'Next photo',

@@ -22,7 +22,7 @@ export const errors = {
     'The file needs columns named Period, Employer and Hours. Add them or use the template.',
   ambiguous_header:
     'Two columns could mean the same thing. Keep one each for period, employer and hours.',
-  too_many_rows: 'The file has more than 10,000 rows. Split it and import each part.',
+  too_many_rows: 'The file has more than 10,000 lines. Split it and import each part.',
   empty_report: 'There is nothing to report for these dates. Choose other dates.',
   overlapping_entries: 'Some entries cover the same hours. Fix them in Week, then send again.',
   geocoder_unavailable:
@@ -35,7 +35,7 @@ export const errors = {
   overtime_too_long: 'Overtime can’t be more than the hours worked.',
   overlap: 'These hours overlap another entry. Change the times of one of them.',
   read_only:
-    'This day can’t be changed now. Older weeks need a connection, and past years are read-only.',
+    'This entry can’t be changed now. Past weeks need a connection, and past years are read-only.',
   entry_changed: 'This entry changed while you were editing. Open it again to see the latest.',
   site_missing: 'This site was deleted. Choose another one.',
   declaration_collision:

@@ -1,5 +1,5 @@
 export const home = {
-  allSaved: 'All saved',
+  allSaved: 'All backed up',
   savedOnPhone: 'Saved on this phone',
   offers_one: 'Job offers, {{count}} unread',
   offers_other: 'Job offers, {{count}} unread',

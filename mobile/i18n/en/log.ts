@@ -9,7 +9,7 @@ export const log = {
   clockForward: 'Clocks go forward that night, so this shift is one hour shorter.',
   clockBack: 'Clocks go back that night, so this shift is one hour longer.',
   newSite: 'New site',
-  noSites: 'You have no site yet. Add the one you work at.',
+  noSites: 'You have no sites yet. Add the one you work at.',
   fieldsToFix_one: 'One field needs fixing. It’s marked in red.',
   fieldsToFix_other: '{{count}} fields need fixing. They’re marked in red.',
   violation: {

@@ -7,7 +7,7 @@ export const profile = {
   youHint: 'Your name and phone appear on a complaint PDF.',
   name: 'Full name',
   phone: 'Phone (optional)',
-  hourlyRate: 'Hourly rate, optional',
+  hourlyRate: 'Hourly rate (optional)',
   hourlyRateHint: 'Used only to estimate what missing hours are worth.',
   tradeTitle: 'What you do',
   tradeHint: 'You get job offers for this trade.',

@@ -19,7 +19,7 @@ export const punch = {
   progress: 'Progress toward overtime',
   severalOpen: 'You’re punched in on two phones. Punch out of one so that no hour counts twice.',
   locationDenied:
-    'Your punch is saved without a position. A position backs up your hours, and your employer never sees it.',
+    'Your punch is saved without a position. A position is evidence of your hours, and your employer never sees it.',
   finishDay: 'Finish your day',
   alreadySaved: 'Your hours are saved. Adjust them if needed.',
   site: 'Site',

@@ -64,7 +64,7 @@ export const reports = {
     title_other: 'Fix these {{count}} things before you send',
     overlap: '{{times}} overlaps another entry.',
     punchTitle: 'Punch · {{time}}',
-    punch: 'Its hours aren’t in your log yet. Correct it on Home.',
+    punch: 'Its hours aren’t in your log yet. Fix it on Home.',
     more_one: 'And {{count}} more',
     more_other: 'And {{count}} more',
   },

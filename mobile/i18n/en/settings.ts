@@ -63,15 +63,15 @@ export const settings = {
     },
     stored: {
       title: 'What is kept',
-      text: 'Your email, profile, sites, hours, expenses, photos, reports, job alert choices and support messages. They are on your phone and backed up on Aplomb’s server over an encrypted connection.',
+      text: 'Your email, profile, sites, hours, punches, declared hours, expenses, photos, reports, job alert choices and support messages. They are on your phone and backed up on Aplomb’s server over an encrypted connection.',
     },
     position: {
       title: 'Your position',
-      text: 'It is read only while the app is open, and kept only with a punch or a pin that you place. If you turn on automatic hours, your phone also tells Aplomb when you arrive at or leave one of your sites. Your trips are never recorded.',
+      text: 'It is read while the app is open, and kept only with a punch or a pin that you place. If you turn on automatic hours, your phone reports when you arrive at or leave one of your sites, even while the app is closed. At each departure, Aplomb then reads your position once to check that you just left, and neither keeps nor sends it. Your route is never recorded.',
     },
     others: {
       title: 'Who else is involved',
-      text: 'Mapbox draws the maps, so it sees which area is shown. If the app crashes, Firebase gets a technical report with none of your log. Emails and texts go through a delivery service. There are no ads, and nothing is sold.',
+      text: 'Mapbox draws the maps, so it sees which area is shown. If the app crashes or hits an error, Firebase gets a technical report with none of your log. Emails and texts go through a delivery service. There are no ads, and nothing is sold.',
     },
     control: {
       title: 'You decide',

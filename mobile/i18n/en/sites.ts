@@ -5,7 +5,7 @@ export const sites = {
   emptyMessage:
     'Name the site and your employer once. After that, one tap records your hours and kilometres.',
   search: 'Site or employer',
-  noMatch: 'No site to show',
+  noMatch: 'No sites to show',
   filter: 'Sites to show',
   active: 'Active',
   archived: 'Archived',

@@ -28,7 +28,8 @@ export const support = {
   },
   log: {
     attach: 'Attach a diagnostic log',
-    description: 'App version and backup status. No location, notes or sign-in details.',
+    description:
+      'App version, permissions and backup status. No location, notes or sign-in details.',
     read: 'Read the log',
     title: 'Diagnostic log',
     subtitle: 'Exactly what support receives',

@@ -12,7 +12,7 @@ export const sync = {
   unsent: {
     title: 'Unsent changes',
     lastBackup: 'Last backup: {{time}}',
-    emptyHint: 'Your hours, sites and photos are on this phone and saved online.',
+    emptyHint: 'Your hours, sites and photos are on this phone and backed up.',
     check: 'Check for changes',
     blocked: 'Needs you',
     waiting: 'Waiting to be sent',
@@ -45,7 +45,7 @@ export const sync = {
     deletedHere: '{{date}} was deleted on this phone, but changed on another one.',
     deletedThere: '{{date}} was changed on this phone, but deleted on another one.',
     local: 'This phone',
-    remote: 'Saved online',
+    remote: 'Backed-up version',
     changedAt: 'Changed {{time}}',
     deleted: 'Deleted, with its hours, photos and expenses',
     keep: 'Keep this version',

@@ -8,7 +8,7 @@ export const auth: typeof english = {
   sendCode: 'Recevoir un code',
   codeTitle: 'Vérifiez vos courriels',
   codeSentTo: 'Nous avons envoyé un code à 6 chiffres à',
-  codeValidity: 'Il est valide 10 minutes.',
+  codeValidity: 'Il est valide pendant 10 minutes.',
   code: 'Code à 6 chiffres',
   signIn: 'Me connecter',
   changeEmail: 'Changer de courriel',
@@ -18,7 +18,7 @@ export const auth: typeof english = {
   otherLanguage: 'English',
   againTitle: 'Reconnectez-vous',
   againMessage:
-    'Vos heures sont en sûreté sur ce téléphone. Confirmez votre courriel pour reprendre la sauvegarde.',
+    'Vos heures sont en sécurité sur ce téléphone. Confirmez votre courriel pour reprendre la sauvegarde.',
   later: 'Plus tard',
   useOtherEmail: 'Utiliser un autre courriel',
   firstSyncTitle: 'Chargement de votre carnet',

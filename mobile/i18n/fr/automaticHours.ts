@@ -12,7 +12,8 @@ export const automaticHours: typeof english = {
     },
     remind: {
       title: 'Me le rappeler',
-      description: 'Touchez la notification pour poinçonner à l’heure d’arrivée ou de départ.',
+      description:
+        'Une notification vous propose de poinçonner à l’heure de votre arrivée ou de votre départ.',
       saved: 'Aplomb vous le rappellera',
     },
     punch: {
@@ -28,9 +29,9 @@ export const automaticHours: typeof english = {
       description: 'Rien ne va à un employeur ni à la CCQ, sauf si vous l’envoyez vous-même.',
     },
     stored: {
-      title: 'Seules les heures sont gardées',
+      title: 'Seules les heures sont conservées',
       description:
-        'Le chantier, votre arrivée et votre départ. Jamais vos trajets ni d’autres lieux.',
+        'Le chantier, votre arrivée et votre départ. Jamais votre trajet ni d’autres lieux.',
     },
     control: {
       title: 'Vous avez le dernier mot',
@@ -41,14 +42,14 @@ export const automaticHours: typeof english = {
   consent: {
     title: 'Avant d’activer',
     instructions:
-      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées et vos départs. Quand votre téléphone le demande, choisissez «\u00A0Toujours\u00A0» ou «\u00A0Toujours autoriser\u00A0».',
+      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées aux chantiers et vos départs. À chaque départ, elle est lue une fois, sans être conservée. Quand votre téléphone le demande, choisissez «\u00A0Toujours\u00A0» ou «\u00A0Toujours autoriser\u00A0».',
     accept: 'Continuer',
   },
   locationOff:
-    'Les heures automatiques exigent la localisation à «\u00A0Toujours\u00A0». D’ici là, rien n’est détecté.',
+    'Réglez la localisation à «\u00A0Toujours\u00A0» pour les heures automatiques. D’ici là, rien n’est détecté.',
   allowLocation: 'Autoriser la localisation',
   homeUnknown:
-    'Placez votre domicile exact, pour que le temps chez vous près d’un chantier ne compte jamais.',
+    'Placez votre domicile sur la carte pour que le temps passé chez vous, près d’un chantier, ne compte jamais comme du travail.',
   editHome: 'Placer mon domicile',
   sites: {
     heading: 'Vos chantiers',
@@ -56,10 +57,10 @@ export const automaticHours: typeof english = {
     emptyMessage: 'Ajoutez un chantier et placez son repère sur la carte.',
     add: 'Ajouter un chantier',
     status: {
-      monitored: 'Détecté à environ {{meters}} m',
-      nearHome: 'Près de chez vous : Aplomb demande au lieu de poinçonner',
-      noPosition: 'Non détecté : touchez pour placer son repère',
-      overLimit: 'Non détecté : seuls vos {{count}} chantiers les plus récents le sont',
+      monitored: 'Détecté dans un rayon d’environ {{meters}}\u00A0m',
+      nearHome: 'Près de chez vous\u00A0: Aplomb vous demande avant de poinçonner',
+      noPosition: 'Non détecté\u00A0: touchez pour placer son repère',
+      overLimit: 'Non détecté\u00A0: seuls vos {{count}} chantiers les plus récents le sont',
     },
   },
   prompt: {
@@ -71,7 +72,8 @@ export const automaticHours: typeof english = {
     },
     departure: {
       manual: 'Départ à {{time}}. Terminer à cette heure?',
-      automatic: 'Départ à {{time}}. Votre journée finit là, sauf si vous revenez bientôt.',
+      automatic:
+        'Départ à {{time}}. Votre quart finit à cette heure, sauf si vous revenez bientôt.',
       accept: 'Terminer à {{time}}',
       decline: 'Je travaille encore',
     },
@@ -80,29 +82,30 @@ export const automaticHours: typeof english = {
   question: {
     title: 'Avez-vous travaillé le {{date}}?',
     notification:
-      'Votre téléphone était au chantier {{site}}, et ces heures ne sont pas inscrites.',
+      'Votre téléphone était au chantier {{site}}, et ces heures ne sont pas à votre carnet.',
     from: 'dès {{time}}',
     until: 'jusqu’à {{time}}',
     accept: 'Inscrire',
     decline: 'Pas travaillé',
     sheetTitle: 'Inscrire vos heures',
-    guessedTimes: 'Vérifiez le début et la fin : Aplomb n’a pas pu détecter les deux.',
-    dismissTitle: 'Ignorer ce moment?',
+    guessedTimes: 'Vérifiez le début et la fin\u00A0: Aplomb n’a pas pu détecter les deux.',
+    dismissTitle: 'Ignorer ces heures?',
     dismissMessage: 'Aucune heure ne sera inscrite.',
     dismissConfirm: 'Ignorer',
-    more_one: '{{count}} autre journée à confirmer ensuite',
-    more_other: '{{count}} autres journées à confirmer ensuite',
+    more_one: '{{count}} autre quart à confirmer ensuite',
+    more_other: '{{count}} autres quarts à confirmer ensuite',
     reason: {
       unknownDeparture: 'Votre téléphone n’a pas détecté votre départ.',
       unknownArrival: 'Votre téléphone n’a pas détecté votre arrivée.',
-      overlappingSites: 'Ces chantiers sont trop proches pour savoir lequel c’était.',
+      overlappingSites: 'Ces chantiers sont trop proches pour qu’Aplomb les distingue.',
       partlyLogged: 'Vous étiez sur place plus longtemps que ce qui est inscrit.',
       notPunched: 'Vous étiez sur place sans avoir poinçonné.',
       tooShort: 'Vous y avez passé moins d’une heure.',
-      tooLong: 'C’est une très longue journée. Vérifiez l’heure de votre départ.',
+      tooLong: 'C’est un très long quart. Vérifiez l’heure de votre départ.',
       runningBreak: 'Votre pause était encore en cours à votre départ.',
       overnight: 'Vous y avez passé la nuit, et Aplomb ne sait pas où vous habitez.',
-      nearHome: 'Ce chantier est près de chez vous : Aplomb ne sait pas si vous y travailliez.',
+      nearHome:
+        'Ce chantier est près de chez vous\u00A0: Aplomb ne sait pas si vous y travailliez.',
       noEvents: 'Votre téléphone a cessé de détecter vos arrivées et vos départs.',
     },
   },
@@ -112,8 +115,8 @@ export const automaticHours: typeof english = {
     breakTotal: 'Pause de {{duration}}',
     breakTimes: 'Pause de {{duration}} ({{times}})',
     confirm_one: 'C’est exact',
-    confirm_other: 'Les {{count}} sont exactes',
+    confirm_other: 'Ces {{count}} quarts sont exacts',
     confirmed: 'Heures confirmées',
-    hint: 'Déjà dans vos heures. Touchez une journée pour la modifier.',
+    hint: 'Déjà à votre carnet. Touchez un quart pour le modifier.',
   },
 };

@@ -13,8 +13,8 @@ export const check: typeof english = {
   emptyMessage:
     'Les heures poinçonnées s’affichent ici. Vous pouvez quand même saisir ce qu’un employeur a déclaré.',
   difference: {
-    missing: '{{hours}}, en moins au rapport de l’employeur',
-    excess: '{{hours}}, de plus que votre carnet',
+    missing: '{{hours}} en moins au rapport de l’employeur',
+    excess: '{{hours}} de plus qu’à votre carnet',
   },
   row: {
     logged: 'Carnet {{logged}}',
@@ -23,21 +23,23 @@ export const check: typeof english = {
     matches: 'Concorde',
     notDeclared: 'Non déclaré',
     settled: 'Réglé',
-    reportDue: 'Saisissez les heures de votre relevé. Son rapport est attendu d’ici le {{date}}.',
-    reportWasDue: 'Saisissez les heures de votre relevé. Son rapport était attendu le {{date}}.',
+    reportDue:
+      'Saisissez les heures de votre relevé. Le rapport de l’employeur est attendu d’ici le {{date}}.',
+    reportWasDue:
+      'Saisissez les heures de votre relevé. Le rapport de l’employeur était attendu le {{date}}.',
   },
   headline: {
     missing_one: 'en moins au rapport de l’employeur',
     missing_other: 'en moins aux rapports de vos employeurs',
-    excess: 'de plus que votre carnet',
+    excess: 'de plus qu’à votre carnet',
     alsoExcess:
-      'Un autre employeur a déclaré {{hours}} de plus que votre carnet. Cela n’annule rien.',
+      'Un autre employeur a déclaré {{hours}} de plus qu’à votre carnet. Cela n’annule rien.',
     matches: 'Les heures concordent',
     matchesSoFar: 'Les heures concordent jusqu’ici',
-    noFigure: 'à votre carnet, rien à comparer encore',
+    noFigure: 'à votre carnet, rien à comparer pour l’instant',
     noFigureHint: 'Votre relevé de la CCQ indique les heures déclarées par chaque employeur.',
-    uncompared: '{{hours}} à comparer : aucun chiffre saisi',
-    estimate: 'Estimation : environ {{amount}} à votre taux horaire',
+    uncompared: '{{hours}} à comparer\u00A0: aucun chiffre saisi',
+    estimate: 'Estimation\u00A0: environ {{amount}} à votre taux horaire',
     addRate: 'Ajoutez votre taux horaire pour en voir la valeur',
     settled: 'Marqué comme réglé',
     partlySettled: 'Réglé en partie',
@@ -49,15 +51,15 @@ export const check: typeof english = {
     awaitingReport:
       'Les employeurs ont jusqu’au {{dueDate}} pour déclarer cette période. Elle n’est peut-être pas encore sur votre relevé.',
     doubtfulEntries_one:
-      '{{count}} journée en chevauche une autre ou a deux versions : votre total peut être faux.',
+      '{{count}} quart en chevauche un autre ou a deux versions\u00A0: votre total peut être faux.',
     doubtfulEntries_other:
-      '{{count}} journées se chevauchent ou ont deux versions : votre total peut être faux.',
+      '{{count}} quarts se chevauchent ou ont deux versions\u00A0: votre total peut être faux.',
     fixEntries: 'Corriger le {{date}}',
     basis: 'Le résultat dépend des dates que couvrent les heures déclarées.',
     chooseBasis: 'Choisir les dates',
-    unknownEmployer: '{{employer}} n’est pas dans votre carnet. Y est-il sous un autre nom?',
+    unknownEmployer: '{{employer}} n’est pas à votre carnet. Y est-il sous un autre nom?',
     actEarly:
-      'Agissez tôt : le délai pour réclamer un salaire peut être d’à peine 60 jours. Confirmez le vôtre auprès de la CCQ.',
+      'Agissez tôt\u00A0: le délai pour réclamer un salaire peut être d’à peine 60 jours. Confirmez le vôtre auprès de la CCQ.',
     findOffice: 'Joindre la CCQ',
   },
   period: {
@@ -72,31 +74,32 @@ export const check: typeof english = {
   basis: {
     question: 'Quelles dates ce chiffre couvre-t-il?',
     explanation:
-      '{{employer}} a déclaré {{hours}} pour {{period}}. Vérifiez les dates sur votre relevé : elles changent votre total.',
+      '{{employer}} a déclaré {{hours}} pour {{period}}. Vérifiez les dates sur votre relevé\u00A0: elles changent votre total.',
     heading: 'Dates couvertes par vos relevés',
     regulator: 'Mois de la CCQ, jusqu’au dernier samedi',
-    calendar: 'Mois du calendrier',
+    calendar: 'Mois civil, du 1er au dernier jour',
     option: '{{dates}} · {{hours}} au carnet',
-    scope: 'Ce choix vaut pour toutes les périodes et pour le PDF. Il se modifie en tout temps.',
+    scope:
+      'Ce choix vaut pour toutes les périodes et pour le PDF. Vous pouvez le changer en tout temps.',
     saved: 'Dates enregistrées',
   },
   form: {
     title: 'Heures déclarées',
     hint: '{{hours}} à votre carnet.',
-    emptyHint: '{{hours}} à votre carnet. Inscrivez 0 si rien n’a été déclaré.',
-    remove: 'Retirer le chiffre de {{employer}}',
+    emptyHint: '{{hours}} à votre carnet. Saisissez 0 si rien n’a été déclaré.',
+    remove: 'Retirer le chiffre saisi pour {{employer}}',
     willRemove: 'Le chiffre de {{hours}} sera retiré à l’enregistrement.',
     addEmployer: 'Ajouter un autre employeur',
     employer: 'Employeur sur le relevé',
     hours: 'Heures déclarées',
     countsFor: 'Compte pour {{employer}}.',
     replaces: 'Remplace {{hours}} pour {{employer}}.',
-    hoursRequired: 'Inscrivez les heures déclarées, ou 0 s’il n’y en a pas.',
+    hoursRequired: 'Saisissez les heures déclarées, ou 0 s’il n’y en a pas.',
     saved: 'Heures déclarées enregistrées',
     removed: 'Chiffre retiré',
   },
   employer: {
-    statementName: 'Sur le relevé : {{name}}',
+    statementName: 'Sur le relevé\u00A0: {{name}}',
     settle: 'Marquer comme réglé',
     settled: 'Réglé. L’écart reviendra s’il change.',
     reopen: 'Marquer comme non réglé',
@@ -104,7 +107,7 @@ export const check: typeof english = {
     days: 'Jours travaillés',
     dayCount_one: '{{count}} jour',
     dayCount_other: '{{count}} jours',
-    showAllDays: 'Voir les {{count}} journées',
+    showAllDays: 'Voir les {{count}} quarts',
     overlap: 'Chevauchement',
     conflict: '2 versions',
     bySector: 'Heures par secteur',
@@ -114,7 +117,7 @@ export const check: typeof english = {
     chart:
       'Graphique des heures du carnet et des heures déclarées. La liste ci-dessous détaille chaque période.',
     running: 'Écart cumulé',
-    runningAfter: 'Écart cumulé : {{hours}}',
+    runningAfter: 'Écart cumulé\u00A0: {{hours}}',
     even: 'Rien ne manque au total',
     scope:
       'Seules les périodes avec un chiffre déclaré comptent. Dans le résidentiel, des heures peuvent être mises en banque et déclarées plus tard.',
@@ -123,7 +126,7 @@ export const check: typeof english = {
   alias: {
     action: 'Même employeur que…',
     explanation:
-      'Les heures déclarées par {{name}} compteront pour l’employeur choisi, aussi dans les prochaines importations.',
+      'Les heures déclarées par {{name}} compteront pour l’employeur choisi, y compris dans les prochaines importations.',
     joined: 'Compte maintenant pour {{employer}}',
     heading: 'Autres noms sur les relevés',
     separate: 'Séparer',

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Aplomb',
-  tagline: 'Chaque heure travaillée, bien notée.',
+  tagline: 'Chaque heure travaillée, noir sur blanc.',
   add: 'Ajouter',
   cancel: 'Annuler',
   close: 'Fermer',
@@ -21,8 +21,8 @@ export const common: typeof english = {
   clearSearch: 'Effacer la recherche',
   noMatches: 'Aucun résultat. Essayez un autre mot.',
   loadFailed: 'Le chargement a échoué',
-  increase: 'Augmenter : {{label}}',
-  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter\u00A0: {{label}}',
+  decrease: 'Diminuer\u00A0: {{label}}',
   calendar: {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
@@ -33,8 +33,8 @@ export const common: typeof english = {
     confirmRange: 'Utiliser ces dates',
   },
   discard: {
-    title: 'Abandonner vos changements?',
-    message: 'Ce que vous avez changé ici n’est pas encore enregistré.',
+    title: 'Abandonner vos modifications?',
+    message: 'Ce que vous avez modifié ici n’est pas encore enregistré.',
     confirm: 'Abandonner',
     cancel: 'Continuer à modifier',
   },

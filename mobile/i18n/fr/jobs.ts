@@ -5,19 +5,20 @@ export const jobs: typeof english = {
   unread_one: '{{count}} offre d’emploi non lue',
   unread_other: '{{count}} offres d’emploi non lues',
   offline:
-    'Vous êtes hors ligne. Vos offres restent lisibles, mais la disponibilité demande une connexion.',
+    'Vous êtes hors ligne. Vous pouvez lire vos offres, mais pas changer votre disponibilité.',
   editProfile: 'Changer de métier ou de régions',
   noRegions: 'Choisissez les régions où vous voulez travailler pour recevoir des offres.',
   availability: {
     label: 'Disponible pour travailler',
-    off: 'Pas confirmé aujourd’hui · expire à minuit',
+    off: 'Pas confirmé pour aujourd’hui',
     on: 'Confirmé aujourd’hui · expire à minuit',
     sending: 'Envoi en cours…',
     confirm: 'Je suis disponible aujourd’hui',
     confirmed: 'Vous êtes disponible jusqu’à minuit',
     withdrawn: 'Vous ne recevrez plus d’offres aujourd’hui',
-    needsConnection: 'La disponibilité demande une connexion. Réessayez une fois en ligne.',
-    alertsOff: 'Les alertes sont désactivées : vous ne recevrez aucune offre aujourd’hui.',
+    needsConnection:
+      'Il faut une connexion Internet pour changer votre disponibilité. Réessayez une fois en ligne.',
+    alertsOff: 'Les alertes sont désactivées\u00A0: vous ne recevrez aucune offre aujourd’hui.',
     turnOn: 'Activer les alertes',
     askTitle: 'Activer les alertes d’emploi?',
     askMessage:
@@ -34,10 +35,11 @@ export const jobs: typeof english = {
     channel: { email: 'Courriel', sms: 'Texto', push: 'Appli' },
     noChannel: 'Si rien n’est coché, les offres s’affichent dans cette liste, sans alerte.',
     smsUnavailable: 'Les textos ne sont pas offerts pour le moment.',
-    smsRefused: 'Les textos sont désactivés : votre profil n’a pas de numéro de cellulaire valide.',
+    smsRefused:
+      'Les textos sont désactivés\u00A0: votre profil n’a pas de numéro de cellulaire valide.',
     openProfile: 'Ouvrir mon profil',
     notificationsOff:
-      'Les notifications sont désactivées : ce téléphone ne peut pas vous avertir d’une offre.',
+      'Les notifications sont désactivées\u00A0: ce téléphone ne peut pas vous avertir d’une offre.',
     allowNotifications: 'Autoriser les notifications',
   },
   phone: {
@@ -53,7 +55,7 @@ export const jobs: typeof english = {
       'Les offres de votre métier et de vos régions s’affichent ici dès leur publication.',
     emptyUnavailable:
       'Confirmez votre disponibilité chaque jour où vous cherchez du travail. Les offres s’affichent ici.',
-    new: 'Nouveau',
+    new: 'Nouvelle',
     readPending: 'Lue · en attente d’envoi',
     start: {
       past: 'a débuté le {{date}}',
@@ -73,13 +75,13 @@ export const jobs: typeof english = {
     howToApply: 'Comment postuler',
     call: 'Appeler le {{number}}',
     email: 'Écrire à {{address}}',
-    emailSubject: 'Offre d’emploi : {{trade}}',
-    openFailed: 'Aucune application de ce téléphone ne le permet. Utilisez {{contact}}.',
+    emailSubject: 'Offre d’emploi\u00A0: {{trade}}',
+    openFailed: 'Aucune appli de ce téléphone ne le permet. Utilisez {{contact}}.',
     missingTitle: 'Cette offre n’est plus dans la liste',
     missingAction: 'Voir mes offres',
   },
   notification: {
-    title: 'Offre d’emploi : {{trade}}',
+    title: 'Offre d’emploi\u00A0: {{trade}}',
     body: '{{employer}} · {{region}} · débute le {{date}}',
   },
 };

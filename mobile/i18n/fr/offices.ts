@@ -13,5 +13,5 @@ export const offices: typeof english = {
     'Les distances partent de votre domicile. Autorisez la localisation pour partir d’où vous êtes.',
   otherOffices: 'Autres bureaux',
   disclaimer:
-    'Distances estimées jusqu’au centre de chaque ville. Demandez l’adresse et les heures en appelant.',
+    'Distances estimées jusqu’au centre de chaque ville. Demandez l’adresse et les heures d’ouverture en appelant.',
 };

@@ -2,15 +2,15 @@ import type { punch as english } from '../en/punch';
 
 export const punch: typeof english = {
   notPunchedIn: 'Aucun quart en cours',
-  firstPunch: 'Touchez en arrivant au chantier. Ça marche sans réseau.',
-  lastDay_one: '{{day}} : {{hours}} à {{site}}',
-  lastDay_other: '{{day}} : {{hours}} sur {{count}} chantiers',
+  firstPunch: 'Poinçonnez en arrivant au chantier, même sans réseau.',
+  lastDay_one: '{{day}}\u00A0: {{hours}} · {{site}}',
+  lastDay_other: '{{day}}\u00A0: {{hours}} sur {{count}} chantiers',
   punchIn: 'Commencer',
   punchOut: 'Terminer',
   break: 'Pause',
   resume: 'Reprendre',
   whichSite: 'Quel chantier?',
-  startsAt: 'Votre journée commence à {{time}}',
+  startsAt: 'Votre quart commence à {{time}}',
   onSite: 'Sur place',
   punchedIn: 'En cours',
   onBreak: 'En pause',
@@ -23,12 +23,12 @@ export const punch: typeof english = {
     'Un quart est en cours sur deux téléphones. Terminez-en un pour ne rien compter en double.',
   locationDenied:
     'Votre poinçon est enregistré sans position. La position appuie vos heures, et votre employeur ne la voit jamais.',
-  finishDay: 'Terminer la journée',
+  finishDay: 'Terminer le quart',
   alreadySaved: 'Vos heures sont enregistrées. Ajustez-les au besoin.',
   site: 'Chantier',
   chooseSite: 'Choisir un chantier',
   saveHours: 'Enregistrer {{hours}}',
-  saved: 'Enregistré : {{hours}}',
+  saved: 'Enregistré\u00A0: {{hours}}',
   addDetails: 'Ajouter des photos ou des dépenses',
   pin: {
     title: 'Êtes-vous au chantier?',
@@ -44,7 +44,7 @@ export const punch: typeof english = {
     reason: {
       too_long: 'Ce quart a dépassé 16 heures. Indiquez l’heure où vous avez vraiment fini.',
       too_short:
-        'Vous avez terminé aussitôt commencé. Supprimez le poinçon ou indiquez vos heures.',
+        'Vous avez terminé juste après avoir commencé. Supprimez le poinçon ou indiquez vos heures.',
       overlap: 'Ce poinçon couvre des heures déjà inscrites. Ajustez-le ou supprimez-le.',
       site_missing: 'Le chantier de ce poinçon a été supprimé. Choisissez où vous avez travaillé.',
     },

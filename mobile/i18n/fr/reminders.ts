@@ -19,11 +19,13 @@ export const reminders: typeof english = {
     },
   },
   note: 'Les rappels fonctionnent sans réseau.',
-  notificationsOff: 'Les notifications d’Aplomb sont désactivées : aucun rappel ne s’affichera.',
+  notificationsOff:
+    'Les notifications d’Aplomb sont désactivées\u00A0: aucun rappel ne s’affichera.',
   allowNotifications: 'Autoriser les notifications',
   offer: {
     title: 'N’oubliez plus de poinçonner',
-    message: 'Recevez un rappel si la journée s’étire, et terminez-la depuis la notification.',
+    message:
+      'Recevez un rappel si votre quart s’étire, et terminez-le à partir de la notification.',
     accept: 'Me le rappeler',
     decline: 'Plus tard',
   },
@@ -31,7 +33,7 @@ export const reminders: typeof english = {
     punchedIn: 'Quart en cours depuis {{time}}',
     longPunchTitle: 'Encore au travail?',
     longPunch: 'Vous avez commencé à {{time}} au chantier {{site}}. Ça fait déjà {{hours}}.',
-    monthlyCheckTitle: 'Vos heures à vérifier : {{period}}',
-    monthlyCheck: 'Le rapport de votre employeur était dû le 15. Comparez-le à vos heures.',
+    monthlyCheckTitle: 'Vos heures à vérifier\u00A0: {{period}}',
+    monthlyCheck: 'Le rapport de votre employeur était attendu le 15. Comparez-le à votre carnet.',
   },
 };

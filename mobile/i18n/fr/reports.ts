@@ -2,7 +2,7 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   subtitle: 'Votre carnet, par courriel',
-  offline: 'Vous êtes hors ligne. L’envoi demande une connexion.',
+  offline: 'Vous êtes hors ligne. L’envoi demande une connexion Internet.',
   format: {
     label: 'Document à envoyer',
     xlsx: 'Classeur Excel',
@@ -21,7 +21,7 @@ export const reports: typeof english = {
     field: 'Dates couvertes',
     choose: 'Choisir les dates',
     wholePeriods: 'Un PDF couvre des périodes de déclaration entières.',
-    widened: 'Votre choix : {{dates}}. Un PDF couvre des périodes de déclaration entières.',
+    widened: 'Votre choix\u00A0: {{dates}}. Un PDF couvre des périodes de déclaration entières.',
     logged: '{{hours}} au carnet',
     empty: 'Rien au carnet',
   },
@@ -37,7 +37,7 @@ export const reports: typeof english = {
     label: 'Employeur',
     all: 'Tous les employeurs',
     one: 'Un seul employeur',
-    absent: 'Votre choix n’a aucune heure à ces dates',
+    absent: 'L’employeur choisi n’a aucune heure à ces dates',
     allHint: 'Choisissez-en un pour exclure les autres du PDF.',
     oneHint: 'Le PDF ne nomme aucun autre employeur.',
   },
@@ -53,7 +53,7 @@ export const reports: typeof english = {
     previewTitle: 'Ce que dira le PDF',
     missing: 'En moins aux rapports',
     evidence:
-      'Suivent chaque journée avec son chantier, ses heures et ses poinçons, puis une ligne pour votre signature.',
+      'Le PDF détaille ensuite chaque quart (chantier, heures et poinçons) et se termine par une ligne pour votre signature.',
     noDifference: 'Aucun écart n’est invoqué. Le PDF reste un relevé de vos heures.',
     emptyTitle: 'Rien à mettre dans le PDF',
     emptyMessage: 'Il n’y a aucune heure au carnet ni déclarée à ces dates.',
@@ -66,7 +66,7 @@ export const reports: typeof english = {
   blocker: {
     title_one: 'À corriger avant l’envoi',
     title_other: '{{count}} éléments à corriger avant l’envoi',
-    overlap: '{{times}} chevauche d’autres heures.',
+    overlap: 'Ce quart ({{times}}) en chevauche un autre.',
     punchTitle: 'Poinçon · {{time}}',
     punch: 'Ses heures ne sont pas encore au carnet. Corrigez-le à l’accueil.',
     more_one: 'Et {{count}} autre',
@@ -74,11 +74,11 @@ export const reports: typeof english = {
   },
   error: {
     notSent: 'Non envoyé. {{reason}}',
-    unconfirmed: 'Aplomb est injoignable. Réessayez : rien ne sera envoyé en double.',
+    unconfirmed: 'Impossible de joindre Aplomb. Réessayez\u00A0: rien ne sera envoyé en double.',
     blocked: 'Corrigez d’abord ce qui est indiqué en haut.',
     rateLimited:
       'Vous pouvez envoyer 20 rapports en 24 heures. Réessayez plus tard ou partagez un rapport déjà envoyé.',
-    tooLarge: 'Il y a trop de journées pour un seul fichier. Choisissez moins de dates.',
+    tooLarge: 'Il y a trop de quarts pour un seul fichier. Choisissez moins de dates.',
   },
   history: {
     title: 'Rapports précédents',
@@ -102,11 +102,11 @@ export const reports: typeof english = {
     share: 'Partager le fichier',
   },
   failure: {
-    recipient_rejected: 'L’adresse a été refusée. Vérifiez-la, puis renvoyez.',
-    mail_unavailable: 'Le courriel était en panne. Renvoyez ou partagez le fichier.',
+    recipient_rejected: 'L’adresse a été refusée. Vérifiez-la, puis réessayez.',
+    mail_unavailable: 'Le service de courriel était en panne. Réessayez ou partagez le fichier.',
     attachment_too_large:
       'Le fichier est trop lourd pour un courriel. Partagez-le ou choisissez moins de dates.',
     build_failed:
-      'Le fichier n’a pas pu être créé. Vérifiez votre carnet à ces dates, puis renvoyez.',
+      'Le fichier n’a pas pu être créé. Vérifiez votre carnet à ces dates, puis réessayez.',
   },
 };

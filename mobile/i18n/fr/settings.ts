@@ -12,7 +12,7 @@ export const settings: typeof english = {
   },
   remindersHint: 'Fin de quart, vérification des heures',
   threshold: 'Heures suppl. après',
-  thresholdHint: 'Par jour et par employeur. Les journées déjà inscrites ne changent pas.',
+  thresholdHint: 'Par jour et par employeur. Les quarts déjà inscrits ne changent pas.',
   distanceUnit: 'Distances',
   kilometres: 'Kilomètres',
   miles: 'Milles',
@@ -31,11 +31,11 @@ export const settings: typeof english = {
   signOut: 'Me déconnecter',
   signOutTitle: 'Vous déconnecter de ce téléphone?',
   signOutMessage:
-    'Tout est sauvegardé. Les rappels et les heures automatiques s’arrêtent jusqu’à votre retour.',
+    'Tout est sauvegardé. Les rappels et les heures automatiques s’arrêtent jusqu’à ce que vous vous reconnectiez.',
   signOutUnsent_one:
-    '{{count}} modification n’est pas encore sauvegardée. Elle restera seulement sur ce téléphone jusqu’à votre retour.',
+    '{{count}} modification n’est pas encore sauvegardée. Elle restera seulement sur ce téléphone jusqu’à ce que vous vous y reconnectiez.',
   signOutUnsent_other:
-    '{{count}} modifications ne sont pas encore sauvegardées. Elles resteront seulement sur ce téléphone jusqu’à votre retour.',
+    '{{count}} modifications ne sont pas encore sauvegardées. Elles resteront seulement sur ce téléphone jusqu’à ce que vous vous y reconnectiez.',
   signOutOthers: 'Déconnecter mes autres téléphones',
   signOutOthersHint: 'En cas de téléphone perdu ou vendu',
   signOutOthersTitle: 'Déconnecter vos autres téléphones?',
@@ -48,10 +48,10 @@ export const settings: typeof english = {
     screenTitle: 'Supprimer le compte',
     warning: 'C’est définitif',
     scope:
-      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur et de ses sauvegardes en 30 jours au plus.',
+      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur et de ses sauvegardes dans les 30 jours.',
     advice:
       'Votre carnet est votre preuve si on vous doit du salaire. Téléchargez-en d’abord une copie.',
-    offline: 'Vous êtes hors ligne. Il faut une connexion pour supprimer votre compte.',
+    offline: 'Vous êtes hors ligne. Il faut une connexion Internet pour supprimer votre compte.',
     confirmTitle: 'Tout supprimer pour de bon?',
     confirmMessage: 'Personne ne pourra récupérer votre carnet ensuite.',
     confirm: 'Tout supprimer',
@@ -65,16 +65,16 @@ export const settings: typeof english = {
       text: 'Votre carnet vous appartient. Rien ne va à un employeur, à un syndicat ou à la CCQ, sauf si vous l’envoyez vous-même à leur adresse.',
     },
     stored: {
-      title: 'Ce qui est gardé',
-      text: 'Votre courriel, votre profil, vos chantiers, heures, dépenses, photos, rapports, choix d’alertes et messages au soutien. Ils sont sur votre téléphone et sauvegardés sur le serveur d’Aplomb par une connexion chiffrée.',
+      title: 'Ce qui est conservé',
+      text: 'Votre courriel, votre profil, vos chantiers, heures, poinçons, heures déclarées, dépenses, photos, rapports, choix d’alertes et messages au soutien. Ils sont enregistrés sur votre téléphone et sauvegardés sur le serveur d’Aplomb par une connexion chiffrée.',
     },
     position: {
       title: 'Votre position',
-      text: 'Elle est lue seulement quand l’appli est ouverte, et gardée seulement avec un poinçon ou un repère que vous placez. Si vous activez les heures automatiques, votre téléphone signale aussi à Aplomb vos arrivées à vos chantiers et vos départs. Vos trajets ne sont jamais enregistrés.',
+      text: 'Elle est lue quand l’appli est ouverte, et conservée seulement avec un poinçon ou un repère que vous placez. Si vous activez les heures automatiques, votre téléphone signale vos arrivées aux chantiers et vos départs, même quand l’appli est fermée. À chaque départ, Aplomb lit alors votre position une fois pour vérifier que vous venez de partir, sans la conserver ni l’envoyer. Votre trajet n’est jamais enregistré.',
     },
     others: {
       title: 'Qui d’autre intervient',
-      text: 'Mapbox dessine les cartes et voit donc la zone affichée. Si l’appli plante, Firebase reçoit un rapport technique sans rien de votre carnet. Les courriels et textos passent par un service d’envoi. Aucune publicité, et rien n’est vendu.',
+      text: 'Mapbox dessine les cartes et voit donc la zone affichée. Si l’appli plante ou rencontre une erreur, Firebase reçoit un rapport technique sans rien de votre carnet. Les courriels et textos passent par un service d’envoi. Aucune publicité, et rien n’est vendu.',
     },
     control: {
       title: 'C’est vous qui décidez',
@@ -86,7 +86,7 @@ export const settings: typeof english = {
     version: 'Version {{version}}',
     credits: 'Sources des données',
     independence:
-      'Aplomb est indépendante. Elle n’est pas affiliée à la Commission de la construction du Québec (CCQ).',
+      'Aplomb est une appli indépendante. Elle n’est pas affiliée à la Commission de la construction du Québec (CCQ).',
     towns: {
       title: 'Villes et positions',
       text: 'GeoNames (geonames.org), CC BY 4.0',

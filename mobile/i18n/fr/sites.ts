@@ -23,11 +23,11 @@ export const sites: typeof english = {
   estimate: 'Environ {{distance}} de chez vous',
   estimateHint: 'Aller simple, estimé d’après la carte.',
   roughEstimateHint:
-    'Seule la ville est connue : c’est approximatif. Entrez votre distance ci-dessous.',
+    'Seule la ville est connue\u00A0: c’est approximatif. Entrez votre distance ci-dessous.',
   distanceUnknown: 'Distance encore inconnue',
   distanceUnknownHint: 'Placez le repère maintenant ou au premier poinçon, ou entrez la distance.',
   odometer: 'Aller simple, selon l’odomètre',
-  odometerHint: 'Remplace l’estimation. Les journées déjà inscrites ne changent pas.',
+  odometerHint: 'Remplace l’estimation. Les quarts déjà inscrits ne changent pas.',
   notDriven: 'Je n’y vais pas avec mon véhicule',
   saveAndPunchIn: 'Enregistrer et commencer',
   saved: 'Chantier enregistré',
@@ -37,7 +37,8 @@ export const sites: typeof english = {
   restoredDone: 'Chantier réactivé',
   delete: 'Supprimer ce chantier',
   deleteTitle: 'Supprimer ce chantier?',
-  deleteMessage: 'Les heures que vous y avez inscrites restent dans votre carnet et vos rapports.',
+  deleteMessage:
+    'Les heures que vous y avez inscrites restent à votre carnet et dans vos rapports.',
   deleted: 'Chantier supprimé',
   employerChange: {
     title: 'Pourquoi changer l’employeur?',

@@ -1,9 +1,9 @@
 import type { support as english } from '../en/support';
 
 export const support: typeof english = {
-  subtitle: 'De l’aide avec l’application',
+  subtitle: 'De l’aide pour utiliser l’appli',
   write: 'Écrire au soutien',
-  offline: 'Vous êtes hors ligne. Les nouvelles réponses s’afficheront au retour de la connexion.',
+  offline: 'Vous êtes hors ligne. Les nouvelles réponses s’afficheront au retour du réseau.',
   emptyTitle: 'Comment vous aider?',
   emptyMessage:
     'Posez une question ou signalez un problème. La réponse arrive ici et par courriel.',
@@ -24,7 +24,8 @@ export const support: typeof english = {
     body: 'Message',
     bodyHint: 'Dites ce que vous avez fait, ce que vous attendiez et ce qui s’est passé.',
     replyTo: 'Nous répondons ici et à {{email}}.',
-    offline: 'Vous êtes hors ligne. Écrivez maintenant et envoyez au retour de la connexion.',
+    offline:
+      'Vous êtes hors ligne. Écrivez votre message maintenant et envoyez-le au retour du réseau.',
     send: 'Envoyer',
     sent: 'Message envoyé',
     failed: 'Non envoyé. Votre message est enregistré sur ce téléphone.',
@@ -32,7 +33,7 @@ export const support: typeof english = {
   log: {
     attach: 'Joindre un journal de diagnostic',
     description:
-      'Version de l’application et état de la sauvegarde. Ni position, ni notes, ni identifiants.',
+      'Version de l’appli, autorisations et état de la sauvegarde. Ni position, ni notes, ni identifiants.',
     read: 'Lire le journal',
     title: 'Journal de diagnostic',
     subtitle: 'Exactement ce que le soutien reçoit',

@@ -8,13 +8,14 @@ export const sync: typeof english = {
     waiting_other: '{{count}} modifications à envoyer',
     blocked_one: '{{count}} modification à corriger',
     blocked_other: '{{count}} modifications à corriger',
-    safeOnPhone: 'Tout est gardé sur ce téléphone',
+    safeOnPhone: 'Enregistré sur ce téléphone',
     todayAt: 'Aujourd’hui à {{time}}',
   },
   unsent: {
     title: 'Envois en attente',
-    lastBackup: 'Dernière sauvegarde : {{time}}',
-    emptyHint: 'Vos heures, vos chantiers et vos photos sont sur ce téléphone et en ligne.',
+    lastBackup: 'Dernière sauvegarde · {{time}}',
+    emptyHint:
+      'Vos heures, vos chantiers et vos photos sont sur ce téléphone et sauvegardés en ligne.',
     check: 'Actualiser',
     blocked: 'À corriger',
     waiting: 'En attente d’envoi',
@@ -31,13 +32,13 @@ export const sync: typeof english = {
     profile: 'Profil et réglages',
   },
   reason: {
-    conflict: 'Modifiée aussi sur un autre téléphone. Choisissez la version à garder.',
+    conflict: 'Aussi modifié sur un autre téléphone. Choisissez la version à garder.',
     rejected: 'L’envoi a été refusé. Vérifiez, puis enregistrez de nouveau.',
     rejectedField:
       'L’envoi a été refusé. Vérifiez «\u00A0{{field}}\u00A0», puis enregistrez de nouveau.',
     rejectedDeletion: 'Cette suppression a été refusée. Renvoyez-la ou écrivez au soutien.',
-    photoMissing: 'Cette photo n’est plus sur ce téléphone. Retirez-la de la journée.',
-    offline: 'L’envoi se fera au retour de la connexion.',
+    photoMissing: 'Cette photo n’est plus sur ce téléphone. Retirez-la du quart.',
+    offline: 'L’envoi se fera au retour du réseau.',
     signedOut: 'L’envoi se fera quand vous vous reconnecterez.',
     sending: 'Envoi en cours…',
     queued: 'Nouvel essai sous peu.',
@@ -45,17 +46,16 @@ export const sync: typeof english = {
   conflict: {
     title: 'Quelle version est la bonne?',
     bothChanged:
-      'La journée du {{date}} a aussi été modifiée sur un autre téléphone. Seules les différences sont affichées.',
-    deletedHere:
-      'La journée du {{date}} a été supprimée sur ce téléphone, mais modifiée sur un autre.',
+      'Le quart du {{date}} a aussi été modifié sur un autre téléphone. Seules les différences sont affichées.',
+    deletedHere: 'Le quart du {{date}} a été supprimé sur ce téléphone, mais modifié sur un autre.',
     deletedThere:
-      'La journée du {{date}} a été modifiée sur ce téléphone, mais supprimée sur un autre.',
+      'Le quart du {{date}} a été modifié sur ce téléphone, mais supprimé sur un autre.',
     local: 'Ce téléphone',
-    remote: 'Sauvegardée en ligne',
+    remote: 'Version sauvegardée',
     changedAt: 'Modifiée le {{time}}',
-    deleted: 'Supprimée, avec ses heures, ses photos et ses dépenses',
+    deleted: 'Quart supprimé, avec ses heures, ses photos et ses dépenses',
     keep: 'Garder cette version',
-    keepDeleted: 'Supprimer la journée',
+    keepDeleted: 'Supprimer le quart',
     resolved: 'Votre choix est enregistré',
     sharedOnly: 'Seulement celles communes aux deux versions',
     automatic: 'Automatique',

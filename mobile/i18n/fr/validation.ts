@@ -3,7 +3,7 @@ import type { validation as english } from '../en/validation';
 export const validation: typeof english = {
   required: 'Remplissez ce champ.',
   tooLong: 'C’est trop long. Raccourcissez le texte.',
-  invalidEmail: 'Entrez un courriel comme nom@example.com.',
+  invalidEmail: 'Entrez une adresse courriel, comme nom@example.com.',
   invalidNumber: 'Entrez un nombre, comme 12 ou 12,50.',
   outOfRange: 'Ce nombre est trop grand ou trop petit.',
   negativeAmount: 'Un montant ne peut pas être négatif.',

@@ -11,16 +11,16 @@ export const week: typeof english = {
   addHoursOn: 'Ajouter des heures le {{date}}',
   noHours: 'Aucune heure',
   overtime: '{{hours}} suppl.',
-  deletedHere: 'Supprimée sur ce téléphone',
+  deletedHere: 'Supprimé sur ce téléphone',
   overlapNotice:
-    'Des journées couvrent les mêmes heures. Modifiez ou supprimez l’une d’elles avant d’envoyer un rapport.',
+    'Des quarts se chevauchent. Modifiez ou supprimez l’un d’eux avant d’envoyer un rapport.',
   draft: 'Vos modifications du {{date}} ne sont pas encore enregistrées.',
-  continueDraft: 'Terminer cette journée',
+  continueDraft: 'Reprendre la modification',
   state: {
-    synced: 'Sauvegardée',
-    local: 'Sur l’appareil',
-    rejected: 'Refusée',
+    synced: 'Sauvegardé',
+    local: 'Sur ce téléphone',
+    rejected: 'Refusé',
     conflict: '2 versions',
-    overlap: 'En double',
+    overlap: 'Chevauchement',
   },
 };

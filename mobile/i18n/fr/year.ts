@@ -1,18 +1,18 @@
 import type { year as english } from '../en/year';
 
 export const year: typeof english = {
-  subtitle: 'Heures, trajets et dépenses',
+  subtitle: 'Heures, déplacements et dépenses',
   previous: 'Année précédente',
   next: 'Année suivante',
   soFar: 'À ce jour',
   emptyTitle: 'Aucune heure en {{year}}',
-  emptyMessage: 'Vos heures poinçonnées s’additionnent ici, avec vos trajets et vos dépenses.',
+  emptyMessage: 'Vos heures poinçonnées s’additionnent ici, avec vos déplacements et vos dépenses.',
   openWeek: 'Ajouter des heures',
   dayCount_one: '{{count}} jour',
   dayCount_other: '{{count}} jours',
   hours: {
-    worked_one: 'au carnet, sur {{count}} jour',
-    worked_other: 'au carnet, sur {{count}} jours',
+    worked_one: 'au carnet, en {{count}} jour',
+    worked_other: 'au carnet, en {{count}} jours',
     showMonths: 'Voir chaque mois',
     hideMonths: 'Masquer les mois',
     bySector: 'Heures par secteur',
@@ -31,9 +31,9 @@ export const year: typeof english = {
     band: 'Plus de {{over}}, jusqu’à {{upTo}}',
     lastBand: 'Plus de {{over}}',
     unknown_one:
-      'La distance du chantier manque pour {{count}} jour : le compte peut être trop bas.',
+      'La distance du chantier manque pour {{count}} jour\u00A0: le compte peut être trop bas.',
     unknown_other:
-      'La distance du chantier manque pour {{count}} jours : le compte peut être trop bas.',
+      'La distance du chantier manque pour {{count}} jours\u00A0: le compte peut être trop bas.',
     note: 'C’est la règle générale des secteurs industriel, institutionnel et commercial. Certains métiers ont des exceptions, et les distances peuvent être estimées. Un jour compte une fois, pour son chantier le plus éloigné.',
   },
   apprentice: {
@@ -48,7 +48,7 @@ export const year: typeof english = {
     complete: 'Vous avez les heures de toutes les périodes',
     balance: 'Solde de départ',
     declared: 'Déclarées depuis',
-    note: 'Seules les heures déclarées saisies dans Vérifier comptent ici. Votre dossier à la CCQ fait foi.',
+    note: 'Seules les heures déclarées saisies dans l’onglet Vérifier comptent ici. Votre dossier à la CCQ fait foi.',
     balanceHint:
       'Le total de votre carnet d’apprentissage de la CCQ. Laissez vide si vous commencez.',
     balancePeriod: 'Le solde inclut les heures jusqu’en',

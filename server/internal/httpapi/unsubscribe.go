@@ -22,21 +22,21 @@ var unsubscribePrompts = map[api.Locale]webpage.Message{
 	api.LocaleFr: {
 		Locale:      api.LocaleFr,
 		Title:       "Arrêter les alertes d’emploi?",
-		Text:        "Vous ne recevrez plus d’offres d’emploi par courriel, par texto ni dans l’application. Vos heures ne sont pas touchées.",
+		Text:        "Vous ne recevrez plus d’offres d’emploi par courriel, par texto ni dans l’appli. Vos heures ne sont pas touchées.",
 		SubmitLabel: "Me désabonner",
 	},
 }
 
 var unsubscribeResults = map[api.Locale]webpage.Message{
 	api.LocaleEn: {Locale: api.LocaleEn, Title: "Job alerts are off", Text: "You can turn them back on in the app, under Jobs."},
-	api.LocaleFr: {Locale: api.LocaleFr, Title: "Les alertes d’emploi sont désactivées", Text: "Vous pouvez les réactiver dans l’application, sous Emplois."},
+	api.LocaleFr: {Locale: api.LocaleFr, Title: "Les alertes d’emploi sont désactivées", Text: "Vous pouvez les réactiver dans l’appli, sous Emplois."},
 }
 
 // The user's language is unknown when the link does not work.
 var unsubscribeFailure = webpage.Message{
 	Locale: api.LocaleFr,
 	Title:  "Ce lien ne fonctionne pas",
-	Text:   "Désactivez les alertes dans l’application, sous Emplois.\n\nThis link doesn’t work. Turn off job alerts in the app, under Jobs.",
+	Text:   "Désactivez les alertes dans l’appli, sous Emplois.\n\nThis link doesn’t work. Turn off job alerts in the app, under Jobs.",
 }
 
 // serveUnsubscribePage runs action on the link's token and shows the resulting state.

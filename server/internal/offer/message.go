@@ -41,7 +41,7 @@ var alertTexts = map[api.Locale]alertText{
 		employer:      "Employeur",
 		region:        "Région",
 		startDate:     "Date de début",
-		contact:       "Pour postuler",
+		contact:       "Comment postuler",
 		phone:         "Téléphone",
 		email:         "Courriel",
 		footer:        "Vous recevez cette offre parce que vous avez activé les alertes d’emploi et confirmé votre disponibilité pour aujourd’hui.",

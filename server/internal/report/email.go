@@ -36,12 +36,12 @@ var emailTextsByLocale = map[api.Locale]struct {
 		byFormat: map[api.ReportFormat]emailTexts{
 			api.ReportFormatPdf: {
 				"plainte", "Relevé des heures travaillées",
-				"Le PDF ci-joint compare les heures notées aux heures déclarées et détaille chaque journée. " +
+				"Le PDF ci-joint compare les heures du carnet aux heures déclarées et détaille chaque quart de travail. " +
 					"Il accompagne le formulaire de plainte signé de la CCQ et ne le remplace pas. Les délais peuvent être courts\u00A0: confirmez le vôtre auprès de la CCQ.",
 			},
 			api.ReportFormatXlsx: {
 				"heures", "Heures, déplacements et dépenses",
-				"Le classeur Excel ci-joint contient chaque entrée, les dépenses, les totaux par employeur et par secteur, et un registre de déplacements.",
+				"Le classeur Excel ci-joint contient chaque quart de travail, les dépenses, les totaux par employeur et par secteur, et un registre de déplacements.",
 			},
 		},
 	},

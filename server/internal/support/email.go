@@ -32,7 +32,7 @@ var replyTexts = map[api.Locale]struct{ subjectPrefix, heading, question, footer
 		subjectPrefix: "Soutien Aplomb\u00a0: ",
 		heading:       "Nous avons répondu à votre message",
 		question:      "Votre message",
-		footer:        "Cette réponse se trouve aussi dans l’application, sous Soutien. Vous pouvez nous y écrire de nouveau.",
+		footer:        "Cette réponse se trouve aussi dans l’appli, sous Soutien. Vous pouvez nous y écrire de nouveau.",
 	},
 }
 

@@ -33,7 +33,7 @@ var textsByLocale = map[api.Locale]*texts{
 		},
 	},
 	"fr": {
-		entriesSheet: "Entrées", expensesSheet: "Dépenses", totalsSheet: "Totaux", travelSheet: "Registre de déplacements",
+		entriesSheet: "Quarts", expensesSheet: "Dépenses", totalsSheet: "Totaux", travelSheet: "Registre de déplacements",
 
 		date: "Date", site: "Chantier", regular: "Régulières (h)", overtime: "Supplémentaires (h)", km: "km", expenses: "Dépenses",
 		employer: "Employeur", sector: "Secteur", start: "Début", end: "Fin", breakTime: "Pause (min)", notes: "Notes",

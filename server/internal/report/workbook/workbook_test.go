@@ -124,7 +124,7 @@ func TestColumnWidthFitsTheLongestText(t *testing.T) {
 func TestFrenchWorkbookHasFrenchSheets(t *testing.T) {
 	content := newSampleContent()
 	content.Locale = api.LocaleFr
-	assert.Equal(t, []string{"Entrées", "Dépenses", "Totaux", "Registre de déplacements"},
+	assert.Equal(t, []string{"Quarts", "Dépenses", "Totaux", "Registre de déplacements"},
 		documenttest.OpenWorkbook(t, buildFile(t, content)).GetSheetList())
 }
 
