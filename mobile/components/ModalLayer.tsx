@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { create } from 'zustand';
 
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { useIsVisible } from '@/hooks/useIsVisible';
 
 import { useColors } from './useColors';
 
@@ -14,6 +15,7 @@ const useModalStack = create(() => ({ layerIds: [] as string[], dismissingCount:
 const NATIVE_DISMISSAL_MS = 80;
 
 const ParentLayerContext = createContext<string | undefined>(undefined);
+const IsParentOpenContext = createContext(true);
 
 function pushLayer(layerId: string, parentId: string | undefined) {
   const { layerIds } = useModalStack.getState();
@@ -72,9 +74,15 @@ function Scrim({ isOpen, onClose }: Pick<ModalLayerProps, 'isOpen' | 'onClose'>)
  * A full-screen modal over a scrim, which stays mounted for its exit animation. To open above
  * another layer it must be rendered inside that layer; a sibling waits for the other to close.
  */
-export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps) {
+export function ModalLayer({ isOpen: isRequested, label, onClose, children }: ModalLayerProps) {
   const layerId = useId();
   const parentId = useContext(ParentLayerContext);
+  const isParentOpen = useContext(IsParentOpenContext);
+  // Android dismisses the modal of a hidden screen without an event. Left on the stack, that
+  // layer would block every other one.
+  const isScreenVisible = useIsVisible();
+  const isOpen = isRequested && isParentOpen && isScreenVisible;
+  const isTopLayer = useModalStack((state) => state.layerIds.at(-1) === layerId);
   const isPresented = useModalStack((state) => state.layerIds.includes(layerId));
   const canPresent = useModalStack(
     (state) => state.layerIds.at(-1) === parentId && state.dismissingCount === 0,
@@ -84,11 +92,12 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
     if (isOpen && canPresent) pushLayer(layerId, parentId);
   }, [isOpen, canPresent, layerId, parentId]);
 
+  // Layers leave top first: dismissing an iOS modal that presents another dismisses only the other.
   useEffect(() => {
-    if (isOpen || !isPresented) return;
+    if (isOpen || !isTopLayer) return;
     const timer = setTimeout(() => removeLayer(layerId), TRANSITION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isOpen, isPresented, layerId]);
+  }, [isOpen, isTopLayer, layerId]);
 
   useEffect(() => () => removeLayer(layerId), [layerId]);
 
@@ -107,7 +116,9 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
         style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
       >
         <Scrim isOpen={isOpen} onClose={onClose} />
-        <ParentLayerContext value={layerId}>{children}</ParentLayerContext>
+        <ParentLayerContext value={layerId}>
+          <IsParentOpenContext value={isOpen}>{children}</IsParentOpenContext>
+        </ParentLayerContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,29 +1,13 @@
-import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { use, useCallback, useId, useSyncExternalStore } from 'react';
+import { useId } from 'react';
 
 import type { Db } from '@/lib/db/database';
 
 import { useAccount } from './useAccount';
+import { useIsVisible } from './useIsVisible';
 
 /** Every query whose key starts with this value is read again after the database changes. */
 export const LOCAL_QUERY_KEY = 'local';
-
-/** False on a screen that is mounted behind another. True outside any screen. */
-function useIsVisible(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const removers = [
-        navigation?.addListener('focus', listener),
-        navigation?.addListener('blur', listener),
-      ];
-      return () => removers.forEach((removeListener) => removeListener?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 interface LocalQueryOptions {
   enabled?: boolean;
