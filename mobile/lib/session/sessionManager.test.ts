@@ -92,7 +92,7 @@ test("a captive portal's answer does not sign in", async () => {
   expect(await session.getAccount()).toBeNull();
 });
 
-test('a database that cannot be opened is reported, and opens at the retry', async () => {
+test('a database that cannot be opened is reported, and opens for the next background task', async () => {
   phone.kill();
   services.databaseFiles.onStatement = () => {
     throw new Error('disk full');
@@ -101,7 +101,7 @@ test('a database that cannot be opened is reported, and opens at the retry', asy
   await waitUntil(() => phone.runtime.session.store.getState().loadError !== null);
 
   services.databaseFiles.onStatement = () => undefined;
-  await phone.runtime.session.load();
+  await phone.runtime.session.getAccount();
 
   expect(await listAllEntries(phone)).toHaveLength(1);
 });

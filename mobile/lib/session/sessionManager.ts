@@ -30,18 +30,26 @@ export class SessionManager {
     void this.load();
   }
 
-  /** Opens the stored session. A failure is published as `loadError`, and can be retried. */
-  load(): Promise<void> {
+  /** Opens the stored session. A failure is published as `loadError`. */
+  private load(): Promise<void> {
     return this.runTransition(async () => {
       const stored = await this.storage.get('current');
       if (stored) await this.activate(stored);
-      this.store.setState({ isLoaded: true, loadError: null });
+      this.store.setState({ isLoaded: true });
       this.resume();
     }).catch((loadError: unknown) => this.store.setState({ isLoaded: true, loadError }));
   }
 
+  /** Loads again after a failure, such as a keychain read before the phone's first unlock. */
+  retryLoad(): void {
+    if (!this.store.getState().loadError) return;
+    this.store.setState({ isLoaded: false, loadError: null });
+    void this.load();
+  }
+
   /** The signed-in account once the stored session is open. For background tasks. */
   async getAccount(): Promise<Account | null> {
+    this.retryLoad();
     await this.lastTransition;
     return this.store.getState().account;
   }
