@@ -1,4 +1,10 @@
+import { copyFileSync, readdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import SqliteDatabase from 'better-sqlite3';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { createTemporaryDirectory } from '@/test/cleanup';
 
 import { databaseFiles } from './databaseFiles';
 
@@ -27,9 +33,43 @@ test('keeps the constraint error when finalizing also fails', async () => {
   await expect(connection.query('INSERT', [])).rejects.toThrow('UNIQUE constraint failed');
 });
 
-test('removes the file that it opened for the user', async () => {
-  await openConnection();
-  await databaseFiles.remove('user-1');
+describe('remove', () => {
+  let directory;
 
-  expect(deleteDatabaseAsync).toHaveBeenLastCalledWith(openDatabaseAsync.mock.lastCall[0]);
+  // As in the native modules, deletion removes one file and rejects if that file is absent.
+  beforeEach(() => {
+    directory = createTemporaryDirectory();
+    deleteDatabaseAsync.mockImplementation(async (name) => rmSync(path.join(directory, name)));
+    openDatabaseAsync.mockImplementation(async (name) => {
+      const database = new SqliteDatabase(path.join(directory, name));
+      return {
+        prepareAsync: async (sql) => ({
+          executeForRawResultAsync: async () => ({
+            getAllAsync: async () => database.prepare(sql).all(),
+          }),
+          finalizeAsync: jest.fn(),
+        }),
+        closeAsync: async () => database.close(),
+      };
+    });
+  });
+
+  test('deletes the database with the WAL and SHM files of a killed app', async () => {
+    const source = new SqliteDatabase(path.join(createTemporaryDirectory(), 'source.db'));
+    source.exec('pragma journal_mode = wal; create table entries (id)');
+    for (const suffix of ['', '-wal', '-shm']) {
+      copyFileSync(source.name + suffix, path.join(directory, `user-1.db${suffix}`));
+    }
+    source.close();
+
+    await databaseFiles.remove('user-1');
+
+    expect(readdirSync(directory)).toEqual([]);
+  });
+
+  test('succeeds when the database is absent', async () => {
+    await databaseFiles.remove('user-1');
+
+    expect(readdirSync(directory)).toEqual([]);
+  });
 });

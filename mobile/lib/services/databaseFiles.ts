@@ -29,5 +29,12 @@ export const databaseFiles: DatabaseFiles = {
       close: () => database.closeAsync(),
     };
   },
-  remove: (userId) => deleteDatabaseAsync(getDatabaseName(userId)),
+
+  async remove(userId) {
+    // deleteDatabaseAsync rejects an absent file and leaves the WAL and SHM files of a killed app.
+    // Opening creates the first, and leaving WAL mode removes the other two.
+    const connection = await databaseFiles.open(userId);
+    await connection.query('pragma journal_mode = delete', []).finally(connection.close);
+    await deleteDatabaseAsync(getDatabaseName(userId));
+  },
 };

@@ -33,7 +33,7 @@ export interface SqlConnection {
 /** One database file per user id. */
 export interface DatabaseFiles {
   open(userId: string): Promise<SqlConnection>;
-  /** Requires the user's connection to be closed. */
+  /** Requires the user's connection to be closed. Succeeds if the file is absent. */
   remove(userId: string): Promise<void>;
 }
 
