@@ -1,10 +1,19 @@
 import { listEntryDrafts, storeEntryDraft } from '@/lib/db/entryDraftRepository';
 import { type EntryDraft, entryFormSchema, toEntryInput } from '@/lib/domain/entryForm';
-import { addEntry, addSite, changeEntry, listAllEntries, punchShift } from '@/test/fixtures';
+import {
+  addEntry,
+  addSite,
+  changeEntry,
+  createSiteInput,
+  listAllEntries,
+  punchShift,
+} from '@/test/fixtures';
 import { createOfflinePhone, type Phone } from '@/test/phone';
 
 import { deleteEntry } from './entries';
 import { loadEntryDraft, recoverInterruptedDraft, submitEntry } from './entryEditor';
+import { updateProfile } from './profile';
+import { saveSite } from './sites';
 
 let phone: Phone;
 let siteId: string;
@@ -68,6 +77,28 @@ test('an entry kept after its deletion still cites its punch', async () => {
   expect(await listAllEntries(phone)).toMatchObject([
     { notes: 'Typed', entrySource: 'punch', punchIds: entry.punchIds },
   ]);
+});
+
+test("an entry kept after its deletion keeps its own threshold and its site's past employer", async () => {
+  const entry = await addEntry(phone, siteId, { date: '2026-06-15', end: '16:00' });
+  const draft = await startDraft(entry.id);
+  await phone.edit(deleteEntry, entry.id);
+  await phone.edit(saveSite, createSiteInput({ id: siteId, employer: 'Toitures Méridien' }));
+  await phone.edit(updateProfile, { overtimeThresholdHours: 10 });
+  await submitDraft(draft, null);
+
+  expect(await listAllEntries(phone)).toMatchObject([
+    { employer: 'Coffrages Boréal', regularHours: 8, overtimeHours: 1 },
+  ]);
+});
+
+test('an entry kept after its deletion does not overwrite a version that arrived since', async () => {
+  const entry = await addEntry(phone, siteId);
+  const draft = await startDraft(entry.id);
+  await phone.edit(deleteEntry, entry.id);
+  await addEntry(phone, siteId, { id: entry.id, end: '17:00' });
+
+  await expect(submitDraft(draft, null)).rejects.toThrow('entry_changed');
 });
 
 test('the photo taken while the app was killed joins the draft', async () => {

@@ -14,11 +14,11 @@ import {
 } from '../domain/entryForm';
 import { suggestShift } from '../domain/entrySuggestion';
 import type { EntryRecord } from '../domain/records';
-import { hasSameTimes } from '../domain/shift';
+import { RuleViolation } from '../domain/RuleViolation';
 import type { Account } from '../session/account';
 import type { EntryInput } from './buildEntry';
 import { copyEntry } from './copyEntry';
-import type { Edit } from './edit';
+import { type Edit, saveRecord } from './edit';
 import { deleteEntry, saveEntry } from './entries';
 import { addDraftPhoto } from './photos';
 
@@ -65,18 +65,17 @@ export interface EntrySubmission {
   copyDates: string[];
 }
 
-/** An entry that is saved again after its deletion elsewhere keeps its punches. */
-function addPunchEvidence(input: EntryInput, version: EntryRecord): EntryInput {
-  const isUnchanged = version.entrySource === 'manual' || hasSameTimes(input, version);
-  const entrySource = isUnchanged ? version.entrySource : 'edited_punch';
-  return { ...input, punchIds: version.punchIds, entrySource };
+/** Puts back an entry that was deleted elsewhere, with its punches, threshold and copy of its site. */
+async function restoreEntry(edit: Edit, version: EntryRecord): Promise<void> {
+  if (await findRecord(edit.db, 'entry', version.id))
+    throw new RuleViolation({ code: 'entry_changed' });
+  await saveRecord(edit, 'entry', version);
 }
 
 /** Saves the editor's entry, copies it to `copyDates` and deletes its draft. */
 export async function submitEntry(edit: Edit, submission: EntrySubmission) {
-  const { baseVersion, replacedVersion, isChanged, copyDates } = submission;
-  const isRecreated = baseVersion && !replacedVersion;
-  const input = isRecreated ? addPunchEvidence(submission.input, baseVersion) : submission.input;
+  const { input, baseVersion, replacedVersion, isChanged, copyDates } = submission;
+  if (baseVersion && !replacedVersion) await restoreEntry(edit, baseVersion);
   const entry =
     replacedVersion && !isChanged
       ? replacedVersion
