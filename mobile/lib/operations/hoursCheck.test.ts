@@ -55,6 +55,24 @@ test('null hours remove the declaration', async () => {
   expect(await phone.read(listDeclarations)).toEqual([]);
 });
 
+test('two figures typed together for one employer are refused', async () => {
+  const changes = [{ ...EMPLOYER, hours: 100 }];
+  const addition = { employer: 'COFFRAGES BOREAL INC.', hours: 52 };
+
+  await expect(
+    phone.edit(enterDeclaredHours, { period: '2026-03', changes, addition }),
+  ).rejects.toThrow('declaration_collision');
+  expect(await phone.read(listDeclarations)).toEqual([]);
+});
+
+test('a typed name replaces the earlier figure of that name', async () => {
+  await enterHours('2026-03', 100);
+  const addition = { employer: 'COFFRAGES BOREAL INC.', hours: 52 };
+  await phone.edit(enterDeclaredHours, { period: '2026-03', changes: [], addition });
+
+  expect(await phone.read(listDeclarations)).toMatchObject([{ hours: 52 }]);
+});
+
 describe('the basis question', () => {
   test('is not asked when both bases give the same total', async () => {
     expect(await enterHours('2026-03', 8)).toBeNull();
@@ -170,6 +188,16 @@ describe('an alias', () => {
       violation: { code: 'declaration_collision', period: '2026-03' },
     });
     expect(await phone.read(listEmployerAliases)).toEqual([]);
+  });
+
+  test("does not let a typed figure replace the other name's", async () => {
+    await joinEmployers();
+    await enterHours('2026-04', 100);
+    const addition = { employer: statementEmployer, hours: 52 };
+
+    await expect(
+      phone.edit(enterDeclaredHours, { period: '2026-04', changes: [], addition }),
+    ).rejects.toThrow('declaration_collision');
   });
 
   test('returns only its own declarations when removed, even after a correction', async () => {

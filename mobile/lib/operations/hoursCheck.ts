@@ -1,10 +1,13 @@
 import type { ImportPreview } from '../api/generated';
-import type { Employer } from '../db/employerRepository';
+import { type Employer, listEmployerAliases } from '../db/employerRepository';
 import { findPendingBasisQuestion, readImportContext } from '../db/hoursCheckRepository';
 import { findRecord } from '../db/recordRepository';
+import { resolveEmployerName } from '../domain/employerAliases';
+import { getEmployerKey } from '../domain/employers';
 import { planImport } from '../domain/importPlan';
 import { getDeclarationId } from '../domain/recordIds';
-import { saveDeclaration } from './declarations';
+import { RuleViolation } from '../domain/RuleViolation';
+import { type DeclarationInput, saveDeclaration } from './declarations';
 import { deleteRecord, type Edit, saveRecord, saveRecords } from './edit';
 
 interface DeclaredHoursInput {
@@ -20,6 +23,28 @@ interface SettlementInput {
   employerKey: string;
   /** The difference that the user saw. Null marks it as not settled. */
   differenceHours: number | null;
+}
+
+/**
+ * A figure replaces an earlier one of the same name. One that was typed with it, or that came
+ * from another name of the employer, may be a separate part and is never overwritten.
+ */
+async function addDeclaration(
+  edit: Edit,
+  declaration: DeclarationInput,
+  changes: DeclaredHoursInput['changes'],
+): Promise<void> {
+  const { period, employer: name } = declaration;
+  const { employerKey } = resolveEmployerName(name, await listEmployerAliases(edit.db));
+  const stored = await findRecord(edit.db, 'declaredHours', getDeclarationId(period, employerKey));
+  if (stored) {
+    const isOtherName =
+      getEmployerKey(stored.statementEmployer ?? stored.employer) !== getEmployerKey(name);
+    if (isOtherName || changes.some((change) => change.employerKey === employerKey)) {
+      throw new RuleViolation({ code: 'declaration_collision', period });
+    }
+  }
+  await saveDeclaration(edit, declaration);
 }
 
 /** Saves typed figures. Returns the basis question to ask, if any. */
@@ -38,7 +63,7 @@ export async function enterDeclaredHours(
       await deleteRecord(edit, 'declaredHours', id);
     }
   }
-  if (addition) await saveDeclaration(edit, { ...addition, period, source: 'manual' });
+  if (addition) await addDeclaration(edit, { ...addition, period, source: 'manual' }, changes);
   return findPendingBasisQuestion(edit.db, [period]);
 }
 

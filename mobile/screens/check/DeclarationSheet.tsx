@@ -9,6 +9,7 @@ import { useToast } from '@/components/Toast';
 import { useConfirmDiscard } from '@/components/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useEnterDeclaredHours } from '@/hooks/useHoursCheck';
+import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { capitalizeText } from '@/i18n/formatDates';
 import type { EmployerComparison } from '@/lib/api/generated';
 import { declarationFormSchema } from '@/lib/domain/declarationForm';
@@ -35,6 +36,7 @@ function DeclarationForm(props: DeclarationFormProps) {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormat();
   const toast = useToast();
+  const { describeError } = useViolationMessage();
   const enterHours = useEnterDeclaredHours();
   const [hasOtherEmployer, setHasOtherEmployer] = useState(comparisons.length === 0);
   const { control, handleSubmit } = useForm({
@@ -62,7 +64,8 @@ function DeclarationForm(props: DeclarationFormProps) {
       onSaved(question);
       toast.showSuccess(t(isRemoval ? 'check.form.removed' : 'check.form.saved'));
     };
-    enterHours.mutate({ period, changes, addition }, { onSuccess, onError: toast.showError });
+    const onError = (error: unknown) => toast.showError(describeError(error));
+    enterHours.mutate({ period, changes, addition }, { onSuccess, onError });
   });
   const fieldProps = { control, onSubmit: () => void submit() };
 
