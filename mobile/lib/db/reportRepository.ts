@@ -3,14 +3,14 @@ import { max, min } from 'drizzle-orm';
 import type { Report, ReportRequest } from '../api/generated';
 import type { EmployerHours } from '../domain/comparison';
 import { getScopePeriods, type LogBounds, type ReportScope } from '../domain/reportScope';
+import { defineCachedList } from './cachedList';
 import type { Db } from './database';
 import { listDeclarations } from './declarationRepository';
 import { sumHoursByEmployer } from './entryRepository';
 import { defineLocalValue } from './localValueRepository';
 import { declaredHours, entries } from './schema';
 
-/** Newest first. Null until the first download. */
-export const cachedReports = defineLocalValue<Report[] | null>('reports.list', null);
+export const cachedReports = defineCachedList<Report>('reports.list');
 
 /** The last request without an answer, and the sync cursor at which it was made. */
 export const unansweredReport = defineLocalValue<{

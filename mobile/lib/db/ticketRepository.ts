@@ -1,9 +1,9 @@
 import type { SupportTicket } from '../api/generated';
 import { EMPTY_TICKET_DRAFT, type TicketDraft } from '../domain/ticketDraft';
+import { defineCachedList } from './cachedList';
 import { defineLocalValue } from './localValueRepository';
 
-/** Newest first. Null until the first download. */
-export const cachedTickets = defineLocalValue<SupportTicket[] | null>('support.tickets', null);
+export const cachedTickets = defineCachedList<SupportTicket>('support.tickets');
 
 export const ticketDraft = defineLocalValue('support.draft', EMPTY_TICKET_DRAFT);
 

@@ -1,14 +1,14 @@
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { ApiError } from '../api/ApiError';
 import { assertReply } from '../api/assertReply';
 import * as api from '../api/generated';
 import { listReportBlockers } from '../db/reportBlockerRepository';
 import { cachedReports, unansweredReport } from '../db/reportRepository';
+import { isSameJson } from '../domain/isSameJson';
 import type { ReportScope } from '../domain/reportScope';
 import { updateProfile } from '../operations/profile';
 import type { Account } from '../session/account';
+import { shareServerFile } from '../session/accountRequests';
 import { syncCursor } from '../sync/syncState';
 
 export interface ReportInput {
@@ -28,17 +28,11 @@ const reportReplySchema = z.object({ id: z.string(), fileName: z.string() });
 const reportListSchema = z.object({ reports: z.array(reportReplySchema) });
 const hoursCheckSchema = z.object({ employers: z.array(z.unknown()) });
 
-export async function refreshReports({ api: connection, database }: Account): Promise<void> {
-  const knownReports = (await database.read(cachedReports.get)) ?? [];
-  const reply = await api.listReports(connection);
-  assertReply(connection, reportListSchema, reply);
-  const knownIds = new Set([...knownReports, ...reply.reports].map(({ id }) => id));
-  await database.transaction(async (db) => {
-    const stored = await cachedReports.get(db);
-    // A report that was sent during the request may be newer than the reply.
-    const reports = [...(stored ?? []).filter(({ id }) => !knownIds.has(id)), ...reply.reports];
-    // A write refreshes every local query, and most polls find no change.
-    if (!isEqual(stored, reports)) await cachedReports.set(db, reports);
+export function refreshReports({ api: connection, database }: Account): Promise<void> {
+  return cachedReports.refresh(database, async () => {
+    const reply = await api.listReports(connection);
+    assertReply(connection, reportListSchema, reply);
+    return reply.reports;
   });
 }
 
@@ -68,8 +62,7 @@ function prepareRequest({ database, services }: Account, input: ReportInput) {
     const cursor = await syncCursor.get(db);
     const previous = await unansweredReport.get(db);
     // Stored JSON has no undefined property, which a deep comparison would count as a change.
-    const isRetry =
-      previous?.cursor === cursor && JSON.stringify(previous.fields) === JSON.stringify(fields);
+    const isRetry = previous?.cursor === cursor && isSameJson(previous.fields, fields);
     const id = isRetry ? previous.id : services.createUuid();
     await unansweredReport.set(db, { id, fields, cursor });
     return { id, ...fields };
@@ -86,8 +79,7 @@ export async function sendReport(account: Account, input: ReportInput): Promise<
   const report = await api.createReport(request, account.api);
   assertReply(account.api, reportReplySchema, report);
   await account.database.transaction(async (db) => {
-    const otherReports = (await cachedReports.get(db))?.filter(({ id }) => id !== report.id) ?? [];
-    await cachedReports.set(db, [report, ...otherReports]);
+    await cachedReports.prepend(db, report);
     await unansweredReport.reset(db);
   });
   return report;
@@ -96,9 +88,6 @@ export async function sendReport(account: Account, input: ReportInput): Promise<
 export async function shareReport(account: Account, report: api.Report): Promise<void> {
   // A failed download has no error code. This request tells a lost connection from a lost session.
   await refreshReports(account);
-  const token = account.api.getToken();
-  if (!token) throw new ApiError('unauthorized', 'the account has no token');
   const file = { fileName: report.fileName, mimeType: MIME_TYPES[report.format] };
-  const url = `${account.api.baseUrl}/reports/${report.id}/file`;
-  await account.services.documents.shareDownload(file, url, token);
+  await shareServerFile(account, file, `/reports/${report.id}/file`);
 }

@@ -1,5 +1,5 @@
 import { setUpDevServer } from '@/test/devServer';
-import { answerJson, loseReply } from '@/test/network';
+import { answerJson, loseReply, runBeforeReply } from '@/test/network';
 import { createPhone } from '@/test/phone';
 
 import { cachedTickets, ticketDraft } from '../db/ticketRepository';
@@ -28,6 +28,12 @@ test('a sent ticket joins the history and clears the draft', async () => {
 
   expect(await phone.read(cachedTickets.get)).toMatchObject([{ body: DRAFT.body, status: 'open' }]);
   expect(await phone.read(ticketDraft.get)).toEqual(EMPTY_TICKET_DRAFT);
+});
+
+test('a ticket sent during a refresh stays in the history', async () => {
+  phone.services.network.injectFault('GET /support/tickets', runBeforeReply(sendDraft));
+
+  expect(await listServerBodies()).toEqual([DRAFT.body]);
 });
 
 test.each([

@@ -10,10 +10,12 @@ import type { Account } from '../session/account';
 const ticketReplySchema = z.object({ id: z.string(), replies: z.array(z.unknown()) });
 const ticketListSchema = z.object({ tickets: z.array(ticketReplySchema) });
 
-export async function refreshTickets({ api: connection, database }: Account): Promise<void> {
-  const reply = await api.listTickets(connection);
-  assertReply(connection, ticketListSchema, reply);
-  await database.transaction((db) => cachedTickets.set(db, reply.tickets));
+export function refreshTickets({ api: connection, database }: Account): Promise<void> {
+  return cachedTickets.refresh(database, async () => {
+    const reply = await api.listTickets(connection);
+    assertReply(connection, ticketListSchema, reply);
+    return reply.tickets;
+  });
 }
 
 /**
@@ -38,8 +40,7 @@ export async function sendTicket(account: Account, draft: TicketDraft, log: stri
   const ticket = await api.createTicket(request, account.api);
   assertReply(account.api, ticketReplySchema, ticket);
   await account.database.transaction(async (db) => {
-    const otherTickets = (await cachedTickets.get(db))?.filter((other) => other.id !== id) ?? [];
-    await cachedTickets.set(db, [ticket, ...otherTickets]);
+    await cachedTickets.prepend(db, ticket);
     await unansweredTicket.reset(db);
     await ticketDraft.reset(db);
   });
