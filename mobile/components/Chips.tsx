@@ -8,6 +8,7 @@ import { Column, Row } from './Layout';
 import { SELECTION_ICONS } from './OptionRow';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
+import { TileRow } from './TileRow';
 
 interface ChipProps {
   role: 'radio' | 'checkbox';
@@ -36,6 +37,8 @@ interface ChipGroupProps {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** Lays the chips out in equal columns of at least this width. */
+  minChipWidth?: number;
   error?: string;
 }
 
@@ -43,15 +46,22 @@ function ChipGroup({
   role,
   label,
   isLabelHidden,
+  minChipWidth,
   error,
   children,
 }: ChipGroupProps & { role: 'radiogroup' | 'group'; children: ReactNode }) {
   return (
     <Column gap="sm">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <Row role={role} aria-label={label} gap="sm" flexWrap="wrap">
-        {children}
-      </Row>
+      <Column role={role} aria-label={label}>
+        {minChipWidth ? (
+          <TileRow minTileWidth={minChipWidth}>{children}</TileRow>
+        ) : (
+          <Row gap="sm" flexWrap="wrap">
+            {children}
+          </Row>
+        )}
+      </Column>
       <FieldMessage error={error} />
     </Column>
   );

@@ -6,6 +6,7 @@ import { Icon, type IconName, IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ListRowProps {
   title: string;
@@ -32,9 +33,10 @@ export function ListRow({
   accessibilityLabel,
   isCompact = false,
 }: ListRowProps) {
+  const isNarrow = useIsNarrowLayout();
   const content = (
     <Row gap="md" paddingVertical={isCompact ? 0 : 'md'}>
-      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      {icon && !isNarrow ? <IconTile name={icon} tone={tone} /> : leading}
       <Column flex={1}>
         <Text variant="label" numberOfLines={3}>
           {title}

@@ -43,9 +43,10 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>) {
   return (
     <ScreenFrame {...frameProps}>
-      {(scrollProps) => (
+      {({ contentContainerStyle, ...scrollProps }) => (
         <FlashList
           {...scrollProps}
+          contentContainerStyle={{ ...contentContainerStyle, flexGrow: 1 }}
           data={data}
           renderItem={renderItem}
           keyExtractor={keyExtractor}

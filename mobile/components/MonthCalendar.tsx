@@ -55,7 +55,7 @@ function CalendarDay({ date }: { date?: DateData }) {
       style={{
         minWidth: 0,
         alignSelf: 'stretch',
-        borderRadius: radius.tile,
+        borderRadius: isSelected && !isEndpoint ? 0 : radius.tile,
         backgroundColor: isEndpoint ? colors.button : restingBackground,
         opacity: isDisabled ? 0.35 : 1,
       }}

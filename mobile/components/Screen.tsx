@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { space } from '@/constants/tokens';
 
@@ -14,7 +15,7 @@ export function Screen({ children, ...frameProps }: ScreenFrameProps & { childre
           bottomOffset={footerHeight + space.xxl}
           contentContainerStyle={{ ...contentContainerStyle, flexGrow: 1, gap: space.md }}
         >
-          {children}
+          <LayoutAnimationConfig skipEntering>{children}</LayoutAnimationConfig>
         </KeyboardAwareScrollView>
       )}
     </ScreenFrame>

@@ -8,6 +8,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const TRACK_WIDTH = 52;
 const THUMB_SIZE = 26;
@@ -62,6 +63,7 @@ export function SwitchRow({
   isDisabled = false,
   isCompact = false,
 }: SwitchRowProps) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       role="switch"
@@ -76,7 +78,7 @@ export function SwitchRow({
       style={{ paddingVertical: isCompact ? 0 : space.md, opacity: isDisabled ? 0.5 : 1 }}
     >
       <Row gap="md">
-        {icon && <IconTile name={icon} tone="neutral" />}
+        {icon && !isNarrow && <IconTile name={icon} tone="neutral" />}
         <Column flex={1}>
           <Text variant={description || icon ? 'label' : 'body'}>{label}</Text>
           {!!description && <Text variant="caption">{description}</Text>}
