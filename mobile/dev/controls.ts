@@ -1,4 +1,5 @@
 import type { Runtime } from '@/lib/runtime';
+import { navigationRef } from '@/navigation/navigationRef';
 
 import { DevServerClient } from './devServerClient';
 import type { DevServices } from './devServices';
@@ -22,6 +23,7 @@ export function createDevControls(runtime: Runtime, services: DevServices) {
   return {
     runtime,
     server,
+    navigationRef,
     getState: useDevState.getState,
     setPosition: services.geofencing.setPosition,
     tapNotification: services.notifications.respond,

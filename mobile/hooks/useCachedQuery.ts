@@ -31,6 +31,6 @@ export function useCachedQuery<Data>(
   return {
     data: localQuery.data ?? undefined,
     error: localQuery.error ?? downloadQuery.error,
-    refetch: downloadQuery.refetch,
+    refetch: () => Promise.all([localQuery.refetch(), downloadQuery.refetch()]),
   };
 }

@@ -8,9 +8,13 @@ import { useEdit } from './useEdit';
 import { useLocalQuery, useLocalSnapshot } from './useLocalQuery';
 import { useRuntime } from './useRuntime';
 
-/** Null only while the first read is in progress. */
+export function useProfileQuery() {
+  return useLocalQuery(['profile'], findProfile);
+}
+
+/** Null until a read succeeds. A screen that requires the profile uses `useProfileQuery`. */
 export function useProfile(): Profile | null {
-  return useLocalQuery(['profile'], findProfile).data ?? null;
+  return useProfileQuery().data ?? null;
 }
 
 export function useUpdateProfile() {
