@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
 import { SearchField } from '@/components/SearchField';
 import { useArchivedEntries, useArchiveGroups } from '@/hooks/useArchive';
+import { useRefresh } from '@/hooks/useSyncStatus';
 import { type ArchiveYear, searchArchive } from '@/lib/domain/archive';
 import type { ArchivedEntry } from '@/lib/db/archiveRepository';
 import { openTab } from '@/navigation/navigationRef';
@@ -17,9 +19,11 @@ export function ArchiveScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [openYear, setOpenYear] = useState<number | null>(null);
+  const refresh = useRefresh();
   const query = useArchiveGroups();
   const years = searchArchive(query.data ?? [], searchText);
-  const { data: entries = [] } = useArchivedEntries(years.find(({ year }) => year === openYear));
+  const entriesQuery = useArchivedEntries(years.find(({ year }) => year === openYear));
+  const entries = entriesQuery.data ?? [];
   const items = years.flatMap<ArchiveYear | ArchivedEntry>((archiveYear) =>
     archiveYear.year === openYear ? [archiveYear, ...entries] : [archiveYear],
   );
@@ -36,7 +40,16 @@ export function ArchiveScreen() {
     }
     const isOpen = item.year === openYear;
     const toggleYear = () => setOpenYear(isOpen ? null : item.year);
-    return <ArchiveYearCard archiveYear={item} isOpen={isOpen} onPress={toggleYear} />;
+    return (
+      <>
+        <ArchiveYearCard archiveYear={item} isOpen={isOpen} onPress={toggleYear} />
+        {isOpen && !entriesQuery.data && (
+          <Column paddingBottom="md">
+            <QueryState query={entriesQuery} />
+          </Column>
+        )}
+      </>
+    );
   }
 
   return (
@@ -44,6 +57,7 @@ export function ArchiveScreen() {
       leading="menu"
       title={t('navigation.archive')}
       subtitle={t('archive.subtitle')}
+      onRefresh={refresh}
       data={items}
       keyExtractor={(item) => ('id' in item ? item.id : String(item.year))}
       getItemType={(item) => ('id' in item ? 'entry' : 'year')}

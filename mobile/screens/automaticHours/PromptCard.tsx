@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -31,7 +31,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
   }
 
   return (
-    <Card>
+    <AnimatedCard>
       <ListRow
         isCompact
         icon={type === 'arrival' ? 'log-in' : 'log-out'}
@@ -62,6 +62,6 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
         label={t(`automaticHours.prompt.${type}.decline`)}
         onPress={() => declinePrompt(atMs).catch(toast.showError)}
       />
-    </Card>
+    </AnimatedCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -10,7 +10,7 @@ import { useToast } from '@/components/Toast';
 import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
-import { getQuestionId, suggestShift } from '@/lib/domain/geofence/questions';
+import { getQuestionId, suggestAnswer } from '@/lib/domain/geofence/questions';
 import type { Question } from '@/lib/domain/geofence/state';
 
 import { useSiteNames } from './useSiteNames';
@@ -22,7 +22,7 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
   const { formatDate, formatTime, formatTimeRange, formatWeekday } = useFormat();
   const getSiteNames = useSiteNames();
   const { dismissQuestion } = useAutomaticHoursActions();
-  const { date, start, end } = suggestShift(question);
+  const { date, start, end } = suggestAnswer(question);
 
   function describeKnownTimes({ isArrivalKnown, isDepartureKnown }: Question): string | null {
     if (isArrivalKnown && isDepartureKnown) return formatTimeRange(start, end);
@@ -42,7 +42,7 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
   }
 
   return (
-    <Card>
+    <AnimatedCard>
       <ListRow
         isCompact
         icon="help-circle"
@@ -63,6 +63,6 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
         <Button variant="muted" label={t('automaticHours.question.decline')} onPress={dismiss} />
         <Button variant="tinted" label={t('automaticHours.question.accept')} onPress={onAccept} />
       </TileRow>
-    </Card>
+    </AnimatedCard>
   );
 }

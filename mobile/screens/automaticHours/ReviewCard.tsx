@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card, DividedList } from '@/components/Card';
+import { AnimatedCard, DividedList } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -10,8 +10,8 @@ import { useToast } from '@/components/Toast';
 import { type ReviewedEntry, useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
-import { toLocalTime } from '@/lib/domain/dates';
-import { getDurationMs, MINUTE_MS } from '@/lib/domain/geofence/intervals';
+import { MINUTE_MS, toLocalTime } from '@/lib/domain/dates';
+import { getDurationMs } from '@/lib/domain/geofence/intervals';
 import { getEntryHours, sumBy } from '@/lib/domain/totals';
 
 const MAX_ROW_COUNT = 7;
@@ -58,7 +58,7 @@ export function ReviewCard({ reviewedEntries }: { reviewedEntries: ReviewedEntry
   }
 
   return (
-    <Card>
+    <AnimatedCard>
       <Column gap="xs">
         <ListRow
           isCompact
@@ -79,6 +79,6 @@ export function ReviewCard({ reviewedEntries }: { reviewedEntries: ReviewedEntry
         label={t('automaticHours.review.confirm', { count: shownEntries.length })}
         onPress={confirm}
       />
-    </Card>
+    </AnimatedCard>
   );
 }

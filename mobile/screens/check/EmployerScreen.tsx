@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { useCurrentPeriod, useEmployerHistory, usePeriodCheck } from '@/hooks/useHoursCheck';
+import { useRefresh } from '@/hooks/useSyncStatus';
 import { createEmptyComparison, hasDifference, listHistoryPeriods } from '@/lib/domain/hoursCheck';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -20,6 +21,7 @@ import { usePeriodStepper } from './usePeriodStepper';
 export function EmployerScreen({ navigation, route }: StackScreenProps<'Employer'>) {
   const { t } = useTranslation();
   const { employerKey, period } = route.params;
+  const refresh = useRefresh();
   const periods = listHistoryPeriods(period, useCurrentPeriod());
   const checkQuery = usePeriodCheck(period);
   const historyQuery = useEmployerHistory(employerKey, periods);
@@ -41,6 +43,7 @@ export function EmployerScreen({ navigation, route }: StackScreenProps<'Employer
         t('check.employer.statementName', { name: comparison.statementEmployer })
       }
       stepper={stepper}
+      onRefresh={refresh}
       footer={
         comparison &&
         hasDifference(comparison) && (
@@ -70,16 +73,18 @@ export function EmployerScreen({ navigation, route }: StackScreenProps<'Employer
           );
         }}
       </QueryState>
-      <QueryState query={historyQuery}>
-        {(comparisons) => (
-          <EmployerHistory
-            periods={periods}
-            comparisons={comparisons}
-            selectedPeriod={period}
-            onSelect={(next) => navigation.replace('Employer', { employerKey, period: next })}
-          />
-        )}
-      </QueryState>
+      {checkQuery.data && (
+        <QueryState query={historyQuery}>
+          {(comparisons) => (
+            <EmployerHistory
+              periods={periods}
+              comparisons={comparisons}
+              selectedPeriod={period}
+              onSelect={(next) => navigation.replace('Employer', { employerKey, period: next })}
+            />
+          )}
+        </QueryState>
+      )}
       <EmployerAliases employerKey={employerKey} />
       <PeriodSheet
         isOpen={isChoosingPeriod}

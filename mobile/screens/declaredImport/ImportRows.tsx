@@ -57,8 +57,7 @@ export function DeclarationRow({ declaration, onJoin }: DeclarationRowProps) {
   const { period, employer, statementEmployer, hours, status, previousHours } = declaration;
   const lineCount = declaration.lineNumbers.length;
   const details = [
-    capitalizeText(formatPeriod(period)),
-    formatPeriodDates(period),
+    `${capitalizeText(formatPeriod(period))} · ${formatPeriodDates(period)}`,
     lineCount > 1 && t('declaredImport.summedLines', { count: lineCount }),
   ];
   const content = (

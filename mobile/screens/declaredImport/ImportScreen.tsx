@@ -70,7 +70,7 @@ export function ImportScreen() {
           icon="upload"
           label={t('declaredImport.chooseFile')}
           isLoading={preview.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || !contextQuery.data}
           onPress={onChooseFile}
         />
       }

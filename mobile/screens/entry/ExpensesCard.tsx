@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
+import { AnimatedItem } from '@/components/AnimatedItem';
+import { AnimatedCard } from '@/components/Card';
 import { Divider, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -43,7 +44,7 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
   }
 
   return (
-    <Card>
+    <AnimatedCard>
       <SectionHeader
         isInCard
         title={t('entry.expenses.title')}
@@ -51,18 +52,19 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
       />
       {expenses.length === 0 && <Text variant="caption">{t('entry.expenses.empty')}</Text>}
       {expenses.map((expense) => (
-        <ListRow
-          key={expense.id}
-          isCompact
-          icon={EXPENSE_ICONS[expense.category]}
-          tone="neutral"
-          title={t(`common.expenseCategory.${expense.category}`)}
-          subtitle={[shortenNote(expense.note), expense.photoId && t('entry.expenses.hasReceipt')]
-            .filter(Boolean)
-            .join(' · ')}
-          trailing={<Text variant="label">{formatMoney(expense.amountCents)}</Text>}
-          onPress={() => openExpense(expense)}
-        />
+        <AnimatedItem key={expense.id}>
+          <ListRow
+            isCompact
+            icon={EXPENSE_ICONS[expense.category]}
+            tone="neutral"
+            title={t(`common.expenseCategory.${expense.category}`)}
+            subtitle={[shortenNote(expense.note), expense.photoId && t('entry.expenses.hasReceipt')]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={<Text variant="label">{formatMoney(expense.amountCents)}</Text>}
+            onPress={() => openExpense(expense)}
+          />
+        </AnimatedItem>
       ))}
       {expenses.length > 1 && (
         <>
@@ -80,6 +82,6 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
           {t('entry.expenses.limit', { limit: LIMITS.expensesPerEntry })}
         </Text>
       )}
-    </Card>
+    </AnimatedCard>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { AnimatedItem } from '@/components/AnimatedItem';
 import { Banner } from '@/components/Banner';
 import { IconTile } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -88,14 +89,15 @@ export function PhotoGrid(props: PhotoGridProps) {
     <>
       <Row gap="sm" flexWrap="wrap">
         {photoIds.map((photoId, index) => (
-          <PhotoButton
-            key={photoId}
-            entryId={entryId}
-            photoId={photoId}
-            label={t('entry.photos.photo', { number: index + 1 })}
-            upload={uploads.find(({ id }) => id === photoId)}
-            onPress={() => setViewedIndex(index)}
-          />
+          <AnimatedItem key={photoId}>
+            <PhotoButton
+              entryId={entryId}
+              photoId={photoId}
+              label={t('entry.photos.photo', { number: index + 1 })}
+              upload={uploads.find(({ id }) => id === photoId)}
+              onPress={() => setViewedIndex(index)}
+            />
+          </AnimatedItem>
         ))}
         {Array.from({ length: attachment.getPendingCount(target) }, (_, index) => (
           <ThumbnailFrame key={index}>
@@ -103,20 +105,24 @@ export function PhotoGrid(props: PhotoGridProps) {
           </ThumbnailFrame>
         ))}
         {canAdd && !camera.isDenied && (
-          <IconButton
-            size={THUMBNAIL_SIZE}
-            icon="camera"
-            label={t('entry.photos.take')}
-            onPress={() => requestPhotos('camera')}
-          />
+          <AnimatedItem>
+            <IconButton
+              size={THUMBNAIL_SIZE}
+              icon="camera"
+              label={t('entry.photos.take')}
+              onPress={() => requestPhotos('camera')}
+            />
+          </AnimatedItem>
         )}
         {canAdd && (
-          <IconButton
-            size={THUMBNAIL_SIZE}
-            icon="image"
-            label={t('entry.photos.choose')}
-            onPress={() => requestPhotos('gallery')}
-          />
+          <AnimatedItem>
+            <IconButton
+              size={THUMBNAIL_SIZE}
+              icon="image"
+              label={t('entry.photos.choose')}
+              onPress={() => requestPhotos('gallery')}
+            />
+          </AnimatedItem>
         )}
       </Row>
       {canAdd && camera.isDenied && (

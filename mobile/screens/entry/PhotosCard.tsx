@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { LIMITS } from '@/lib/domain/limits';
@@ -18,7 +18,7 @@ export function PhotosCard({ editor }: { editor: EntryEditor }) {
   const counts = { number: values.photoIds.length, total: LIMITS.photosPerEntry };
 
   return (
-    <Card>
+    <AnimatedCard>
       <SectionHeader
         isInCard
         title={t('entry.photos.title')}
@@ -34,6 +34,6 @@ export function PhotosCard({ editor }: { editor: EntryEditor }) {
         onAdd={(photoId) => changePhotoIds((ids) => [...ids, photoId])}
         onRemove={(photoId) => changePhotoIds((ids) => ids.filter((id) => id !== photoId))}
       />
-    </Card>
+    </AnimatedCard>
   );
 }

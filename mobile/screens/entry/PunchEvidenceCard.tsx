@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
@@ -54,12 +54,12 @@ export function PunchEvidenceCard({ punches }: { punches: PunchRecord[] }) {
   if (punches.length === 0) return null;
   const orderedPunches = [...punches].sort((a, b) => Date.parse(a.inAt) - Date.parse(b.inAt));
   return (
-    <Card>
+    <AnimatedCard>
       <SectionHeader isInCard title={t('entry.punch.title')} />
       {orderedPunches.map((punch) => (
         <PunchRow key={punch.id} punch={punch} />
       ))}
       <Text variant="caption">{t('entry.punch.hint')}</Text>
-    </Card>
+    </AnimatedCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AnimatedItem } from '@/components/AnimatedItem';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,32 +37,36 @@ export function AlertsCard({ today, hasOverlap }: { today: string; hasOverlap: b
   const firstHidden = differences[SHOWN_DIFFERENCE_COUNT];
   if (!hasOverlap && differences.length === 0 && unreadOfferCount === 0) return null;
   return (
-    <ListCard>
-      {hasOverlap && (
-        <ListRow
-          icon="layers"
-          tone="danger"
-          title={t('home.overlap')}
-          subtitle={t('home.overlapHint')}
-          onPress={() => openTab({ screen: 'Week', params: { date: today } })}
-        />
-      )}
-      {differences.slice(0, SHOWN_DIFFERENCE_COUNT).map((difference) => (
-        <DifferenceRow
-          key={`${difference.period} ${difference.employerKey}`}
-          difference={difference}
-          today={today}
-        />
-      ))}
-      {firstHidden && (
-        <ListRow
-          icon="shield"
-          tone="danger"
-          title={t('home.moreDifferences', { count: differences.length - SHOWN_DIFFERENCE_COUNT })}
-          onPress={() => openTab({ screen: 'Check', params: { period: firstHidden.period } })}
-        />
-      )}
-      {unreadOfferCount > 0 && <UnreadOffersRow />}
-    </ListCard>
+    <AnimatedItem>
+      <ListCard isAnimated>
+        {hasOverlap && (
+          <ListRow
+            icon="layers"
+            tone="danger"
+            title={t('home.overlap')}
+            subtitle={t('home.overlapHint')}
+            onPress={() => openTab({ screen: 'Week', params: { date: today } })}
+          />
+        )}
+        {differences.slice(0, SHOWN_DIFFERENCE_COUNT).map((difference) => (
+          <DifferenceRow
+            key={`${difference.period} ${difference.employerKey}`}
+            difference={difference}
+            today={today}
+          />
+        ))}
+        {firstHidden && (
+          <ListRow
+            icon="shield"
+            tone="danger"
+            title={t('home.moreDifferences', {
+              count: differences.length - SHOWN_DIFFERENCE_COUNT,
+            })}
+            onPress={() => openTab({ screen: 'Check', params: { period: firstHidden.period } })}
+          />
+        )}
+        {unreadOfferCount > 0 && <UnreadOffersRow />}
+      </ListCard>
+    </AnimatedItem>
   );
 }

@@ -27,14 +27,16 @@ export function HomeScreen() {
   const punchQuery = usePunchState();
   const weekQuery = useEntries(getWeekRange(today));
   const unreadOfferCount = useUnreadOfferCount();
-  const hasUnsentChanges = (useBackupState()?.unsentCount ?? 0) > 0;
+  const backupState = useBackupState();
+  const backupText =
+    backupState && t(backupState.unsentCount > 0 ? 'home.savedOnPhone' : 'home.allSaved');
 
   return (
     <Screen
       hasOverlap
       leading="menu"
       title={capitalizeText(formatWeekday(today))}
-      subtitle={`${formatDate(today)} · ${t(hasUnsentChanges ? 'home.savedOnPhone' : 'home.allSaved')}`}
+      subtitle={[formatDate(today), backupText].filter(Boolean).join(' · ')}
       onRefresh={refresh}
       actions={[
         {
@@ -51,9 +53,11 @@ export function HomeScreen() {
       <ConnectionBanner />
       <AutomaticEntriesCard />
       <ReminderOfferCard />
-      <QueryState query={weekQuery}>
-        {(entries) => <WeekSummaryCard today={today} entries={entries} />}
-      </QueryState>
+      {punchQuery.data && (
+        <QueryState query={weekQuery}>
+          {(entries) => <WeekSummaryCard today={today} entries={entries} />}
+        </QueryState>
+      )}
       <AlertsCard
         today={today}
         hasOverlap={weekQuery.data?.some((entry) => entry.isOverlapping) ?? false}

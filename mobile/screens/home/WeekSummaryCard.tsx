@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/BarChart';
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { Divider } from '@/components/Layout';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
@@ -23,7 +23,7 @@ export function WeekSummaryCard({ today, entries }: { today: string; entries: En
   }));
 
   return (
-    <Card>
+    <AnimatedCard>
       <SectionHeader
         isInCard
         title={t('home.thisWeek')}
@@ -48,6 +48,6 @@ export function WeekSummaryCard({ today, entries }: { today: string; entries: En
       />
       <Divider />
       <TotalsFigures {...totals} />
-    </Card>
+    </AnimatedCard>
   );
 }

@@ -9,6 +9,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
 import { useJobAlerts } from '@/hooks/useOffers';
 import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { groupOffersByDay, isAvailableOn } from '@/lib/domain/jobAlerts';
 import { DownloadBanner } from '@/screens/sync/DownloadBanner';
@@ -37,6 +38,7 @@ export function JobsScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const profile = useProfile();
+  const { needsReauthentication } = useSession();
   const summary = useSearchSummary();
   const query = useJobAlerts();
   const { subscription, offers } = query.data ?? {};
@@ -58,14 +60,16 @@ export function JobsScreen() {
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => <OfferListRow item={item} index={index} today={today} />}
       listHeader={
-        <>
-          <DownloadBanner query={query} offlineMessage={t('jobs.offline')} />
-          {subscription && <AvailabilityCard subscription={subscription} />}
-          {profile && !profile.regions?.length && (
-            <Banner icon="map-pin" message={t('jobs.noRegions')} action={profileAction} />
-          )}
-          {subscription && <AlertsCard subscription={subscription} />}
-        </>
+        (subscription || needsReauthentication) && (
+          <>
+            <DownloadBanner query={query} offlineMessage={t('jobs.offline')} />
+            {subscription && <AvailabilityCard subscription={subscription} />}
+            {profile && !profile.regions?.length && (
+              <Banner icon="map-pin" message={t('jobs.noRegions')} action={profileAction} />
+            )}
+            {subscription && <AlertsCard subscription={subscription} />}
+          </>
+        )
       }
       listEmpty={
         <QueryState

@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
@@ -12,7 +13,7 @@ import { OFFICES } from '@/constants/offices';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermission } from '@/hooks/usePermission';
 import { usePosition } from '@/hooks/usePosition';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfileQuery } from '@/hooks/useProfile';
 import { getHomePosition, sortByDistance } from '@/lib/domain/distance';
 
 import { NearestOfficeCard } from './NearestOfficeCard';
@@ -20,7 +21,8 @@ import { NearestOfficeCard } from './NearestOfficeCard';
 export function OfficesScreen() {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const profile = useProfile();
+  const profileQuery = useProfileQuery();
+  const profile = profileQuery.data;
   const permission = usePermission('location');
   const { data: position, refetch } = usePosition();
   // Home stands in at once, so that the screen never waits for GPS.
@@ -63,7 +65,7 @@ export function OfficesScreen() {
           </Text>
         </>
       ) : (
-        <Skeleton />
+        <QueryState query={profileQuery}>{() => <Skeleton />}</QueryState>
       )}
     </Screen>
   );

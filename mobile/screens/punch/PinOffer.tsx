@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { TileRow } from '@/components/TileRow';
 import { useToast } from '@/components/Toast';
@@ -14,7 +14,7 @@ export function PinOffer({ runningPunch }: { runningPunch: RunningPunch }) {
   const offer = usePinOffer(runningPunch);
   if (!offer) return null;
   return (
-    <Card>
+    <AnimatedCard>
       <ListRow
         isCompact
         icon="map-pin"
@@ -35,6 +35,6 @@ export function PinOffer({ runningPunch }: { runningPunch: RunningPunch }) {
           }
         />
       </TileRow>
-    </Card>
+    </AnimatedCard>
   );
 }

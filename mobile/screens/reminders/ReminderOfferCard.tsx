@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { AnimatedCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { TileRow } from '@/components/TileRow';
 import { useToast } from '@/components/Toast';
@@ -13,7 +13,7 @@ export function ReminderOfferCard() {
   const offer = useReminderOffer();
   if (!offer) return null;
   return (
-    <Card>
+    <AnimatedCard>
       <ListRow
         isCompact
         icon="bell"
@@ -32,6 +32,6 @@ export function ReminderOfferCard() {
           onPress={() => offer.accept().catch(toast.showError)}
         />
       </TileRow>
-    </Card>
+    </AnimatedCard>
   );
 }

@@ -63,6 +63,7 @@ export function RangeCard({ choice, scope, onChange }: RangeCardProps) {
       />
       <ChoiceChips
         isLabelHidden
+        minChipWidth={130}
         label={t('reports.range.title')}
         options={RANGE_PRESETS.map((value) => ({ value, label: t(`reports.preset.${value}`) }))}
         value={isPreset ? choice : null}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { usePeriodBasis } from '@/hooks/useHoursCheck';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfileQuery } from '@/hooks/useProfile';
 import { useLogBounds, useReports } from '@/hooks/useReports';
 import { useToday } from '@/hooks/useToday';
 import type { Profile, ReportFormat } from '@/lib/api/generated';
@@ -75,12 +75,13 @@ function ReportsForm({ profile, bounds }: { profile: Profile; bounds: LogBounds 
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const profileQuery = useProfileQuery();
+  const profile = profileQuery.data;
   const bounds = useLogBounds();
   if (profile && bounds.data) return <ReportsForm profile={profile} bounds={bounds.data} />;
   return (
     <Screen leading="menu" title={t('navigation.reports')} subtitle={t('reports.subtitle')}>
-      <QueryState query={bounds} />
+      <QueryState query={profileQuery}>{() => <QueryState query={bounds} />}</QueryState>
     </Screen>
   );
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { usePeriodBasis } from '@/hooks/useHoursCheck';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfileQuery } from '@/hooks/useProfile';
 import { useReports, useServerHoursCheck } from '@/hooks/useReports';
 import { capitalizeText } from '@/i18n/formatDates';
 import type { Profile } from '@/lib/api/generated';
@@ -71,11 +70,11 @@ function ComplaintForm({ route, navigation, profile }: ScreenProps & { profile: 
 
 export function SendComplaintScreen(props: ScreenProps) {
   const { t } = useTranslation();
-  const profile = useProfile();
-  if (profile) return <ComplaintForm {...props} profile={profile} />;
+  const query = useProfileQuery();
+  if (query.data) return <ComplaintForm {...props} profile={query.data} />;
   return (
     <Screen title={t('reports.format.pdf')}>
-      <Skeleton />
+      <QueryState query={query} />
     </Screen>
   );
 }

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Skeleton } from '@/components/Skeleton';
 import { getTradeName } from '@/constants/catalog';
 import { useAutomaticHoursMode } from '@/hooks/useAutomaticHours';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfileQuery } from '@/hooks/useProfile';
+import { useRefresh } from '@/hooks/useSyncStatus';
 import { useLocale } from '@/i18n/useLocale';
 import type { Profile } from '@/lib/api/generated';
 import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
@@ -76,10 +77,19 @@ function SettingsSections({ profile }: { profile: Profile }) {
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const refresh = useRefresh();
+  const query = useProfileQuery();
   return (
-    <Screen hasOverlap leading="menu" title={t('navigation.settings')} subtitle={profile?.email}>
-      {profile ? <SettingsSections profile={profile} /> : <Skeleton />}
+    <Screen
+      hasOverlap
+      leading="menu"
+      title={t('navigation.settings')}
+      subtitle={query.data?.email}
+      onRefresh={refresh}
+    >
+      <QueryState query={query}>
+        {(profile) => profile && <SettingsSections profile={profile} />}
+      </QueryState>
     </Screen>
   );
 }

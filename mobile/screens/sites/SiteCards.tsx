@@ -34,6 +34,7 @@ export function SiteIdentityCard({ control }: Pick<SiteCardProps, 'control'>) {
       <EmployerSuggestions typedName={employer.value} onSelect={employer.onChange} />
       <ChoiceChips
         label={t('sites.sector')}
+        minChipWidth={130}
         options={SECTORS.map((value) => ({ value, label: t(`common.sector.${value}`) }))}
         value={sector.value}
         onChange={sector.onChange}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { OptionSheet } from '@/components/OptionSheet';
 import { useSites } from '@/hooks/useSites';
+import { getErrorMessage } from '@/i18n/errorMessages';
 
 const SEARCH_THRESHOLD_COUNT = 7;
 
@@ -27,12 +28,17 @@ export function SitePickerSheet({
   ...sheetProps
 }: SitePickerSheetProps) {
   const { t } = useTranslation();
-  const { data: sites } = useSites();
+  const { data: sites, error } = useSites();
   const activeSites = (sites ?? []).filter((site) => !site.archived || site.id === selectedSiteId);
   const orderedSites = [
     ...firstSiteIds.flatMap((id) => activeSites.filter((site) => site.id === id)),
     ...activeSites.filter((site) => !firstSiteIds.includes(site.id)),
   ];
+
+  function getSubtitle(): string | undefined {
+    if (!sites) return error ? getErrorMessage(t, error) : subtitle;
+    return activeSites.length === 0 ? t('log.noSites') : subtitle;
+  }
 
   function createSite() {
     sheetProps.onClose();
@@ -42,7 +48,7 @@ export function SitePickerSheet({
   return (
     <OptionSheet
       {...sheetProps}
-      subtitle={sites && activeSites.length === 0 ? t('log.noSites') : subtitle}
+      subtitle={getSubtitle()}
       selected={selectedSiteId}
       isSearchable={activeSites.length > SEARCH_THRESHOLD_COUNT}
       options={orderedSites.map(({ id, name, employer }) => ({

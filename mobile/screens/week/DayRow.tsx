@@ -48,7 +48,7 @@ export function DayRow({ date, isToday, entries, onAdd, onOpen }: DayRowProps) {
             )}
           </Row>
         )}
-        <DividedList>
+        <DividedList isAnimated>
           {entries.map((entry) => (
             <WeekEntryRow key={entry.id} entry={entry} onPress={() => onOpen(entry)} />
           ))}

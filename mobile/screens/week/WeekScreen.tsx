@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
+import { AnimatedItem } from '@/components/AnimatedItem';
 import { ListCard } from '@/components/Card';
 import { DateSheet } from '@/components/DateSheet';
 import { Row } from '@/components/Layout';
@@ -108,18 +110,22 @@ export function WeekScreen({ navigation, route }: TabScreenProps<'Week'>) {
       />
       <QueryState query={query} skeletonRowCount={7}>
         {({ range: loadedRange, entries }) => (
-          <ListCard>
-            {listWeekDates(loadedRange.startDate).map((date) => (
-              <DayRow
-                key={date}
-                date={date}
-                isToday={date === today}
-                entries={entries.filter((entry) => entry.date === date)}
-                onAdd={() => navigation.navigate('EntryEditor', { date })}
-                onOpen={openEntry}
-              />
-            ))}
-          </ListCard>
+          <LayoutAnimationConfig key={loadedRange.startDate} skipEntering>
+            <AnimatedItem>
+              <ListCard isAnimated>
+                {listWeekDates(loadedRange.startDate).map((date) => (
+                  <DayRow
+                    key={date}
+                    date={date}
+                    isToday={date === today}
+                    entries={entries.filter((entry) => entry.date === date)}
+                    onAdd={() => navigation.navigate('EntryEditor', { date })}
+                    onOpen={openEntry}
+                  />
+                ))}
+              </ListCard>
+            </AnimatedItem>
+          </LayoutAnimationConfig>
         )}
       </QueryState>
       {query.data?.entries.some(({ syncState }) => syncState === 'synced') && (

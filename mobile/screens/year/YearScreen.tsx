@@ -25,6 +25,7 @@ function EmptyYearCard({ year, today }: { year: number; today: string }) {
   return (
     <Card>
       <EmptyState
+        isCompact
         icon="bar-chart-2"
         title={t('year.emptyTitle', { year })}
         message={t('year.emptyMessage')}
@@ -62,7 +63,7 @@ export function YearScreen() {
   const query = useYearSummary(year);
   return (
     <Screen
-      hasOverlap={!query.error}
+      hasOverlap
       leading="menu"
       title={t('navigation.year')}
       subtitle={t('year.subtitle')}
