@@ -11,7 +11,8 @@ CREATE TABLE database_state (
 INSERT INTO database_state (epoch) VALUES (lower(hex(randomblob(16))));
 
 CREATE TABLE users (
-  id TEXT PRIMARY KEY,
+  user_number INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
   -- NULL between an account's deletion and the end of its removal job.
   email TEXT UNIQUE,
   profile TEXT NOT NULL,
@@ -48,9 +49,10 @@ CREATE TABLE sign_in_codes (
 -- One row per accepted write. The same row is the record's state, its history and the
 -- memory of its mutation id, so that a write appends to one table.
 CREATE TABLE record_revisions (
+  -- (users.user_number << 32) + sequence, so that one user's rows share pages, in write order.
+  -- The sequence counts the user's writes from 1, without gaps, and is what cursors hold.
+  row_key INTEGER PRIMARY KEY,
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
-  -- Counts the user's writes from 1, without gaps. Cursors hold this value.
-  sequence INTEGER NOT NULL,
   revision INTEGER NOT NULL,
   record_type TEXT NOT NULL,
   record_id TEXT NOT NULL,
@@ -66,7 +68,6 @@ CREATE TABLE record_revisions (
   content TEXT
 ) STRICT;
 CREATE INDEX record_revisions_by_record ON record_revisions (user_id, record_type, record_id, revision);
-CREATE UNIQUE INDEX current_records_by_sequence ON record_revisions (user_id, sequence) WHERE is_current = 1;
 CREATE INDEX current_entries_by_date ON record_revisions (user_id, entry_date)
   WHERE is_current = 1 AND entry_date IS NOT NULL;
 CREATE INDEX current_declarations_by_period ON record_revisions (user_id, content ->> 'period')

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"math"
 	"net/http"
 	"slices"
 	"strings"
@@ -111,6 +112,16 @@ func TestChangesArePagedInRevisionOrder(t *testing.T) {
 	assert.Equal(t, []string{user.UserID, untouched.id, edited.id}, ids)
 	assert.Equal(t, []bool{true, false}, []bool{first.HasMore, second.HasMore})
 	assert.Equal(t, first.LatestRevision, second.Cursor)
+}
+
+func TestNoCursorReachesAnotherUsersRows(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	server.SignIn(otherEmail).CreateEntry(apptest.NewEntry())
+
+	for _, cursor := range []int64{1, 1<<32 - 1, 1 << 32, math.MaxInt64} {
+		assert.Empty(t, pullChanges(user, fmt.Sprintf("?cursor=%d", cursor)).Changes, cursor)
+	}
 }
 
 func TestEmptyPageKeepsCursor(t *testing.T) {

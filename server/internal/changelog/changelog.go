@@ -29,8 +29,8 @@ type Head struct {
 	// Content is nil if the record is deleted or was never written.
 	Content         []byte
 	FirstReceivedAt int64
-	rowID           int64
-	userSequence    int64
+	rowKey          int64
+	lastRowKey      int64
 	revisionOffset  int64
 }
 
@@ -51,26 +51,32 @@ type EntryColumns struct {
 	FirstReceivedAt int64
 }
 
-// A user's newest revision is always current, so the partial index serves as the counter.
-// In this query and the next, the unary plus hides each parameter from SQLite's planner, which
-// otherwise recompiles the statement whenever it is bound. That doubles the writer's cost per write.
-const latestSequenceSQL = "SELECT coalesce(max(sequence), 0) FROM record_revisions WHERE user_id = +? AND is_current = 1"
+// sequenceMask selects the low 32 bits of row_key, which hold the sequence.
+const sequenceMask = 0xFFFFFFFF
 
+// lastRowKeySQL gives the key of the newest row of the user u, with a sequence of 0 if there is none.
+const lastRowKeySQL = `
+	SELECT coalesce(max(row_key), u.user_number << 32) FROM record_revisions
+	WHERE row_key BETWEEN u.user_number << 32 AND (u.user_number << 32) + 0xFFFFFFFF`
+
+// The unary plus hides each parameter from SQLite's planner, which otherwise recompiles
+// the statement whenever it is bound. That doubles the writer's cost per write.
 const headSQL = `
-	SELECT (` + latestSequenceSQL + `), s.revision_offset,
-		coalesce(r.rowid, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
-	FROM database_state s LEFT JOIN record_revisions r ON r.rowid = (
-		SELECT rowid FROM record_revisions WHERE user_id = +? AND record_type = +? AND record_id = +?
-		ORDER BY revision DESC LIMIT 1)`
+	SELECT (` + lastRowKeySQL + `), s.revision_offset,
+		coalesce(r.row_key, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
+	FROM users u, database_state s LEFT JOIN record_revisions r ON r.row_key = (
+		SELECT row_key FROM record_revisions WHERE user_id = u.id AND record_type = +? AND record_id = +?
+		ORDER BY revision DESC LIMIT 1)
+	WHERE u.id = +?`
 
 const insertSQL = `
-	INSERT INTO record_revisions (user_id, sequence, revision, record_type, record_id, mutation_id, received_at, is_current,
+	INSERT INTO record_revisions (row_key, user_id, revision, record_type, record_id, mutation_id, received_at, is_current,
 		content, entry_date, employer_key, worked_hours, first_received_at)
 	VALUES (?, ?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?)`
 
 // Only entries are evidence, so only their past content is kept.
 const supersedeSQL = `
-	UPDATE record_revisions SET is_current = 0, content = iif(record_type = 'entry', content, NULL) WHERE rowid = ?`
+	UPDATE record_revisions SET is_current = 0, content = iif(record_type = 'entry', content, NULL) WHERE row_key = ?`
 
 // StartEpoch gives a restored database a new epoch, whose revisions exceed those of all earlier epochs,
 // so that a baseRevision from a lost write matches no new one. The offset is the Unix time in microseconds,
@@ -81,16 +87,17 @@ func StartEpoch(tx *gorm.DB, now time.Time) error {
 }
 
 // GetLatestSequence returns the count of the user's accepted writes.
-func GetLatestSequence(tx *gorm.DB, userID string) (sequence int64, err error) {
-	err = queryRow(tx, latestSequenceSQL, userID).Scan(&sequence)
-	return sequence, err
+func GetLatestSequence(tx *gorm.DB, userID string) (int64, error) {
+	var lastRowKey int64
+	err := queryRow(tx, "SELECT coalesce((SELECT ("+lastRowKeySQL+") FROM users u WHERE id = ?), 0)", userID).Scan(&lastRowKey)
+	return lastRowKey & sequenceMask, err
 }
 
 // GetHead returns the current state of a record, which need not exist.
 func GetHead(tx *gorm.DB, key Key) (Head, error) {
 	head := Head{Key: key}
-	err := queryRow(tx, headSQL, key.UserID, key.UserID, string(key.Type), key.RecordID).
-		Scan(&head.userSequence, &head.revisionOffset, &head.rowID, &head.Revision, &head.FirstReceivedAt, &head.Content)
+	err := queryRow(tx, headSQL, string(key.Type), key.RecordID, key.UserID).
+		Scan(&head.lastRowKey, &head.revisionOffset, &head.rowKey, &head.Revision, &head.FirstReceivedAt, &head.Content)
 	return head, err
 }
 
@@ -109,17 +116,18 @@ func FindMutation(tx *gorm.DB, key Key, mutationID string) (revision int64, err 
 // head must be the last one read for this user in tx.
 func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 	if head.Revision != 0 {
-		if err := execute(tx, supersedeSQL, head.rowID); err != nil {
+		if err := execute(tx, supersedeSQL, head.rowKey); err != nil {
 			return 0, err
 		}
 	}
-	sequence := head.userSequence + 1
+	rowKey := head.lastRowKey + 1
+	sequence := rowKey & sequenceMask
 	number := sequence + head.revisionOffset
 	// The first write is the empty profile. If a restore lost the account, it must rank below the phone's profile.
 	if sequence == 1 {
 		number = 1
 	}
-	values := []any{head.UserID, sequence, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
+	values := []any{rowKey, head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
 	if entry := revision.EntryColumns; entry != nil {
 		values = append(values, entry.Date, entry.EmployerKey, entry.WorkedHours, entry.FirstReceivedAt)
 	} else {

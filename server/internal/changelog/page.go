@@ -18,10 +18,11 @@ const maxPageBytes = 4 << 20
 // SQLite formats each api.Change around the stored JSON, so no record is decoded and a row
 // costs two column reads. Types and ids are validated ASCII and need no escaping.
 const changesSQL = `
-	SELECT sequence, CAST(concat('{"type":"', record_type, '","id":"', record_id, '","revision":', revision,
+	SELECT row_key & 0xFFFFFFFF, CAST(concat('{"type":"', record_type, '","id":"', record_id, '","revision":', revision,
 		iif(content IS NULL, ',"deleted":true', ',"deleted":false,"record":'), content, '}') AS BLOB)
-	FROM record_revisions WHERE user_id = ? AND is_current = 1 AND sequence > ?
-	ORDER BY sequence LIMIT ?`
+	FROM users u CROSS JOIN record_revisions
+	WHERE u.id = ? AND row_key > (u.user_number << 32) + ? AND row_key <= (u.user_number << 32) + 0xFFFFFFFF AND is_current = 1
+	ORDER BY row_key LIMIT ?`
 
 // PageRequest selects up to Limit of a user's records whose sequence is above Cursor.
 type PageRequest struct {
