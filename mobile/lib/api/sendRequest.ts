@@ -64,6 +64,16 @@ async function readResponse(response: Response): Promise<unknown> {
   throw new Error(`unexpected status ${response.status} with Content-Type "${contentType}"`);
 }
 
+/** On Android, expo/fetch never settles the read of an interrupted body, even after an abort. */
+function readResponseUntilAborted(response: Response, signal: AbortSignal): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = () => reject(new Error('timeout while reading the response body'));
+    if (signal.aborted) return rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    readResponse(response).then(resolve, reject);
+  });
+}
+
 export async function sendRequest<T>(
   config: RequestConfig,
   connection?: ApiConnection,
@@ -81,7 +91,7 @@ export async function sendRequest<T>(
       ...buildInit(config, token),
       signal: controller.signal,
     });
-    const body = await readResponse(response);
+    const body = await readResponseUntilAborted(response, controller.signal);
     connection.onOutcome(null, token);
     return body as T extends Blob ? Uint8Array : T;
   } catch (cause) {
