@@ -16,6 +16,7 @@ import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useKeyboardScroll } from './useKeyboardScroll';
 
 const HORIZONTAL_PADDING = 20;
 const CLOSE_DRAG_DISTANCE = 100;
@@ -76,6 +77,7 @@ function SheetPanel({ isOpen, toolbar, footer, children, ...headerProps }: Sheet
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const keyboardScrollProps = useKeyboardScroll();
   const progress = useOpenProgress(isOpen);
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
@@ -115,6 +117,7 @@ function SheetPanel({ isOpen, toolbar, footer, children, ...headerProps }: Sheet
         </GestureDetector>
         {!!toolbar && <Column paddingHorizontal={HORIZONTAL_PADDING}>{toolbar}</Column>}
         <ScrollView
+          {...keyboardScrollProps}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={{
