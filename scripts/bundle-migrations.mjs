@@ -4,8 +4,11 @@ import { fileURLToPath } from 'node:url';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-const migrationsFolder = fileURLToPath(new URL('../mobile/lib/db/migrations', import.meta.url));
-const migrations = readMigrationFiles({ migrationsFolder }).map(({ sql }) =>
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../mobile/lib/db/migrations', import.meta.url));
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) =>
   sql.map((statement) => statement.trim()),
 );
-writeFileSync(`${migrationsFolder}/statements.json`, `${JSON.stringify(migrations, null, 2)}\n`);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

@@ -1,9 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { AutomaticHoursMode } from '@/lib/domain/automaticHoursMode';
-import { toTimestamp } from '@/lib/domain/dates';
+import { MINUTE_MS, toTimestamp } from '@/lib/domain/dates';
 import { decide, type PunchCommand } from '@/lib/domain/geofence/decide';
-import { getPunchInterval, type Interval, MINUTE_MS } from '@/lib/domain/geofence/intervals';
+import { getPunchInterval, type Interval } from '@/lib/domain/geofence/intervals';
 import type { PresenceEvent } from '@/lib/domain/geofence/presence';
 import { findPrompt, listQuestions } from '@/lib/domain/geofence/prompts';
 import type { SiteRegion } from '@/lib/domain/geofence/regions';

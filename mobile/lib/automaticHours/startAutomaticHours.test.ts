@@ -13,7 +13,7 @@ import { createOfflinePhone } from '@/test/phone';
 
 import { entryReviews, geofenceState } from '../db/automaticHoursRepository';
 import { listOpenPunches } from '../db/punchRepository';
-import { getQuestionId, suggestShift } from '../domain/geofence/questions';
+import { getQuestionId, suggestAnswer } from '../domain/geofence/questions';
 import { answerQuestion, setAutomaticHoursMode } from '../operations/automaticHours';
 
 const HOME = { homeLat: 45.57, homeLng: -73.69, homePrecision: 'exact' };
@@ -268,7 +268,7 @@ describe('remind me', () => {
       await visitSite(tower, '12:30', '15:30');
       await resumeAt(phone, '2026-06-23T12:00');
       const [question] = await listStoredQuestions();
-      answer = { ...suggestShift(question), siteId: tower, questionId: getQuestionId(question) };
+      answer = { ...suggestAnswer(question), siteId: tower, questionId: getQuestionId(question) };
     });
 
     test('saves the detected hours, even offline in a later week', async () => {

@@ -13,29 +13,29 @@ beforeEach(() => {
   files = new TestDatabaseFiles();
 });
 
-const open = async () => openDatabase(await files.open('user'));
+const openTestDatabase = async () => openDatabase(await files.open('user'));
 const readPragma = (database, name) => database.read((db) => db.values(sql.raw(`pragma ${name}`)));
 
 test('a fresh file gets every migration and durable commits', async () => {
-  const database = await open();
+  const database = await openTestDatabase();
 
   expect(await readPragma(database, 'user_version')).toEqual([[migrations.length]]);
   expect(await readPragma(database, 'synchronous')).toEqual([[2]]);
 });
 
 test('a reopened file keeps its rows', async () => {
-  const database = await open();
+  const database = await openTestDatabase();
   await database.transaction((db) => counter.set(db, 7));
   await database.close();
 
-  expect(await (await open()).read(counter.get)).toBe(7);
+  expect(await (await openTestDatabase()).read(counter.get)).toBe(7);
 });
 
 test('a file from a newer version is refused and left unchanged', async () => {
   const connection = await files.open('user');
   await connection.query('pragma user_version = 999', []);
 
-  await expect(open()).rejects.toThrow('user_version 999 is newer');
+  await expect(openTestDatabase()).rejects.toThrow('user_version 999 is newer');
   expect(await connection.query('pragma user_version', [])).toEqual([[999]]);
 });
 
@@ -43,14 +43,14 @@ test('an interrupted migration runs again from its start', async () => {
   files.onStatement = (statement) => {
     if (statement.includes('CREATE TABLE `outbox`')) throw new Error('disk full');
   };
-  await expect(open()).rejects.toThrow('disk full');
+  await expect(openTestDatabase()).rejects.toThrow('disk full');
   files.onStatement = () => undefined;
 
-  expect(await (await open()).read(counter.get)).toBe(0);
+  expect(await (await openTestDatabase()).read(counter.get)).toBe(0);
 });
 
 test('a rollback loses no concurrent write', async () => {
-  const database = await open();
+  const database = await openTestDatabase();
   const increment = async (db) => counter.set(db, (await counter.get(db)) + 1);
   const incrementAndFail = (db) => increment(db).then(() => Promise.reject(new Error('refused')));
 
@@ -60,7 +60,7 @@ test('a rollback loses no concurrent write', async () => {
 });
 
 test('listeners are called only for a transaction that changed a row', async () => {
-  const database = await open();
+  const database = await openTestDatabase();
   const listener = jest.fn();
   database.onChange(listener);
 

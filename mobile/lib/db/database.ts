@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue, Unsubscribe } from '../services/types';
+import { createTaskQueue } from '../taskQueue';
 import migrations from './migrations/statements.json';
 
 /** Valid only inside the `read` or `transaction` callback that received it. */
@@ -65,14 +66,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
   const listeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
   let notifiedChangeCount = 0;
-
-  function enqueue<Result>(run: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(run);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
 
   async function runTransaction<Result>(callback: (db: Db) => Promise<Result>): Promise<Result> {
     const { result, changeCount } = await runInTransaction(connection, async () => ({

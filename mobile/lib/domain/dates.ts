@@ -4,7 +4,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Both bounds are inclusive yyyy-MM-dd dates. */
 export interface DateRange {

@@ -1,14 +1,10 @@
 import { z } from 'zod';
 
-import { createDecimalSchema, createTextSchema } from './fieldSchemas';
+import { createOptionalDecimalSchema, createTextSchema } from './fieldSchemas';
 import { LIMITS } from './limits';
 
 /** An empty field is null, which means no figure and differs from a declared 0. */
-const optionalHoursSchema = z
-  .string()
-  .trim()
-  .transform((text) => text || null)
-  .pipe(createDecimalSchema(LIMITS.declaredHours).nullable());
+const optionalHoursSchema = createOptionalDecimalSchema(LIMITS.declaredHours);
 
 export const declarationFormSchema = z
   .object({

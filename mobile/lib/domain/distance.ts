@@ -28,6 +28,11 @@ export function getSitePosition({ lat, lng }: Pick<Site, 'lat' | 'lng'>): Positi
   return lat === undefined || lng === undefined ? null : { lat, lng };
 }
 
+/** Null for a site known only to town level, whose position says nothing about presence there. */
+export function getExactSitePosition(site: Site): Position | null {
+  return site.positionPrecision === 'exact' ? getSitePosition(site) : null;
+}
+
 export function getHomePosition({ homeLat, homeLng }: Profile): Position | null {
   return getSitePosition({ lat: homeLat, lng: homeLng });
 }

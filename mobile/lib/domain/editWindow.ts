@@ -1,6 +1,6 @@
 import type { Punch } from '@/lib/api/generated';
 
-import { getWeekRange, getYear, MILLISECONDS_PER_MINUTE, toLocalDate } from './dates';
+import { getWeekRange, getYear, HOUR_MS, toLocalDate } from './dates';
 import type { LoggedEntry } from './records';
 
 export type EditRestriction = 'offline' | 'archived';
@@ -10,7 +10,7 @@ export interface EditConditions {
   isOnline: boolean;
 }
 
-const RECENT_PUNCH_MS = 24 * 60 * MILLISECONDS_PER_MINUTE;
+const RECENT_PUNCH_MS = 24 * HOUR_MS;
 
 /** Why `date` is read-only, or null if it is editable. */
 export function getDateRestriction(

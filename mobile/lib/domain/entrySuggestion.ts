@@ -1,16 +1,11 @@
 import { isOverlapping } from './overlaps';
 import type { Shift } from './shift';
+import { findMostFrequent } from './totals';
 
 const DEFAULT_TIMES = { start: '07:00', end: '15:00', breakMin: 0 };
 
 function getShiftKey({ start, end, breakMin }: Shift): string {
   return `${start} ${end} ${breakMin}`;
-}
-
-function findMostFrequentShift(shifts: Shift[]): Shift | undefined {
-  const keys = shifts.map(getShiftKey);
-  const countUses = (shift: Shift) => keys.filter((key) => key === getShiftKey(shift)).length;
-  return [...shifts].sort((a, b) => countUses(b) - countUses(a))[0];
 }
 
 function addOneHour(time: string): string {
@@ -22,7 +17,7 @@ function addOneHour(time: string): string {
  * logged on `date`, the hour after the last of `dayShifts`, which are in start order.
  */
 export function suggestShift(date: string, recentShifts: Shift[], dayShifts: Shift[]): Shift {
-  const { start, end, breakMin } = findMostFrequentShift(recentShifts) ?? DEFAULT_TIMES;
+  const { start, end, breakMin } = findMostFrequent(recentShifts, getShiftKey) ?? DEFAULT_TIMES;
   const usualShift = { date, start, end, breakMin };
   const lastShift = dayShifts.at(-1);
   const isLogged = dayShifts.some((other) => isOverlapping(usualShift, other));

@@ -29,6 +29,14 @@ export function createDecimalSchema(maximum: number) {
     );
 }
 
+/** As createDecimalSchema, except that an empty field gives null. */
+export function createOptionalDecimalSchema(maximum: number) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createDecimalSchema(maximum).nullable());
+}
+
 /** Dollars as typed, to integer cents. */
 export function createCentsSchema(maximumCents: number) {
   return createDecimalSchema(maximumCents / 100).transform((dollars) => Math.round(dollars * 100));

@@ -1,6 +1,6 @@
 import type { BreakInterval, EntrySource, Punch } from '@/lib/api/generated';
 
-import { MILLISECONDS_PER_MINUTE, toTimestamp } from './dates';
+import { MINUTE_MS, toTimestamp } from './dates';
 import { LIMITS } from './limits';
 import type { EntryRecord } from './records';
 import { getElapsedMinutes, getMinutesBetween, type Shift, toShiftTimes } from './shift';
@@ -36,7 +36,7 @@ export function exceedsShiftLimit(punch: Punch, until: Date): boolean {
 /** The shift that the punch describes if it ends at `outAt`. */
 export function getPunchShift(punch: Punch, outAt: Date): Shift {
   const inAt = new Date(punch.inAt);
-  const breakMin = Math.round(getBreakMs(punch, outAt) / MILLISECONDS_PER_MINUTE);
+  const breakMin = Math.round(getBreakMs(punch, outAt) / MINUTE_MS);
   const elapsedMinutes = Math.max(0, getMinutesBetween(inAt, outAt));
   return { ...toShiftTimes(inAt, outAt), breakMin: Math.min(breakMin, elapsedMinutes) };
 }

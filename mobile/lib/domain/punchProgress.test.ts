@@ -5,18 +5,18 @@ import {
   suggestCorrection,
 } from './punchProgress';
 
-const at = (time) => `2026-06-17T${time}:00-04:00`;
-const punch = { inAt: at('07:00'), status: 'open', breaks: [] };
-const lunch = { startAt: at('12:00'), endAt: at('12:30') };
+const toTimestamp = (time) => `2026-06-17T${time}:00-04:00`;
+const punch = { inAt: toTimestamp('07:00'), status: 'open', breaks: [] };
+const lunch = { startAt: toTimestamp('12:00'), endAt: toTimestamp('12:30') };
 const nextMorning = new Date('2026-06-18T06:45');
 
 test('a break postpones overtime', () => {
-  const start = getOvertimeStart({ ...punch, breaks: [lunch] }, 8, new Date(at('13:42')));
-  expect(start).toEqual(new Date(at('15:30')));
+  const start = getOvertimeStart({ ...punch, breaks: [lunch] }, 8, new Date(toTimestamp('13:42')));
+  expect(start).toEqual(new Date(toTimestamp('15:30')));
 });
 
 test('a punch of valid length is suggested as punched', () => {
-  const closedPunch = { ...punch, outAt: at('16:10') };
+  const closedPunch = { ...punch, outAt: toTimestamp('16:10') };
   expect(suggestCorrection(closedPunch, 8, nextMorning)).toMatchObject({ end: '16:10' });
 });
 
@@ -30,7 +30,7 @@ test('a forgotten punch is suggested as a regular day plus its break', () => {
 });
 
 test('a forgotten break is not deducted from the suggestion', () => {
-  const forgottenPunch = { ...punch, breaks: [{ startAt: at('12:00') }] };
+  const forgottenPunch = { ...punch, breaks: [{ startAt: toTimestamp('12:00') }] };
   expect(suggestCorrection(forgottenPunch, 8, nextMorning)).toMatchObject({ breakMin: 0 });
 });
 

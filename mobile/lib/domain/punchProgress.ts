@@ -2,17 +2,18 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Entry, Position, Punch } from '@/lib/api/generated';
 
-import { MILLISECONDS_PER_MINUTE } from './dates';
-import { getSitePosition, getStraightLineKm } from './distance';
+import { MINUTE_MS } from './dates';
+import { getExactSitePosition, getStraightLineKm } from './distance';
 import { exceedsShiftLimit, getBreakMs, getPunchShift } from './punch';
 import type { SiteRecord } from './records';
 import type { Shift } from './shift';
+import { findMostFrequent } from './totals';
 
 const NEARBY_SITE_KM = 2;
 
 /** When overtime starts, given the breaks so far and the regular hours left at punch-in. */
 export function getOvertimeStart(punch: Punch, regularHoursLeft: number, now: Date): Date {
-  const breakMinutes = Math.round(getBreakMs(punch, now) / MILLISECONDS_PER_MINUTE);
+  const breakMinutes = Math.round(getBreakMs(punch, now) / MINUTE_MS);
   return addMinutes(new Date(punch.inAt), regularHoursLeft * 60 + breakMinutes);
 }
 
@@ -27,16 +28,15 @@ export function suggestCorrection(punch: Punch, thresholdHours: number, now: Dat
 
 /** The most frequent break among `entries`, the earliest listed on a tie. Null if none has one. */
 export function findUsualBreakMinutes(entries: Pick<Entry, 'breakMin'>[]): number | null {
-  const breaks = entries.map(({ breakMin }) => breakMin).filter((minutes) => minutes > 0);
-  const countUses = (minutes: number) => breaks.filter((other) => other === minutes).length;
-  return [...breaks].sort((a, b) => countUses(b) - countUses(a))[0] ?? null;
+  const entriesWithBreak = entries.filter(({ breakMin }) => breakMin > 0);
+  return findMostFrequent(entriesWithBreak, ({ breakMin }) => breakMin)?.breakMin ?? null;
 }
 
 /** Sites pinned near `position`, nearest first. */
 export function listNearbySiteIds(sites: SiteRecord[], position: Position): string[] {
   return sites
     .flatMap((site) => {
-      const sitePosition = site.positionPrecision === 'exact' ? getSitePosition(site) : null;
+      const sitePosition = getExactSitePosition(site);
       return sitePosition ? { id: site.id, km: getStraightLineKm(position, sitePosition) } : [];
     })
     .filter(({ km }) => km <= NEARBY_SITE_KM)

@@ -2,8 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Punch } from '@/lib/api/generated';
 
-import { shiftDate } from './dates';
-import { getDurationMs, HOUR_MS, listEndedBreaks } from './geofence/intervals';
+import { HOUR_MS, shiftDate } from './dates';
+import { getDurationMs, listEndedBreaks } from './geofence/intervals';
 import { getPeriodOfDate, getReportDueDate, shiftPeriod } from './periods';
 import { sumBy } from './totals';
 

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Entry, Punch } from '@/lib/api/generated';
 
-import { MILLISECONDS_PER_MINUTE, shiftDate, toLocalDate, toLocalTime } from './dates';
+import { MINUTE_MS, shiftDate, toLocalDate, toLocalTime } from './dates';
 import { LIMITS } from './limits';
 import { RuleViolation } from './RuleViolation';
 import { roundToQuarter } from './totals';
@@ -24,13 +24,13 @@ export function getClockMinutes({ start, end }: Pick<Entry, 'start' | 'end'>): n
 
 /** A half-open interval in minutes on a continuous clock face, for comparing shifts. */
 export function getClockInterval(times: ShiftTimes): { startMinute: number; endMinute: number } {
-  const startMinute = Date.parse(`${times.date}T${times.start}:00Z`) / MILLISECONDS_PER_MINUTE;
+  const startMinute = Date.parse(`${times.date}T${times.start}:00Z`) / MINUTE_MS;
   return { startMinute, endMinute: startMinute + getClockMinutes(times) };
 }
 
 /** Whole minutes between two instants, each without its seconds, as an entry shows them. */
 export function getMinutesBetween(from: Date, to: Date): number {
-  const toMinute = (instant: Date) => Math.floor(instant.getTime() / MILLISECONDS_PER_MINUTE);
+  const toMinute = (instant: Date) => Math.floor(instant.getTime() / MINUTE_MS);
   return toMinute(to) - toMinute(from);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { Sector } from '@/lib/api/generated';
 
-import { createDecimalSchema, nameSchema, notesSchema } from './fieldSchemas';
+import { createOptionalDecimalSchema, nameSchema, notesSchema } from './fieldSchemas';
 import { locationSchema } from './location';
 
 const MAXIMUM_ONE_WAY_DISTANCE = 5000;
@@ -16,10 +16,7 @@ export const siteFormSchema = z.object({
   location: locationSchema,
   isDriven: z.boolean(),
   /** In the user's unit. Empty selects the estimate. */
-  odometerDistance: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(createDecimalSchema(MAXIMUM_ONE_WAY_DISTANCE).nullable()),
+  odometerDistance: createOptionalDecimalSchema(MAXIMUM_ONE_WAY_DISTANCE),
   notes: notesSchema,
 });
 

@@ -40,3 +40,12 @@ export function sumEntries(entries: readonly Entry[]): Totals {
     expenseCents: sumBy(entries, (entry) => sumBy(entry.expenses, (item) => item.amountCents)),
   };
 }
+
+/** The item whose key is the most frequent, the first listed on a tie. */
+export function findMostFrequent<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => unknown,
+): Item | undefined {
+  const countUses = (item: Item) => items.filter((other) => getKey(other) === getKey(item)).length;
+  return [...items].sort((a, b) => countUses(b) - countUses(a))[0];
+}

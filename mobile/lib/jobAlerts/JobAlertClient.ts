@@ -8,6 +8,7 @@ import type { PushMessageHandler } from '../services/types';
 import type { Account } from '../session/account';
 import { serializeRuns } from '../sync/serializeRuns';
 import { getRetryDelayMs } from '../sync/syncScheduler';
+import { createTaskQueue } from '../taskQueue';
 import { getOfferNotificationId } from './offerNotification';
 import { pollPushMessages, syncOffers } from './offerRequests';
 import { sendAvailability, syncSubscription } from './subscriptionRequests';
@@ -16,7 +17,7 @@ const NON_RETRYABLE_CODES = ['unauthorized', 'account_deleted', 'unknown'];
 
 /** One account's offers and subscription. Requests run in order, so no reply overwrites a newer one. */
 class JobAlertClient {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createTaskQueue();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isStopped = false;
@@ -67,12 +68,6 @@ class JobAlertClient {
   private requestSync(): void {
     // runSync schedules the retry, and the screen shows what is still pending.
     this.sync().catch(() => undefined);
-  }
-
-  private enqueue(task: () => Promise<void>): Promise<void> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 
   private async runSync(): Promise<void> {

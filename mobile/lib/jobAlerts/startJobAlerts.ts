@@ -47,7 +47,11 @@ function createRegistrationUpdater(runtime: Runtime): () => Promise<void> {
 }
 
 /** Syncs offers whenever records sync: at launch, on foreground, on reconnect and on each retry. */
-function watchAccount(runtime: Runtime, account: Account, onChange: () => void): Unsubscribe[] {
+function subscribeToAccount(
+  runtime: Runtime,
+  account: Account,
+  onChange: () => void,
+): Unsubscribe[] {
   const stopWatchingSync = account.sync.status.subscribe((current, previous) => {
     if (!current.isSyncing || previous.isSyncing) return;
     getJobAlertClient(account)
@@ -80,7 +84,7 @@ export function startJobAlerts(runtime: Runtime): void {
   session.store.subscribe(({ account }, previous) => {
     if (account === previous.account) return;
     unsubscribers.forEach((unsubscribe) => unsubscribe());
-    unsubscribers = account ? watchAccount(runtime, account, updateRegistration) : [];
+    unsubscribers = account ? subscribeToAccount(runtime, account, updateRegistration) : [];
     void updateRegistration();
   });
 }

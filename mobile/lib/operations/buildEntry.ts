@@ -8,7 +8,7 @@ import { getDefaultEntryKm } from '../domain/distance';
 import { isOverlapping } from '../domain/overlaps';
 import { splitOvertime } from '../domain/overtime';
 import type { EntryRecord } from '../domain/records';
-import { RuleViolation } from '../domain/RuleViolation';
+import { RuleViolation, type Violation } from '../domain/RuleViolation';
 import { calculateWorkedHours, hasSameTimes, type Shift } from '../domain/shift';
 import { roundToQuarter } from '../domain/totals';
 import type { Edit } from './edit';
@@ -90,4 +90,17 @@ export async function buildEntry(edit: Edit, input: EntryInput): Promise<EntryRe
     updatedAt: toTimestamp(edit.now),
   };
   return splitOvertime([...otherEntries, entry]).find((split) => split.id === id) ?? entry;
+}
+
+export type EntryPreview =
+  { entry: EntryRecord; violation: null } | { entry: null; violation: Violation };
+
+/** As buildEntry, except that a broken rule is returned instead of thrown. */
+export async function previewEntry(edit: Edit, input: EntryInput): Promise<EntryPreview> {
+  try {
+    return { entry: await buildEntry(edit, input), violation: null };
+  } catch (error) {
+    if (error instanceof RuleViolation) return { entry: null, violation: error.violation };
+    throw error;
+  }
 }

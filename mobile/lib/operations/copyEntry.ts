@@ -1,6 +1,6 @@
 import { getDateRestriction } from '../domain/editWindow';
-import { RuleViolation, type Violation } from '../domain/RuleViolation';
-import { buildEntry, type EntryInput } from './buildEntry';
+import type { Violation } from '../domain/RuleViolation';
+import { type EntryInput, previewEntry } from './buildEntry';
 import type { Edit } from './edit';
 import { writeEntry } from './entries';
 
@@ -19,13 +19,7 @@ export async function findCopyViolation(
 ): Promise<Violation | null> {
   const restriction = getDateRestriction(date, edit);
   if (restriction) return { code: 'read_only', restriction };
-  try {
-    await buildEntry(edit, createCopyInput(edit, source, date));
-    return null;
-  } catch (error) {
-    if (error instanceof RuleViolation) return error.violation;
-    throw error;
-  }
+  return (await previewEntry(edit, createCopyInput(edit, source, date))).violation;
 }
 
 /** Copies the site, times, break and km as manual entries. Returns the dates that it skipped. */

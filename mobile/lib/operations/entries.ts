@@ -14,7 +14,7 @@ import { buildEntry, type EntryInput } from './buildEntry';
 import { deleteRecord, type Edit, saveRecord } from './edit';
 import { splitDays } from './splitDays';
 
-export function listEntryPhotoIds(entry: Pick<EntryRecord, 'photoIds' | 'expenses'>): string[] {
+function listEntryPhotoIds(entry: Pick<EntryRecord, 'photoIds' | 'expenses'>): string[] {
   return [...entry.photoIds, ...entry.expenses.flatMap(({ photoId }) => photoId ?? [])];
 }
 

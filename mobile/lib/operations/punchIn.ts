@@ -2,7 +2,7 @@ import type { Position, PunchSource } from '../api/generated';
 import { listOpenPunches, markPunchAsOwn } from '../db/punchRepository';
 import { findRecord } from '../db/recordRepository';
 import { toTimestamp } from '../domain/dates';
-import { getSitePosition, getStraightLineKm } from '../domain/distance';
+import { getExactSitePosition, getStraightLineKm } from '../domain/distance';
 import { LIMITS } from '../domain/limits';
 import { endBreaks, isOnBreak } from '../domain/punch';
 import { type Edit, saveRecord } from './edit';
@@ -29,8 +29,7 @@ export async function addPunchPosition(edit: Edit, punchId: string, position: Po
   const punch = await findRecord(edit.db, 'punch', punchId);
   if (!punch || punch.inLat !== undefined) return;
   const site = await findRecord(edit.db, 'site', punch.siteId);
-  // The distance to a town centre says nothing about presence on the site.
-  const sitePosition = site?.positionPrecision === 'exact' ? getSitePosition(site) : null;
+  const sitePosition = site && getExactSitePosition(site);
   await saveRecord(edit, 'punch', {
     ...punch,
     inLat: position.lat,

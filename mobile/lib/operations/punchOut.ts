@@ -15,7 +15,7 @@ import { getPunchEntryId } from '../domain/recordIds';
 import type { EntryRecord, PunchRecord } from '../domain/records';
 import { RuleViolation } from '../domain/RuleViolation';
 import { getMinutesBetween, hasSameTimes, type Shift } from '../domain/shift';
-import { buildEntry, type EntryInput } from './buildEntry';
+import { type EntryInput, previewEntry } from './buildEntry';
 import { deleteRecord, type Edit, saveRecord } from './edit';
 import { writeEntry } from './entries';
 
@@ -26,16 +26,6 @@ export type PunchOutResult =
 
 export interface PunchCorrectionInput extends Shift {
   siteId: string;
-}
-
-async function findViolation(edit: Edit, input: EntryInput) {
-  try {
-    await buildEntry(edit, input);
-    return null;
-  } catch (error) {
-    if (error instanceof RuleViolation) return error.violation;
-    throw error;
-  }
 }
 
 /** The extension of the site's earlier entry that day if it is valid, otherwise `input`. */
@@ -55,7 +45,7 @@ async function preferExtension(edit: Edit, input: EntryInput): Promise<EntryInpu
     punchIds: [...earlier.punchIds, ...(input.punchIds ?? [])],
     entrySource: combineSources(earlier.entrySource, input.entrySource ?? 'manual'),
   };
-  return (await findViolation(edit, extension)) ? input : extension;
+  return (await previewEntry(edit, extension)).violation ? input : extension;
 }
 
 /** An open punch has an entry when another phone closed it and only the entry has arrived. */
@@ -74,7 +64,7 @@ async function closePunch(edit: Edit, punch: PunchRecord, at: Date): Promise<voi
 async function findCorrectionReason(edit: Edit, punch: PunchRecord, input: EntryInput, at: Date) {
   if (exceedsShiftLimit(punch, at)) return 'too_long';
   if (getMinutesBetween(new Date(punch.inAt), at) <= 0) return 'too_short';
-  const violation = await findViolation(edit, input);
+  const { violation } = await previewEntry(edit, input);
   if (!violation) return null;
   const { code } = violation;
   return code === 'overlap' || code === 'site_missing' ? code : 'too_long';
@@ -110,12 +100,11 @@ export async function punchOut(
   return { outcome: 'saved', entry: await writeEntry(edit, await preferExtension(edit, input)) };
 }
 
-/** The entry that correctPunch would save, for previews. */
-export async function getCorrectionEntryInput(
+function getCorrectionEntryInput(
   edit: Edit,
   punch: PunchRecord,
   correction: PunchCorrectionInput,
-): Promise<EntryInput> {
+): EntryInput {
   const outAt = punch.outAt ? new Date(punch.outAt) : edit.now;
   const isUnedited =
     !exceedsShiftLimit(punch, outAt) && hasSameTimes(correction, getPunchShift(punch, outAt));
@@ -139,7 +128,7 @@ export async function correctPunch(
   const punch = await findRecord(edit.db, 'punch', punchId);
   if (!punch) throw new Error(`punch ${punchId} does not exist`);
   if (await findPunchEntry(edit, punch)) throw new RuleViolation({ code: 'entry_changed' });
-  const input = await getCorrectionEntryInput(edit, punch, correction);
+  const input = getCorrectionEntryInput(edit, punch, correction);
   if (punch.status === 'open') await closePunch(edit, punch, edit.now);
   await deletePunchCorrections(edit.db, [punchId]);
   return writeEntry(edit, await preferExtension(edit, input));

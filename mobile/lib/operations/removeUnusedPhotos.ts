@@ -1,9 +1,9 @@
 import { deletePhoto, listUnusedPhotos } from '../db/unusedPhotoRepository';
-import { MILLISECONDS_PER_MINUTE } from '../domain/dates';
+import { HOUR_MS } from '../domain/dates';
 import type { Account } from '../session/account';
 
 // A photo that was just imported is not in the stored draft yet.
-const MINIMUM_AGE_MS = 24 * 60 * MILLISECONDS_PER_MINUTE;
+const MINIMUM_AGE_MS = 24 * HOUR_MS;
 
 /** Removes from this phone the photo files that nothing refers to. */
 export function removeUnusedPhotos({ database, services, userId }: Account): Promise<void> {

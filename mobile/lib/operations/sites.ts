@@ -48,11 +48,6 @@ export async function saveSite(
   });
 }
 
-export async function setSiteArchived(edit: Edit, siteId: string, archived: boolean) {
-  const site = await findRecord(edit.db, 'site', siteId);
-  if (site) await saveRecord(edit, 'site', { ...site, archived });
-}
-
 export async function moveSitePin(edit: Edit, siteId: string, { lat, lng }: Position) {
   const site = await findRecord(edit.db, 'site', siteId);
   if (site) await saveSite(edit, { ...site, lat, lng, positionPrecision: 'exact' });

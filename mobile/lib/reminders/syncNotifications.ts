@@ -1,5 +1,5 @@
 import { defineLocalValue } from '../db/localValueRepository';
-import { HOUR_MS } from '../domain/geofence/intervals';
+import { HOUR_MS } from '../domain/dates';
 import { isSameJson } from '../domain/isSameJson';
 import type { LocalNotification } from '../services/types';
 import type { AccountRefresh } from './watchAccount';

@@ -5,6 +5,7 @@ import {
   addEntry,
   addSite,
   changeEntry,
+  createSiteInput,
   listAllEntries,
   punchInAt,
   punchOutAt,
@@ -22,7 +23,7 @@ import { resolveConflict } from '../operations/conflicts';
 import { deleteEntry } from '../operations/entries';
 import { addDraftPhoto, loadPhotoUri } from '../operations/photos';
 import { updateProfile } from '../operations/profile';
-import { deleteSite, setSiteArchived } from '../operations/sites';
+import { deleteSite, saveSite } from '../operations/sites';
 
 const server = setUpDevServer();
 let phone;
@@ -48,7 +49,7 @@ async function syncAndRestore() {
 
 test('the phone uploads what the server lost, and only that', async () => {
   await punchShift(phone, await addSite(phone), '07:00', '15:00');
-  await phone.edit(setSiteArchived, siteId, true);
+  await phone.edit(saveSite, createSiteInput({ id: siteId, archived: true }));
   await phone.edit(updateProfile, { trade: 'carpenter' });
   await syncAndRestore();
   const records = await phone.read(readLocalRecords);
@@ -95,7 +96,7 @@ test('a site deleted after the backup stays deleted, whichever phone syncs first
 });
 
 test('a phone that was behind the backup takes its newer site', async () => {
-  await phone.edit(setSiteArchived, siteId, true);
+  await phone.edit(saveSite, createSiteInput({ id: siteId, archived: true }));
   await phone.sync();
   await server.restoreBackup(await server.createBackup());
 

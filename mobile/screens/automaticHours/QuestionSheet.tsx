@@ -9,7 +9,7 @@ import { useEntryPreview } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { capitalizeText } from '@/i18n/formatDates';
-import { getQuestionId, suggestShift } from '@/lib/domain/geofence/questions';
+import { getQuestionId, suggestAnswer } from '@/lib/domain/geofence/questions';
 import type { Question } from '@/lib/domain/geofence/state';
 import { getEntryHours } from '@/lib/domain/totals';
 import { ShiftFields } from '@/screens/punch/ShiftFields';
@@ -33,7 +33,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
   const { describeError } = useViolationMessage();
   const { answerQuestion } = useAutomaticHoursActions();
   const { shift, setShift, requestClose } = useShiftDraft(
-    question && { ...suggestShift(question), siteId: suggestSiteId(question) },
+    question && { ...suggestAnswer(question), siteId: suggestSiteId(question) },
     onClose,
   );
   const input = question && shift?.siteId ? { ...shift, id: getQuestionId(question) } : null;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { StatTile } from '@/components/Figure';
 import { TileRow } from '@/components/TileRow';
-import type { EntryPreview } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { getClockChangeMinutes } from '@/lib/domain/shift';
+import type { EntryPreview } from '@/lib/operations/buildEntry';
 
 /** The hours and km of an entry preview, or the rule that it breaks. */
 export function ShiftSummary({ preview }: { preview: EntryPreview | undefined }) {

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useDraftAutosave } from '@/hooks/useEntryDrafts';
 import { useDateRestriction, useStoredEntry } from '@/hooks/useEntryEditing';
-import { type EntryPreview, useEntryPreview } from '@/hooks/useEntryPreview';
+import { useEntryPreview } from '@/hooks/useEntryPreview';
 import {
   distanceSchema,
   type EntryDraft,
@@ -15,6 +15,7 @@ import {
 } from '@/lib/domain/entryForm';
 import { hasSameEnteredContent } from '@/lib/domain/entryMerge';
 import { isExpenseChanged } from '@/lib/domain/expenseForm';
+import type { EntryPreview } from '@/lib/operations/buildEntry';
 
 import { useExpenseEditor } from './useExpenseEditor';
 import { usePhotoAttachment } from './usePhotoAttachment';

@@ -1,16 +1,10 @@
 import fc from 'fast-check';
 
+import { HOUR_MS, MINUTE_MS } from '@/lib/domain/dates';
 import { GeofenceSimulator, parseWeekTime, REGIONS } from '@/test/GeofenceSimulator';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
-import {
-  getDurationMs,
-  HOUR_MS,
-  listEndedBreaks,
-  MAX_SHIFT_MS,
-  MINUTE_MS,
-  subtractIntervals,
-} from './intervals';
+import { getDurationMs, listEndedBreaks, MAX_SHIFT_MS, subtractIntervals } from './intervals';
 
 const WEEK_START_MS = parseWeekTime('Mon 00:00');
 const DAY_MS = 24 * HOUR_MS;

@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@/lib/domain/dates';
 import { isOnBreak } from '@/lib/domain/punch';
 import type { PunchRecord } from '@/lib/domain/records';
 
-import { getPunchInterval, HOUR_MS, type Interval } from './intervals';
+import { getPunchInterval, type Interval } from './intervals';
 import {
   isOngoing,
   JITTER_MS,

@@ -1,13 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Punch } from '@/lib/api/generated';
-import { MILLISECONDS_PER_MINUTE } from '@/lib/domain/dates';
+import { MINUTE_MS } from '@/lib/domain/dates';
 import { LIMITS } from '@/lib/domain/limits';
 import { getElapsedMinutes, type ShiftTimes } from '@/lib/domain/shift';
 import { sumBy } from '@/lib/domain/totals';
 
-export const MINUTE_MS = MILLISECONDS_PER_MINUTE;
-export const HOUR_MS = 60 * MINUTE_MS;
 export const MAX_SHIFT_MS = LIMITS.shiftMinutes * MINUTE_MS;
 
 /** Half-open, in milliseconds since the epoch. */
@@ -25,7 +23,7 @@ export function getDurationMs({ startMs, endMs }: Interval): number {
   return endMs - startMs;
 }
 
-export function getOverlapMs(first: Interval, second: Interval): number {
+function getOverlapMs(first: Interval, second: Interval): number {
   return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
 }
 

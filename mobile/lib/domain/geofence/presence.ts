@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@/lib/domain/dates';
 import { getStraightLineKm } from '@/lib/domain/distance';
 
-import { type Interval, MAX_SHIFT_MS, MINUTE_MS } from './intervals';
+import { type Interval, MAX_SHIFT_MS } from './intervals';
 import type { SiteRegion } from './regions';
 
 /** A shorter absence is attributed to position error at the edge of the region. */

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@/lib/domain/dates';
 import type { PunchRecord } from '@/lib/domain/records';
 
-import { getPunchInterval, MINUTE_MS } from './intervals';
+import { getPunchInterval } from './intervals';
 import { getStayInterval, isOngoing, isPossibleWork, JITTER_MS, MIN_STAY_MS } from './presence';
 import { createQuestion, findQuestionReason, getQuestionId } from './questions';
 import {

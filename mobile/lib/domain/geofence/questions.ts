@@ -1,16 +1,14 @@
 import { isWeekend } from 'date-fns/isWeekend';
 
-import { shiftDate, toLocalDate } from '@/lib/domain/dates';
+import { HOUR_MS, MINUTE_MS, shiftDate, toLocalDate } from '@/lib/domain/dates';
 import { isOnBreak } from '@/lib/domain/punch';
 import type { PunchRecord } from '@/lib/domain/records';
 import { type Shift, toShiftTimes } from '@/lib/domain/shift';
 
 import {
   getDurationMs,
-  HOUR_MS,
   type Interval,
   listEndedBreaks,
-  MINUTE_MS,
   sumOverlapMs,
   toLocalTimeMs,
 } from './intervals';
@@ -119,7 +117,7 @@ export function isUnanswered(question: Question, context: GeofenceContext): bool
 }
 
 /** The times to start the user's answer from. They are a guess wherever a time is unknown. */
-export function suggestShift(question: Question): Shift {
+export function suggestAnswer(question: Question): Shift {
   const breakMin = Math.round(sumOverlapMs(question, question.breaks) / MINUTE_MS);
   return { ...toShiftTimes(new Date(question.startMs), new Date(question.endMs)), breakMin };
 }

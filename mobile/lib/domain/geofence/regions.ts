@@ -1,5 +1,5 @@
 import type { Position, Profile } from '@/lib/api/generated';
-import { getHomePosition, getSitePosition, getStraightLineKm } from '@/lib/domain/distance';
+import { getExactSitePosition, getHomePosition, getStraightLineKm } from '@/lib/domain/distance';
 import type { SiteRecord } from '@/lib/domain/records';
 
 /** iOS monitors at most 20 regions for an app. */
@@ -23,10 +23,6 @@ export function getExactHomePosition(profile: Profile | null): Position | null {
   return profile?.homePrecision === 'exact' ? getHomePosition(profile) : null;
 }
 
-function getExactPosition(site: SiteRecord): Position | null {
-  return site.positionPrecision === 'exact' ? getSitePosition(site) : null;
-}
-
 /** A site with no entry counts from its last edit, so that a new site is monitored at once. */
 function getLastUseDate(site: UsedSite): string {
   return site.lastEntryDate ?? site.updatedAt.slice(0, 10);
@@ -38,7 +34,7 @@ export function selectRegions(sites: UsedSite[], home: Position | null): SiteReg
     .filter((site) => !site.archived)
     .sort((a, b) => Date.parse(getLastUseDate(b)) - Date.parse(getLastUseDate(a)))
     .flatMap((site) => {
-      const position = getExactPosition(site);
+      const position = getExactSitePosition(site);
       if (!position) return [];
       const isNearHome = home !== null && getStraightLineKm(home, position) <= NEAR_HOME_KM;
       return { siteId: site.id, ...position, isNearHome };
@@ -50,5 +46,5 @@ export function selectRegions(sites: UsedSite[], home: Position | null): SiteReg
 export function getMonitoringStatus(site: SiteRecord, regions: SiteRegion[]): MonitoringStatus {
   const region = regions.find(({ siteId }) => siteId === site.id);
   if (region) return region.isNearHome ? 'nearHome' : 'monitored';
-  return getExactPosition(site) ? 'overLimit' : 'noPosition';
+  return getExactSitePosition(site) ? 'overLimit' : 'noPosition';
 }

@@ -1,13 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '@/lib/domain/dates';
 import { sumBy } from '@/lib/domain/totals';
 
-import {
-  getDurationMs,
-  HOUR_MS,
-  type Interval,
-  MINUTE_MS,
-  subtractIntervals,
-  sumOverlapMs,
-} from './intervals';
+import { getDurationMs, type Interval, subtractIntervals, sumOverlapMs } from './intervals';
 import { getStayInterval, isOngoing, isPossibleWork, MIN_STAY_MS, type Stay } from './presence';
 
 /** An absence up to this long is a break within one visit, and a longer one ends the visit. */
