@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type GeocodeResult, PositionPrecision } from '@/lib/api/generated';
+import type { GeocodeResult, PositionPrecision } from '@/lib/api/generated';
 
 import { createTextSchema } from './fieldSchemas';
 import { LIMITS } from './limits';
@@ -8,7 +8,7 @@ import { LIMITS } from './limits';
 export const locationSchema = z.object({
   address: createTextSchema(LIMITS.addressLength),
   pin: z
-    .object({ lat: z.number(), lng: z.number(), precision: z.enum(PositionPrecision) })
+    .object({ lat: z.number(), lng: z.number(), precision: z.enum(['exact', 'town']) })
     .nullable(),
 });
 

@@ -1,18 +1,24 @@
 import { z } from 'zod';
 
-import { Sector } from '@/lib/api/generated';
+import type { Sector } from '@/lib/api/generated';
 
 import { createOptionalDecimalSchema, nameSchema, notesSchema } from './fieldSchemas';
 import { locationSchema } from './location';
 
 const MAXIMUM_ONE_WAY_DISTANCE = 5000;
 
-export const SECTORS = Object.values(Sector);
+export const SECTORS = [
+  'residential',
+  'commercial',
+  'institutional',
+  'industrial',
+  'civil',
+] satisfies Sector[];
 
 export const siteFormSchema = z.object({
   name: nameSchema,
   employer: nameSchema,
-  sector: z.enum(Sector).nullable().pipe(z.enum(Sector, 'sites.sectorRequired')),
+  sector: z.enum(SECTORS).nullable().pipe(z.enum(SECTORS, 'sites.sectorRequired')),
   location: locationSchema,
   isDriven: z.boolean(),
   /** In the user's unit. Empty selects the estimate. */
