@@ -8,6 +8,7 @@ import { assertReply } from '../api/assertReply';
 import * as api from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
 import type { Services } from '../services/types';
+import { createTaskQueue } from '../taskQueue';
 import { type Account, openAccount } from './account';
 import { createCredentialStorage, type Credentials } from './credentials';
 
@@ -20,7 +21,7 @@ export class SessionManager {
   private readonly resumeListeners = new Set<() => void>();
   private credentials: Credentials | null = null;
   /** Sign-in, sign-out and erasure run one at a time. */
-  private lastTransition: Promise<unknown> = Promise.resolve();
+  private readonly runTransition = createTaskQueue();
 
   constructor(
     private readonly services: Services,
@@ -48,10 +49,9 @@ export class SessionManager {
   }
 
   /** The signed-in account once the stored session is open. For background tasks. */
-  async getAccount(): Promise<Account | null> {
+  getAccount(): Promise<Account | null> {
     this.retryLoad();
-    await this.lastTransition;
-    return this.store.getState().account;
+    return this.runTransition(async () => this.store.getState().account);
   }
 
   /** Called at launch and on each return to the foreground. */
@@ -112,12 +112,6 @@ export class SessionManager {
     });
     assertReply(account.api, z.undefined(), reply);
     await this.eraseAccount(account.userId);
-  }
-
-  private runTransition(transition: () => Promise<void>): Promise<void> {
-    const result = this.lastTransition.then(transition);
-    this.lastTransition = result.catch(() => undefined);
-    return result;
   }
 
   private createConnection(getToken: () => string | null): ApiConnection {
