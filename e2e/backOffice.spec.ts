@@ -6,24 +6,14 @@ import type { JobOfferList, SupportTicketList } from '@/lib/api/generated';
 
 import { listAxeViolations } from './support/accessibility';
 import type { Account } from './support/Account';
+import { openBackOffice, submitAdminToken } from './support/backOffice';
 import { test as phoneTest } from './support/fixtures';
-import type { TestServer } from './support/TestServer';
+import { confirmAvailability, subscribe } from './support/offers';
 
 // The back office is a plain browser page, with no phone.
 const test = phoneTest.extend({
   page: async ({ context }, provide) => provide(await context.newPage()),
 });
-
-async function submitToken(page: Page, token: string) {
-  await page.getByLabel('Admin token').fill(token);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
-
-async function openBackOffice(page: Page, server: TestServer, path = '/admin') {
-  await page.goto(server.url + path);
-  await submitToken(page, await server.getAdminToken());
-  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
-}
 
 async function createTicket(account: Account) {
   const id = randomUUID();
@@ -38,8 +28,8 @@ async function getLatestTicket(account: Account) {
 }
 
 async function enableEmailAlerts(account: Account) {
-  await account.request('PUT', '/subscription', { subscribed: true, channels: ['email'] });
-  await account.request('PUT', '/availability', { available: true, timeZone: 'America/Toronto' });
+  await subscribe(account, ['email']);
+  await confirmAvailability(account);
 }
 
 async function fillOfferForm(page: Page, trade: string) {
@@ -52,7 +42,7 @@ async function fillOfferForm(page: Page, trade: string) {
 
 test('a wrong token is refused', async ({ page, server }) => {
   await page.goto(`${server.url}/admin`);
-  await submitToken(page, 'wrong');
+  await submitAdminToken(page, 'wrong');
   await expect(page.getByRole('alert')).toHaveText('That token is not correct.');
 });
 

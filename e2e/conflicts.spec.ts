@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 
 import {
   changeRemoteEntry,
-  getButton,
   getEntryRow,
   openWeek,
   refuseRequests,
@@ -10,6 +9,7 @@ import {
   setEntryTime,
 } from './support/entries';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const ENTRY_ID = '3f0c1a52-6d1e-4c57-9b0a-2a7e5d8c4f10';
 const DATE = 'Tuesday, June 9';

@@ -6,13 +6,8 @@ import { LIMITS } from '@/lib/domain/limits';
 
 import type { Account } from './support/Account';
 import { test } from './support/fixtures';
-import {
-  chooseImportFile,
-  getButton,
-  listDeclaredHours,
-  openCheck,
-  seedWorkdays,
-} from './support/hoursCheck';
+import { chooseImportFile, listDeclaredHours, openCheck, seedWorkdays } from './support/hoursCheck';
+import { getButton, getButtonContaining } from './support/locators';
 import type { Phone } from './support/Phone';
 
 const EMPLOYER = 'Construction Boréal';
@@ -55,7 +50,7 @@ test('files as people save them give the same declarations', async ({ account, p
     `${HEADER}2026-03,${EMPLOYER},150.5\n2026-04,${EMPLOYER},80\n2026-04,Pavage Été,12.75`,
   );
   await getButton(page, 'Import 3 figures').click();
-  await expect(getButton(page, 'April 2026')).toBeVisible();
+  await expect(getButtonContaining(page, 'April 2026')).toBeVisible();
   await expect
     .poll(() => listDeclaredHours(account))
     .toEqual([`2026-03 ${EMPLOYER} 150.5`, `2026-04 ${EMPLOYER} 80`, '2026-04 Pavage Été 12.75']);
@@ -99,7 +94,7 @@ test('an alias is remembered by a later import', async ({ account, phone, page }
   await seedWorkdays(account, await account.seedSite(), '2026-05-04', 5);
   await openImport(phone, account);
   await chooseImportFile(phone, `${HEADER}2026-03,9123-4567 Québec inc.,0`);
-  await getButton(page, 'Same employer as…').click();
+  await getButtonContaining(page, 'Same employer as…').click();
   await page.getByRole('radio', { name: EMPLOYER }).click();
   await expect(page.getByText('On the statement: 9123-4567 Québec inc.')).toBeVisible();
   await getButton(page, 'Import 1 figure').click();
@@ -108,7 +103,7 @@ test('an alias is remembered by a later import', async ({ account, phone, page }
   await chooseImportFile(phone, `${HEADER}2026-05,9123 4567 QUEBEC,32`);
   await getButton(page, 'Import 1 figure').click();
 
-  await expect(getButton(page, EMPLOYER)).toContainText('Logged 40 h · Declared 32 h');
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText('Logged 40 h · Declared 32 h');
 });
 
 test('an import asks which dates its figures cover', async ({ account, phone, page }) => {

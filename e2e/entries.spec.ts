@@ -1,14 +1,8 @@
 import { expect } from '@playwright/test';
 
-import {
-  addPhotos,
-  getButton,
-  getEntryRow,
-  openWeek,
-  saveEntry,
-  setEntryTime,
-} from './support/entries';
+import { addPhotos, getEntryRow, openWeek, saveEntry, setEntryTime } from './support/entries';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const NOW = '2026-06-10T18:00';
 

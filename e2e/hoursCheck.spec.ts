@@ -1,14 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import {
-  getButton,
-  getVisibleText,
-  listDeclaredHours,
-  openCheck,
-  saveFigure,
-  seedWorkdays,
-} from './support/hoursCheck';
+import { listDeclaredHours, openCheck, saveFigure, seedWorkdays } from './support/hoursCheck';
+import { getButton, getButtonContaining, getVisibleText } from './support/locators';
 
 const EMPLOYER = 'Construction Boréal';
 const MISSING_EIGHT_HOURS = '−8 h, missing from the employer’s report';
@@ -59,7 +53,7 @@ for (const { basis, startDate, option, otherOption, otherResult } of [
       .poll(() => account.request('GET', '/hours-check?period=2026-04'))
       .toMatchObject({ employers: [{ loggedHours: 160, differenceHours: 8 }] });
 
-    await getButton(page, 'change dates').click();
+    await getButtonContaining(page, 'change dates').click();
     await page.getByRole('radio', { name: otherOption }).click();
     await expect(getVisibleText(page, otherResult)).toBeVisible();
   });
@@ -73,14 +67,14 @@ test('offline, a figure is entered, changed and removed, and syncs later', async
   await seedWorkdays(account, await account.seedSite(), '2026-05-04', 5);
   await openCheck(phone, account, '2026-06-10T18:00');
   await phone.setOffline(true);
-  await expect(getButton(page, EMPLOYER)).toContainText('Their report is due by June 15');
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText('Their report is due by June 15');
   await expect(page.getByText('Employers have until June 15')).toBeVisible();
 
   await enterFigure(page, EMPLOYER, '0');
   await expect(getVisibleText(page, 'Not declared')).toHaveCSS('color', DANGER_COLOR);
 
   await getButton(page, 'Enter declared hours').click();
-  await getButton(page, 'Remove the figure').click();
+  await getButtonContaining(page, 'Remove the figure').click();
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'No figure')).toBeVisible();
 
@@ -108,9 +102,9 @@ test('differences do not cancel out, and missing hours are valued at the hourly 
   await page.getByRole('textbox', { name: 'Toitures' }).fill('16');
   await saveFigure(page, EMPLOYER, '8');
 
-  await expect(getButton(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
-  await expect(getButton(page, 'Toitures')).toContainText('+8 h, more than you logged');
-  await expect(getButton(page, 'Pavage')).toContainText('No figure');
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
+  await expect(getButtonContaining(page, 'Toitures')).toContainText('+8 h, more than you logged');
+  await expect(getButtonContaining(page, 'Pavage')).toContainText('No figure');
   await expect(getVisibleText(page, '−8 h')).toHaveCount(2);
   await expect(page.getByText('Estimate: about $376 at your hourly rate')).toBeVisible();
   await expect(page.getByText('Confirm your deadline with the CCQ')).toBeVisible();
@@ -127,10 +121,10 @@ test('Home shows a difference until it is settled, and again when that is undone
   await account.seedDeclaredHours({ period: '2026-03', employer: EMPLOYER, hours: 32 });
   await phone.setClock('2026-06-20T18:00');
   await phone.signIn(account);
-  const homeAlert = getButton(page, '8 h missing in March');
+  const homeAlert = getButtonContaining(page, '8 h missing in March');
 
   async function toggleSettled(label: string) {
-    await getButton(page, EMPLOYER).click();
+    await getButtonContaining(page, EMPLOYER).click();
     await getButton(page, label).click();
     await expect(getButton(page, label)).toBeHidden();
     await getButton(page, 'Back').click();
@@ -139,12 +133,12 @@ test('Home shows a difference until it is settled, and again when that is undone
   }
 
   await homeAlert.click();
-  await expect(getButton(page, 'March 2026')).toBeVisible();
+  await expect(getButtonContaining(page, 'March 2026')).toBeVisible();
   await toggleSettled('Mark as settled');
   await expect(homeAlert).toBeHidden();
 
   await page.getByRole('tab', { name: 'Check' }).click();
-  await expect(getButton(page, EMPLOYER)).toContainText('Settled');
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText('Settled');
   await toggleSettled('Mark as not settled');
   await expect(homeAlert).toBeVisible();
 });
@@ -164,16 +158,18 @@ test('an employer shows its days, sectors and running difference', async ({
   await account.seedDeclaredHours({ period: '2026-05', employer: EMPLOYER, hours: 48 });
   await openCheck(phone, account, '2026-06-20T18:00');
 
-  await getButton(page, EMPLOYER).click();
+  await getButtonContaining(page, EMPLOYER).click();
   await getButton(page, 'Show all 6 entries').click();
 
-  await expect(getButton(page, 'Mon May 11')).toContainText('07:00 – 13:00 · Maison du Lac');
+  await expect(getButtonContaining(page, 'Mon May 11')).toContainText(
+    '07:00 – 13:00 · Maison du Lac',
+  );
   await expect(getVisibleText(page, 'Residential').locator('..')).toContainText('6 h');
   await expect(getVisibleText(page, 'Running difference').locator('..')).toContainText(
     MISSING_EIGHT_HOURS,
   );
-  await getButton(page, 'April 2026').click();
-  await expect(getButton(page, 'Mon Apr 13')).toBeVisible();
+  await getButtonContaining(page, 'April 2026').click();
+  await expect(getButtonContaining(page, 'Mon Apr 13')).toBeVisible();
 });
 
 test('a figure for an employer with no logged hours is joined to the log, then separated', async ({
@@ -189,14 +185,18 @@ test('a figure for an employer with no logged hours is joined to the log, then s
   await getButton(page, 'Add another employer').click();
   await page.getByRole('textbox', { name: 'Employer on the statement' }).fill(numberedCompany);
   await saveFigure(page, 'Declared hours', '32');
-  await expect(getButton(page, numberedCompany)).toContainText('Logged 0 h · Declared 32 h');
+  await expect(getButtonContaining(page, numberedCompany)).toContainText(
+    'Logged 0 h · Declared 32 h',
+  );
 
-  await getButton(page, numberedCompany).click();
+  await getButtonContaining(page, numberedCompany).click();
   await expect(page.getByRole('heading', { name: numberedCompany })).toBeVisible();
   await getButton(page, 'Same employer as…').click();
   await page.getByRole('radio', { name: EMPLOYER }).click();
   await expect(page.getByRole('heading', { name: EMPLOYER })).toBeVisible();
-  await expect(getButton(page, 'Logged 40 h · Declared 32 h')).toContainText(MISSING_EIGHT_HOURS);
+  await expect(getButtonContaining(page, 'Logged 40 h · Declared 32 h')).toContainText(
+    MISSING_EIGHT_HOURS,
+  );
   await expect.poll(() => listDeclaredHours(account)).toEqual([`2026-05 ${EMPLOYER} 32`]);
 
   await getButton(page, `Separate ${numberedCompany}`).click();
@@ -217,7 +217,7 @@ test('overlapping entries and a running period are called out', async ({
   await expect(page.getByText('This period runs until June 27')).toBeVisible();
   await expect(getButton(page, 'Next period')).toBeDisabled();
   await expect(page.getByText('2 entries overlap or have two versions')).toBeVisible();
-  await getButton(page, 'Fix June 9').click();
+  await getButtonContaining(page, 'Fix June 9').click();
   await expect(page.getByRole('tab', { name: 'Week', selected: true })).toBeVisible();
 });
 
@@ -230,15 +230,15 @@ test('a past year is reached from the month grid, and a typed figure is not lost
   await openCheck(phone, account, '2026-06-20T18:00');
   await expect(page.getByText('No hours in this period')).toBeVisible();
 
-  await getButton(page, 'change dates').click();
+  await getButtonContaining(page, 'change dates').click();
   await getButton(page, 'Previous year').click();
   await page.getByRole('radio', { name: 'March 2025' }).click();
-  await expect(getButton(page, EMPLOYER)).toContainText('Logged 16 h');
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText('Logged 16 h');
   await getButton(page, 'Enter declared hours').click();
   await page.getByRole('textbox', { name: EMPLOYER }).fill('8');
   await getButton(page.getByRole('dialog', { name: 'Declared hours' }), 'Close').click();
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
 });

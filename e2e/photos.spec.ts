@@ -7,13 +7,13 @@ import {
   addExpense,
   addPhotos,
   createPhoto,
-  getButton,
   getEntryRow,
   openWeek,
   refuseRequests,
   saveEntry,
 } from './support/entries';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 declare const aplombDev: DevControls;
 

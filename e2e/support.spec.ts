@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { openDrawerScreen } from './support/drawer';
 import { test } from './support/fixtures';
-import { answerTicket, fillTicket, openBackOfficeTicket, openSupport } from './support/tickets';
+import { answerTicket, fillTicket, openBackOfficeTicket } from './support/tickets';
 
 test.beforeEach(async ({ account, page, phone }) => {
   await phone.signIn(account);
-  await openSupport(page);
+  await openDrawerScreen(page, 'Support');
   await page.getByRole('heading', { name: 'How can we help?' }).waitFor();
   await page.getByRole('button', { name: 'Write to support' }).click();
 });
@@ -37,7 +38,7 @@ test('a ticket reaches the back office and its answer comes back', async ({
 
   await phone.setOffline(true);
   await phone.launch();
-  await openSupport(page);
+  await openDrawerScreen(page, 'Support');
   await expect(page.getByRole('button', { name: subject })).toContainText('Answered');
   await page.getByRole('button', { name: subject }).click();
   await expect(page.getByText('It uploads when the phone is online.')).toBeVisible();
@@ -51,7 +52,7 @@ test('a draft survives a failed send and a relaunch', async ({ page, phone }) =>
 
   await phone.setOffline(false);
   await phone.launch();
-  await openSupport(page);
+  await openDrawerScreen(page, 'Support');
   await page.getByRole('button', { name: 'Wrong total' }).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(
     'March shows 8 h too few.',

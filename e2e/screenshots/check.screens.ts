@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { getButton, openCheck, saveFigure, seedWorkdays } from '../support/hoursCheck';
+import { openCheck, saveFigure, seedWorkdays } from '../support/hoursCheck';
+import { getButton, getButtonContaining } from '../support/locators';
 
 const EMPLOYER = 'Coffrages Boréal';
 
@@ -21,7 +22,7 @@ test('hours check with a difference', async ({ phone, page, server }) => {
   await account.seedDeclaredHours({ period: '2026-05', employer: EMPLOYER, hours: 152 });
   await account.seedDeclaredHours({ period: '2026-05', employer: roof.employer, hours: 16 });
   await openCheck(phone, account, '2026-06-20T18:00');
-  await getButton(page, EMPLOYER).waitFor();
+  await getButtonContaining(page, EMPLOYER).waitFor();
   await captureScreen(phone, 'check/difference', { variants: true });
 
   await getButton(page, 'Enter declared hours').click();
@@ -29,12 +30,12 @@ test('hours check with a difference', async ({ phone, page, server }) => {
   await captureScreen(phone, 'check/form', { variants: true });
   await getButton(page, 'Close').click();
 
-  await getButton(page, 'change dates').click();
+  await getButtonContaining(page, 'change dates').click();
   await page.getByRole('radio', { name: 'Calendar month' }).waitFor();
   await captureScreen(phone, 'check/periods', { variants: true });
   await getButton(page, 'Close').click();
 
-  await getButton(page, EMPLOYER).click();
+  await getButtonContaining(page, EMPLOYER).click();
   await page.getByText('Running difference', { exact: true }).waitFor();
   await captureScreen(phone, 'check/employer', { variants: true, height: 2100 });
   await getButton(page, 'Mark as settled').click();
@@ -51,7 +52,7 @@ test('hours check before a figure, and its questions', async ({ account, phone, 
   await seedWorkdays(account, site, '2026-03-30', 10);
   await phone.synchronize();
   await getButton(page, 'Previous period').click();
-  await getButton(page, EMPLOYER).waitFor();
+  await getButtonContaining(page, EMPLOYER).waitFor();
   await captureScreen(phone, 'check/no-figure', { variants: true });
 
   await getButton(page, 'Enter declared hours').click();
@@ -82,7 +83,7 @@ test('hours check with every notice', async ({ account, phone, page }) => {
   await getButton(page, 'Enter declared hours').click();
   await captureScreen(phone, 'check/form-long-name');
   await getButton(page, 'Close').click();
-  await getButton(page, 'Construction Boréal').click();
+  await getButtonContaining(page, 'Construction Boréal').click();
   await page.getByText('Other names on statements').waitFor();
   await captureScreen(phone, 'check/employer-alias', { height: 1800 });
 });

@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { chooseImportFile, getButton, openCheck } from '../support/hoursCheck';
+import { chooseImportFile, openCheck } from '../support/hoursCheck';
+import { getButton } from '../support/locators';
 
 const VALID_LINES = [
   'Period,Employer,Hours',

@@ -5,7 +5,6 @@ import {
   addExpense,
   addPhotos,
   changeRemoteEntry,
-  getButton,
   getEntryRow,
   openWeek,
   refuseRequests,
@@ -13,6 +12,7 @@ import {
   setEntryTime,
 } from '../support/entries';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { punchIn, punchOut } from '../support/punch';
 
 const NOW = '2026-06-11T18:00';

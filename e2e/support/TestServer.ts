@@ -2,25 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { DEMO_EMAIL, DevServerClient } from '@/dev/devServerClient';
+import { type Attachment, DEMO_EMAIL, DevServerClient, type Email } from '@/dev/devServerClient';
 import type { ProfileFields } from '@/lib/api/generated';
 
 import { Account } from './Account';
-
-interface Attachment {
-  fileName: string;
-  contentType: string;
-  url: string;
-}
-
-interface Email {
-  id: string;
-  subject: string;
-  text: string;
-  headers: Record<string, string>;
-  receivedAt: string;
-  attachments: Attachment[];
-}
 
 interface SmsMessage {
   to: string;
@@ -58,11 +43,6 @@ export class TestServer extends DevServerClient {
 
   getDemoAccount(): Promise<Account> {
     return this.signIn(DEMO_EMAIL);
-  }
-
-  /** Newest first. */
-  listEmails(to: string): Promise<Email[]> {
-    return this.request('GET', `/dev/inbox.json?to=${encodeURIComponent(to)}`);
   }
 
   /** Waits for an email to `to` that satisfies `isExpected`, and returns the newest one. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openDrawerScreen } from './drawer';
+import { openDrawerScreen, selectDrawerItem } from './drawer';
 import type { Phone } from './Phone';
 
 /** The default seeded site's position, and one kilometres from it and from the default home. */
@@ -14,8 +14,7 @@ export async function openSetting(page: Page, name: 'Automatic hours' | 'Reminde
 
 async function returnHome(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('button', { name: 'Home', exact: true }).click();
+  await selectDrawerItem(page, 'Home');
 }
 
 /** Starts and ends on Home, away from every site. */

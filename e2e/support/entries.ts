@@ -5,11 +5,8 @@ import type { Page } from '@playwright/test';
 import type { Entry } from '@/lib/api/generated';
 
 import type { Account } from './Account';
+import { getButton } from './locators';
 import type { Phone } from './Phone';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** A row of the Week screen. `date` is as shown, such as "Tuesday, June 9". */
 export function getEntryRow(page: Page, date: string) {

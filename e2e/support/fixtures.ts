@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 
+import { type DevServerProcess, spawnDevServer } from '@/test/devServerProcess';
+
 import type { Account } from './Account';
 import { Phone } from './Phone';
-import { startDevServer, type DevServerProcess } from './startDevServer';
 import { TestServer } from './TestServer';
 
 interface TestFixtures {
@@ -27,7 +28,7 @@ export const test = base.extend<TestFixtures, { serverProcess: DevServerProcess 
     async ({}, provide) => {
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'aplomb-e2e-'));
       const flags = ['-address', '127.0.0.1:0', '-data-directory', dataDirectory];
-      const serverProcess = await startDevServer(flags);
+      const serverProcess = await spawnDevServer(flags);
       await provide(serverProcess);
       await serverProcess.stop();
       await rm(dataDirectory, { recursive: true });

@@ -1,8 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { shiftDate } from '@/lib/domain/dates';
 
 import type { Account } from './Account';
+import { getButton } from './locators';
 import type { Phone } from './Phone';
 
 type SeededSite = Awaited<ReturnType<Account['seedSite']>>;
@@ -20,14 +21,6 @@ export async function seedWorkdays(
     const weekendDayCount = 2 * Math.floor(index / WORKDAYS_PER_WEEK);
     await account.seedEntry(site, { date: shiftDate(startDate, index + weekendDayCount) });
   }
-}
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name });
-}
-
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export async function openCheck(phone: Phone, account: Account, time: string) {

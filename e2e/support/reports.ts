@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { ExpenseCategory } from '@/lib/api/generated';
-import { shiftDate } from '@/lib/domain/dates';
 
 import type { Account } from './Account';
+import { seedWorkdays } from './hoursCheck';
 
 /** May 2026, the latest period whose report is due, runs from April 26 to May 30. */
 export const REPORT_TEST_TIME = '2026-06-17T18:00';
@@ -17,10 +17,7 @@ export function createExpense(category: ExpenseCategory, amountCents: number) {
 /** 160 h logged on the weekdays from May 4 to 29, and 152 h declared. */
 export async function seedMissingHours(account: Account) {
   const site = await account.seedSite({ name: 'Tour Horizon', employer: 'Construction Boréal' });
-  const dayIndexes = Array.from({ length: 26 }, (_, index) => index);
-  for (const dayIndex of dayIndexes.filter((index) => index % 7 < 5)) {
-    await account.seedEntry(site, { date: shiftDate('2026-05-04', dayIndex) });
-  }
+  await seedWorkdays(account, site, '2026-05-04', 20);
   await account.seedDeclaredHours({ period: '2026-05', employer: site.employer, hours: 152 });
   return site;
 }

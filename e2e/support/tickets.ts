@@ -1,11 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openBackOffice } from './backOffice';
 import type { TestServer } from './TestServer';
-
-export async function openSupport(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('button', { name: 'Support', exact: true }).click();
-}
 
 export async function fillTicket(page: Page, subject: string, body: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Subject' }).fill(subject);
@@ -14,9 +10,7 @@ export async function fillTicket(page: Page, subject: string, body: string): Pro
 
 /** Signs `page` in to the back office and opens the ticket. */
 export async function openBackOfficeTicket(page: Page, server: TestServer, subject: string) {
-  await page.goto(`${server.url}/admin`);
-  await page.getByLabel('Admin token').fill(await server.getAdminToken());
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await openBackOffice(page, server);
   await page.getByRole('link', { name: subject }).click();
 }
 

@@ -2,6 +2,21 @@ import type { OfferIntake, PublishedOffer, Session } from '../lib/api/generated'
 
 export const DEMO_EMAIL = 'demo@example.com';
 
+export interface Attachment {
+  fileName: string;
+  contentType: string;
+  url: string;
+}
+
+export interface Email {
+  id: string;
+  subject: string;
+  text: string;
+  headers: Record<string, string>;
+  receivedAt: string;
+  attachments: Attachment[];
+}
+
 interface RequestOptions {
   token?: string;
   body?: unknown;
@@ -28,6 +43,11 @@ export class DevServerClient {
   /** Creates the account if `email` has none. */
   createSession(email: string): Promise<Session> {
     return this.request('POST', '/dev/sign-in', { body: { email } });
+  }
+
+  /** Newest first. */
+  listEmails(to: string): Promise<Email[]> {
+    return this.request('GET', `/dev/inbox.json?to=${encodeURIComponent(to)}`);
   }
 
   setClockOffset(offsetMs: number): Promise<void> {

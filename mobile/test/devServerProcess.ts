@@ -12,14 +12,16 @@ export interface DevServerProcess {
 }
 
 /** Starts the binary at APLOMB_DEV_SERVER_BINARY with `flags`, and waits until it listens. */
-export async function startDevServer(flags: string[]): Promise<DevServerProcess> {
-  const child = spawn(process.env.APLOMB_DEV_SERVER_BINARY ?? '', flags);
+export async function spawnDevServer(flags: string[]): Promise<DevServerProcess> {
+  const binaryPath = process.env.APLOMB_DEV_SERVER_BINARY;
+  if (!binaryPath) throw new Error('APLOMB_DEV_SERVER_BINARY is not set');
+  const child = spawn(binaryPath, flags);
   const closed = once(child, 'close');
   let log = '';
   child.stderr.on('data', (chunk) => (log = (log + chunk).slice(-MAX_LOG_LENGTH)));
 
   async function stop() {
-    child.kill();
+    child.kill('SIGKILL');
     await closed;
   }
 
