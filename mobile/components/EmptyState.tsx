@@ -26,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <Column
-      flexGrow={1}
+      flexGrow={isCompact ? 0 : 1}
       justifyContent="center"
       gap="md"
       paddingHorizontal={isCompact ? 0 : 'lg'}
