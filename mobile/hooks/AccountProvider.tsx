@@ -2,11 +2,10 @@ import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { Database } from '@/lib/db/database';
 import type { Account } from '@/lib/session/account';
 
+import { refreshOnChange } from './localQueryCache';
 import { AccountContext } from './useAccount';
-import { LOCAL_QUERY_KEY } from './useLocalQuery';
 import { useRuntime } from './useRuntime';
 import { useSession } from './useSession';
 
@@ -18,28 +17,6 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-}
-
-/** Reads local queries again after changes. Changes during a refresh cause one more refresh. */
-function refreshOnChange(database: Database, queryClient: QueryClient) {
-  const filters = { queryKey: [LOCAL_QUERY_KEY] };
-  let isRefreshing = false;
-  let isOutdated = false;
-
-  async function refresh(): Promise<void> {
-    isOutdated = true;
-    if (isRefreshing) return;
-    isRefreshing = true;
-    while (isOutdated) {
-      isOutdated = false;
-      // A query's first read is not restarted by an invalidation, and may predate the change.
-      if (queryClient.isFetching(filters) > 0) await queryClient.cancelQueries(filters);
-      await queryClient.invalidateQueries(filters);
-    }
-    isRefreshing = false;
-  }
-
-  return database.onChange(() => void refresh());
 }
 
 function AccountScope({ account, children }: { account: Account | null; children: ReactNode }) {

@@ -4,7 +4,7 @@ import type { Db } from '@/lib/db/database';
 import { findProfile } from '@/lib/db/profileRepository';
 import { hasCompletedFirstPull } from '@/lib/sync/syncState';
 
-import { LOCAL_QUERY_KEY } from './useLocalQuery';
+import { LOCAL_QUERY_KEY, readLocalResult } from './localQueryCache';
 import { useSession } from './useSession';
 
 export type AppStage = 'loading' | 'signedOut' | 'firstSync' | 'profileSetup' | 'ready';
@@ -19,11 +19,11 @@ export function useAppStage(): AppStage {
   const { isLoaded, loadError, account } = useSession();
   const { data: accountStage } = useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'stage'],
-    queryFn: () => account?.database.read(readAccountStage) ?? 'signedOut',
+    queryFn: () => account && readLocalResult(account.database, readAccountStage),
     staleTime: Infinity,
     throwOnError: true,
   });
   if (loadError) throw loadError;
   if (!isLoaded) return 'loading';
-  return account ? (accountStage ?? 'loading') : 'signedOut';
+  return account ? (accountStage?.value ?? 'loading') : 'signedOut';
 }

@@ -3,11 +3,13 @@ import { useId } from 'react';
 
 import type { Db } from '@/lib/db/database';
 
+import { LOCAL_QUERY_KEY, type LocalResult, readLocalResult } from './localQueryCache';
 import { useAccount } from './useAccount';
 import { useIsVisible } from './useIsVisible';
 
-/** Every query whose key starts with this value is read again after the database changes. */
-export const LOCAL_QUERY_KEY = 'local';
+function selectValue<Data>(result: LocalResult<Data>): Data {
+  return result.value;
+}
 
 interface LocalQueryOptions {
   enabled?: boolean;
@@ -24,7 +26,8 @@ export function useLocalQuery<Data>(
   const { database } = useAccount();
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
-    queryFn: () => database.read(read),
+    queryFn: () => readLocalResult(database, read),
+    select: selectValue,
     enabled,
     subscribed: useIsVisible(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { databaseFiles } from '@/lib/services/databaseFiles';
 import type { DeviceServices } from '@/lib/services/deviceServices';
 
 import { appendHistory } from '../state';
@@ -13,6 +14,15 @@ export const browserServices: Partial<DeviceServices> = {
     getItem: (key) => AsyncStorage.getItem(`secure.${key}`),
     setItem: (key, value) => AsyncStorage.setItem(`secure.${key}`, value),
     removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
+  },
+  databaseFiles: {
+    ...databaseFiles,
+    async open(userId) {
+      const connection = await databaseFiles.open(userId);
+      // A browser has no shared memory, so SQLite uses the phone's WAL mode only under this lock.
+      await connection.query('pragma locking_mode = exclusive', []);
+      return connection;
+    },
   },
   photoFiles,
   documents,

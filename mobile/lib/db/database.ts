@@ -3,9 +3,15 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue, Unsubscribe } from '../services/types';
 import { createTaskQueue } from '../taskQueue';
 import migrations from './migrations/statements.json';
+import { TableUsage } from './tableUsage';
 
 /** Valid only inside the `read` or `transaction` callback that received it. */
 export type Db = SqliteRemoteDatabase;
+
+type ChangeListener = (writtenTables: ReadonlySet<string>) => void;
+
+/** Holds ten years of entries. SQLite's default of 2 MiB does not. */
+const PAGE_CACHE_KIB = 16_384;
 
 /**
  * Callbacks run one at a time, because the single connection has no transaction isolation.
@@ -15,7 +21,9 @@ export interface Database {
   read<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
   transaction<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each committed transaction that changed a row. */
-  onChange(listener: () => void): Unsubscribe;
+  onChange(listener: ChangeListener): Unsubscribe;
+  /** Inside a callback, the tables that it has used so far. */
+  listUsedTables(): string[];
   close(): Promise<void>;
 }
 
@@ -55,39 +63,48 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   try {
     await connection.query('pragma journal_mode = wal', []);
     await connection.query('pragma synchronous = full', []);
+    await connection.query(`pragma cache_size = -${PAGE_CACHE_KIB}`, []);
     await applyMigrations(connection);
   } catch (error) {
     await connection.close();
     throw error;
   }
 
+  let usage = new TableUsage();
   const db = drizzle(async (statement, parameters: SqlValue[], method) => {
+    usage.addStatement(statement);
     const rows = await connection.query(statement, parameters);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
-  const listeners = new Set<() => void>();
+  const listeners = new Set<ChangeListener>();
   const enqueue = createTaskQueue();
   let notifiedChangeCount = 0;
 
+  function runCallback<Result>(callback: (db: Db) => Promise<Result>): Promise<Result> {
+    usage = new TableUsage();
+    return callback(db);
+  }
+
   async function runTransaction<Result>(callback: (db: Db) => Promise<Result>): Promise<Result> {
     const { result, changeCount } = await runInTransaction(connection, async () => ({
-      result: await callback(db),
+      result: await runCallback(callback),
       changeCount: await readNumber(connection, 'select total_changes()'),
     }));
     if (changeCount !== notifiedChangeCount) {
       notifiedChangeCount = changeCount;
-      listeners.forEach((listener) => listener());
+      listeners.forEach((listener) => listener(usage.writtenNames));
     }
     return result;
   }
 
   return {
-    read: (callback) => enqueue(() => callback(db)),
+    read: (callback) => enqueue(() => runCallback(callback)),
     transaction: (callback) => enqueue(() => runTransaction(callback)),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    listUsedTables: () => [...usage.usedNames],
     close: () => enqueue(() => connection.close()),
   };
 }

@@ -72,7 +72,18 @@ export const entries = sqliteTable(
     km: defineNumberField('km', 'km'),
   },
   (table) => [
-    index('entries_date').on(table.date, table.start),
+    // Totals, overlap checks and the archive read this index alone, never the wide JSON rows.
+    index('entries_date').on(
+      table.date,
+      table.start,
+      table.end,
+      table.employerKey,
+      table.employer,
+      table.siteName,
+      table.regularHours,
+      table.overtimeHours,
+      table.km,
+    ),
     index('entries_site').on(table.siteId, table.date),
     index('entries_employer').on(table.employerKey, table.date),
   ],

@@ -29,7 +29,7 @@ CREATE TABLE `entries` (
 	`km` real GENERATED ALWAYS AS (json_extract(content, '$.km')) STORED NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `entries_date` ON `entries` (`date`,`start_time`);--> statement-breakpoint
+CREATE INDEX `entries_date` ON `entries` (`date`,`start_time`,`end_time`,`employer_key`,`employer`,`site_name`,`regular_hours`,`overtime_hours`,`km`);--> statement-breakpoint
 CREATE INDEX `entries_site` ON `entries` (`site_id`,`date`);--> statement-breakpoint
 CREATE INDEX `entries_employer` ON `entries` (`employer_key`,`date`);--> statement-breakpoint
 CREATE TABLE `local_values` (

@@ -1,0 +1,20 @@
+import { getTableName } from 'drizzle-orm';
+
+import * as schema from './schema';
+
+const TABLE_NAMES = Object.values(schema).map(getTableName);
+const TABLE_NAME_PATTERN = new RegExp(`\\b(?:${TABLE_NAMES.join('|')})\\b`, 'g');
+
+/** The tables that a callback's statements named. It may list too many, and never too few. */
+export class TableUsage {
+  readonly usedNames = new Set<string>();
+  readonly writtenNames = new Set<string>();
+
+  addStatement(statement: string): void {
+    const isQuery = /^\s*select\b/i.test(statement);
+    for (const name of statement.match(TABLE_NAME_PATTERN) ?? []) {
+      this.usedNames.add(name);
+      if (!isQuery) this.writtenNames.add(name);
+    }
+  }
+}
