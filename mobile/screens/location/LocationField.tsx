@@ -47,12 +47,18 @@ export function LocationField({
     onChange(location);
   }
 
-  function setExactPin({ lat, lng }: Position) {
-    selectLocation({ address, pin: { lat, lng, precision: 'exact' } });
+  function toExactLocation({ lat, lng }: Position): LocationValue {
+    return { address, pin: { lat, lng, precision: 'exact' } };
+  }
+
+  function requestPosition() {
+    positionRequest.mutate(undefined, {
+      onSuccess: (position) => position && setIsSearching(false),
+    });
   }
 
   // The position can take seconds, so it is applied to the address as it is by then.
-  const applyPosition = useEffectEvent((position: Position) => setExactPin(position));
+  const applyPosition = useEffectEvent((position: Position) => onChange(toExactLocation(position)));
   useEffect(() => {
     if (positionRequest.data) applyPosition(positionRequest.data);
   }, [positionRequest.data]);
@@ -83,7 +89,7 @@ export function LocationField({
         zoomLevel={ZOOM_LEVELS[pin?.precision ?? 'none']}
         markers={pin ? [{ id: 'pin', kind: 'pin', lat: pin.lat, lng: pin.lng }] : []}
         accessibilityLabel={t('location.map')}
-        onPress={setExactPin}
+        onPress={(position) => selectLocation(toExactLocation(position))}
       />
       {pin && (
         <Row>
@@ -99,7 +105,7 @@ export function LocationField({
         icon="crosshair"
         label={t('location.useMyPosition')}
         isLoading={positionRequest.isPending}
-        onPress={positionRequest.mutate}
+        onPress={requestPosition}
       />
       {positionRequest.data === null && (
         <Banner
