@@ -17,7 +17,8 @@ const permissionPlugins: Plugins = [
       locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
       locationAlwaysAndWhenInUsePermission: prompts.NSLocationAlwaysAndWhenInUseUsageDescription,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // expo-location links Core Motion, so App Store Connect rejects a build without this text.
+      motionUsagePermission: prompts.NSMotionUsageDescription,
       // expo-location refuses to start geofencing on iOS without the location background mode.
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
