@@ -3,6 +3,7 @@ package inbox
 
 import (
 	"io"
+	"log"
 	"net"
 	"slices"
 	"strconv"
@@ -33,6 +34,8 @@ func Start() (*Inbox, error) {
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{inbox: inbox}, nil
 	}))
+	// The server logs each connection that a stopping client resets.
+	server.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = server.Serve(listener) }() // Serve returns when Close closes the listener.
 	return inbox, nil
 }
