@@ -35,7 +35,7 @@ export function Banner({ message, tone = 'warning', icon = 'alert-circle', actio
             onPress={action.onPress}
             style={{ marginTop: -space.sm, marginBottom: -space.md }}
           >
-            <Row gap="xxs">
+            <Row gap="xxs" paddingVertical="md">
               <Text variant="note" weight="bold" color={foreground}>
                 {action.label}
               </Text>

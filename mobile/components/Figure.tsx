@@ -49,13 +49,18 @@ export function Figure({ value, label, color, dotColor, isCentered = false }: Fi
   );
 }
 
+// With its no-break space, a value wider than the tile would break inside the unit.
+const SPACE_BEFORE_UNIT = /\s(?=\D+$)/;
+
 interface StatTileProps {
   value: string;
   label: string;
   tone?: Tone;
+  /** Uses smaller type, for a long value in a narrow column. */
+  isCompact?: boolean;
 }
 
-export function StatTile({ value, label, tone = 'neutral' }: StatTileProps) {
+export function StatTile({ value, label, tone = 'neutral', isCompact = false }: StatTileProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   return (
@@ -73,8 +78,12 @@ export function StatTile({ value, label, tone = 'neutral' }: StatTileProps) {
         backgroundColor: colors[background],
       }}
     >
-      <Text variant="figure" color={tone === 'neutral' ? 'text' : foreground}>
-        {value}
+      <Text
+        variant={isCompact ? 'heading' : 'figure'}
+        maxScale={1.5}
+        color={tone === 'neutral' ? 'text' : foreground}
+      >
+        {value.replace(SPACE_BEFORE_UNIT, ' ')}
       </Text>
       <Text variant="caption" color={foreground} maxScale={1.6}>
         {label}

@@ -8,6 +8,9 @@ import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { getClockChangeMinutes } from '@/lib/domain/shift';
 import type { EntryPreview } from '@/lib/operations/buildEntry';
 
+/** The most characters that fit a third of a card at full size, as in "124 km". */
+const MAX_FULL_SIZE_LENGTH = 6;
+
 /** The hours and km of an entry preview, or the rule that it breaks. */
 export function ShiftSummary({ preview }: { preview: EntryPreview | undefined }) {
   const { t } = useTranslation();
@@ -18,20 +21,28 @@ export function ShiftSummary({ preview }: { preview: EntryPreview | undefined })
   }
   const entry = preview?.entry;
   const clockChangeMinutes = entry ? getClockChangeMinutes(entry) : 0;
+  const regularText = entry ? formatHours(entry.regularHours) : '–';
+  const overtimeText = entry ? formatHours(entry.overtimeHours) : '–';
+  const distanceText = entry ? formatDistance(entry.km) : '–';
+  const isCompact = [regularText, overtimeText, distanceText].some(
+    (text) => text.length > MAX_FULL_SIZE_LENGTH,
+  );
   return (
     <>
       <TileRow>
         <StatTile
           tone="primary"
           label={t('common.regular')}
-          value={entry ? formatHours(entry.regularHours) : '–'}
+          value={regularText}
+          isCompact={isCompact}
         />
         <StatTile
           tone="overtime"
           label={t('common.overtime')}
-          value={entry ? formatHours(entry.overtimeHours) : '–'}
+          value={overtimeText}
+          isCompact={isCompact}
         />
-        <StatTile label={t('log.returnTrip')} value={entry ? formatDistance(entry.km) : '–'} />
+        <StatTile label={t('log.returnTrip')} value={distanceText} isCompact={isCompact} />
       </TileRow>
       {clockChangeMinutes !== 0 && (
         <Banner
