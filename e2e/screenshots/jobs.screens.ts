@@ -70,6 +70,23 @@ test('job alert setup', async ({ account, page, phone }) => {
   await captureScreen(phone, 'jobs/phone', { variants: true });
 });
 
+test('job alert banners', async ({ page, phone, server }) => {
+  const account = await server.createAccount({ regions: [] });
+  await subscribe(account, []);
+  await confirmAvailability(account);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByText('appear in this list but').waitFor();
+  await captureScreen(phone, 'jobs/no-regions-or-channels', { variants: true });
+
+  await account.request('DELETE', '/auth/other-sessions');
+  await phone.launch();
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('status').getByRole('button', { name: 'Get a new code' }).waitFor();
+  await page.getByRole('switch', { name: 'Available for work' }).waitFor();
+  await captureScreen(phone, 'jobs/session-expired');
+});
+
 test('job offers before the first download', async ({ account, page, phone }) => {
   let failRequests = () => {};
   const failureSignal = new Promise<void>((resolve) => (failRequests = resolve));

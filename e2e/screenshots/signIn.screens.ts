@@ -34,7 +34,7 @@ test('first sync and signing in again', async ({ account, phone, page }) => {
   await phone.launch();
   await page.getByRole('button', { name: 'Get a new code' }).click();
   await page.getByRole('heading', { name: 'Sign in again' }).waitFor();
-  await captureScreen(phone, 'auth/again');
+  await captureScreen(phone, 'auth/again', { variants: true });
 });
 
 test('profile setup', async ({ phone, page }) => {

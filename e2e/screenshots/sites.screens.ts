@@ -24,6 +24,15 @@ test('sites', async ({ account, phone, page }) => {
   await captureScreen(phone, 'sites/employer-change');
 });
 
+test('a new site with location denied', async ({ account, phone, page }) => {
+  await phone.setPermissions({ location: 'blocked' });
+  await phone.signIn(account);
+  await openSite(page, 'New site');
+  await page.getByRole('button', { name: 'Use my position' }).click();
+  await page.getByText('Location is off').waitFor();
+  await captureScreen(phone, 'sites/editor-denied', { height: 1400 });
+});
+
 test('a new site offline', async ({ account, phone, page }) => {
   await account.seedSite();
   await phone.signIn(account);

@@ -1,10 +1,11 @@
 import { captureScreen } from '../support/captureScreen';
+import { openDrawerScreen } from '../support/drawer';
 import { test } from '../support/fixtures';
-import { answerTicket, fillTicket, openBackOfficeTicket, openSupport } from '../support/tickets';
+import { answerTicket, fillTicket, openBackOfficeTicket } from '../support/tickets';
 
 test('writing to support', async ({ account, page, phone }) => {
   await phone.signIn(account);
-  await openSupport(page);
+  await openDrawerScreen(page, 'Support');
   await page.getByText('How can we help?').waitFor();
   await captureScreen(phone, 'support/empty');
 
@@ -37,7 +38,7 @@ test('support history', async ({ account, context, page, phone, server }) => {
   await openBackOfficeTicket(agentPage, server, 'Dates of the February report');
   await answerTicket(agentPage, 'A report ends on the last Saturday. Check shows its exact dates.');
   await phone.signIn(account);
-  await openSupport(page);
+  await openDrawerScreen(page, 'Support');
   await page.getByText('Your messages').waitFor();
   await captureScreen(phone, 'support/history', { variants: true });
 
@@ -49,4 +50,23 @@ test('support history', async ({ account, context, page, phone, server }) => {
   await page.getByRole('button', { name: 'Changing my email address' }).click();
   await page.getByText('We have your message').waitFor();
   await captureScreen(phone, 'support/ticket-open');
+});
+
+test('a closed ticket', async ({ account, context, page, phone, server }) => {
+  const subject = 'A photo is missing';
+  const body = 'I added two photos on Monday and only see one.';
+  await account.request('POST', '/support/tickets', { id: crypto.randomUUID(), subject, body });
+  const agentPage = await context.newPage();
+  await openBackOfficeTicket(agentPage, server, subject);
+  await agentPage.getByRole('button', { name: 'Close ticket' }).click();
+  await agentPage.getByText('Ticket closed.').waitFor();
+  await phone.signIn(account);
+  await openDrawerScreen(page, 'Support');
+  await page.getByRole('button', { name: subject }).click();
+  await page.getByText('This request is closed').waitFor();
+  await captureScreen(phone, 'support/ticket-closed');
+
+  await phone.setOffline(true);
+  await page.getByRole('status').getByText('You’re offline').waitFor();
+  await captureScreen(phone, 'support/ticket-offline');
 });
