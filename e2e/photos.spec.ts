@@ -157,7 +157,7 @@ test('a refused photo is listed with its reason and can be sent again', async ({
   await addPhotos(phone);
   await saveEntry(page);
   await getButton(page, 'Open menu').click();
-  await getButton(page, /1 change not sent yet/).click();
+  await getButton(page, /1 change needs you/).click();
   await getButton(page, /Photo · June 10.*photo space is full/).click();
   await expect(getButton(page, 'Photo 1, not sent')).toBeVisible();
   await getButton(page, 'Back').click();

@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
-import { localValues } from './schema';
+import { localValues, type syncValues } from './schema';
 
 /** A typed JSON value in the account's database that is never synced. */
 export interface LocalValue<Value> {
@@ -10,20 +10,29 @@ export interface LocalValue<Value> {
   reset(db: Db): Promise<void>;
 }
 
-export function defineLocalValue<Value>(key: string, defaultValue: Value): LocalValue<Value> {
+export function defineLocalValue<Value>(
+  key: string,
+  defaultValue: Value,
+  table: typeof localValues | typeof syncValues = localValues,
+): LocalValue<Value> {
   return {
     async get(db) {
-      const [row] = await db.select().from(localValues).where(eq(localValues.key, key));
+      const [row] = await db.select().from(table).where(eq(table.key, key));
       return row ? (row.value as Value) : defaultValue;
     },
     async set(db, value) {
       await db
-        .insert(localValues)
+        .insert(table)
         .values({ key, value })
-        .onConflictDoUpdate({ target: localValues.key, set: { value } });
+        .onConflictDoUpdate({
+          target: table.key,
+          set: { value },
+          // An unchanged value is no change, so nothing is read again because of it.
+          setWhere: sql`${table.value} is not excluded.value`,
+        });
     },
     async reset(db) {
-      await db.delete(localValues).where(eq(localValues.key, key));
+      await db.delete(table).where(eq(table.key, key));
     },
   };
 }

@@ -162,8 +162,12 @@ export const photos = sqliteTable(
   (table) => [index('photos_status').on(table.status)],
 );
 
-/** JSON values that stay on this phone: the sync cursor, drafts and cached server lists. */
-export const localValues = sqliteTable('local_values', {
-  key: text('key').primaryKey(),
-  value: text('value', { mode: 'json' }).notNull(),
-});
+function defineValueColumns() {
+  return { key: text('key').primaryKey(), value: text('value', { mode: 'json' }).notNull() };
+}
+
+/** JSON values that stay on this phone: drafts, settings and cached server lists. */
+export const localValues = sqliteTable('local_values', defineValueColumns());
+
+/** The sync cursor and its companions, apart because every sync writes them. */
+export const syncValues = sqliteTable('sync_values', defineValueColumns());

@@ -18,3 +18,13 @@ export class TableUsage {
     }
   }
 }
+
+const { outbox, revisions, datesToSplit, syncValues, photos } = schema;
+const SYNC_TABLE_NAMES: string[] = [outbox, revisions, datesToSplit, syncValues, photos].map(
+  getTableName,
+);
+
+/** True if the tables record only the progress of sync, which changes several times per edit. */
+export function isSyncProgress(writtenTables: ReadonlySet<string>): boolean {
+  return [...writtenTables].every((name) => SYNC_TABLE_NAMES.includes(name));
+}

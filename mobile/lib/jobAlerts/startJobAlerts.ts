@@ -1,6 +1,7 @@
 import { getFailureCode } from '../api/ApiError';
 import type { JobOffer } from '../api/generated';
 import { addOffer } from '../db/offerRepository';
+import { isSyncProgress } from '../db/tableUsage';
 import type { Runtime } from '../runtime';
 import type { Unsubscribe } from '../services/types';
 import type { Account } from '../session/account';
@@ -59,7 +60,10 @@ function subscribeToAccount(
       .catch((error) => reportFailure(runtime, account, error));
   });
   const stopRetries = () => getJobAlertClient(account).stop();
-  return [stopWatchingSync, account.database.onChange(onChange), stopRetries];
+  const stopWatchingDatabase = account.database.onChange((writtenTables) => {
+    if (!isSyncProgress(writtenTables)) onChange();
+  });
+  return [stopWatchingSync, stopWatchingDatabase, stopRetries];
 }
 
 export function startJobAlerts(runtime: Runtime): void {

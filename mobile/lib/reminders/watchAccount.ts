@@ -1,3 +1,4 @@
+import { isSyncProgress } from '../db/tableUsage';
 import type { Runtime } from '../runtime';
 import type { Unsubscribe } from '../services/types';
 import type { Account } from '../session/account';
@@ -40,7 +41,9 @@ export function watchAccount(
     if (account === previous.account) return;
     cause = previous.isLoaded ? 'signIn' : 'launch';
     stopWatchingDatabase?.();
-    stopWatchingDatabase = account?.database.onChange(requestRefresh);
+    stopWatchingDatabase = account?.database.onChange((writtenTables) => {
+      if (!isSyncProgress(writtenTables)) void requestRefresh();
+    });
   });
   session.onResume(requestRefresh);
   preferences.store.subscribe(requestRefresh);

@@ -1,9 +1,14 @@
 import { defineLocalValue } from '../db/localValueRepository';
+import { syncValues } from '../db/schema';
 
-export const syncCursor = defineLocalValue('sync.cursor', 0);
-export const databaseEpoch = defineLocalValue<string | null>('sync.databaseEpoch', null);
-export const hasCompletedFirstPull = defineLocalValue('sync.hasCompletedFirstPull', false);
+export const syncCursor = defineLocalValue('cursor', 0, syncValues);
+export const databaseEpoch = defineLocalValue<string | null>('databaseEpoch', null, syncValues);
+export const hasCompletedFirstPull = defineLocalValue('hasCompletedFirstPull', false, syncValues);
 /** True from the detection of a restore until the restored server's records are all pulled. */
-export const isRecoveringFromRestore = defineLocalValue('sync.isRecoveringFromRestore', false);
+export const isRecoveringFromRestore = defineLocalValue(
+  'isRecoveringFromRestore',
+  false,
+  syncValues,
+);
 /** When the last complete sync ended, in epoch milliseconds. */
-export const lastSyncedAt = defineLocalValue<number | null>('sync.lastSyncedAt', null);
+export const lastSyncedAt = defineLocalValue<number | null>('lastSyncedAt', null, syncValues);

@@ -91,3 +91,8 @@ CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `sync_values` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
