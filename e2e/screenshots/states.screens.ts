@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { DevControls } from '@/dev/controls';
-import type { LocalResult } from '@/hooks/localQueryCache';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
