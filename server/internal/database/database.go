@@ -28,7 +28,8 @@ const (
 	readerOptions = commonOptions + "&_query_only=on"
 	// Phones mark an acknowledged write as synced, so a commit must survive power loss: FULL.
 	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-24000"
-	writerPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 10000"
+	// All writes wait for a checkpoint. In a large database, one of 10,000 pages doubles their p99.
+	writerPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 3000"
 )
 
 // DB is the application's database.

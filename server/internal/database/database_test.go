@@ -54,7 +54,7 @@ func TestWriterPragmasAreDurable(t *testing.T) {
 	db := openTestDatabase(t)
 	for pragma, expected := range map[string]string{
 		"journal_mode": "wal", "synchronous": "2", "foreign_keys": "1", "busy_timeout": "10000",
-		"secure_delete": "1", "temp_store": "2", "wal_autocheckpoint": "10000",
+		"secure_delete": "1", "temp_store": "2", "wal_autocheckpoint": "3000",
 	} {
 		var actual string
 		require.NoError(t, db.Write(t.Context(), func(tx *gorm.DB) error { return tx.Raw("PRAGMA " + pragma).Row().Scan(&actual) }))
