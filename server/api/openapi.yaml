@@ -170,7 +170,7 @@ paths:
   /changes:
     get:
       operationId: listChanges
-      summary: List the current state of each record whose revision is above the cursor, in revision order.
+      summary: List the current state of each record written after the cursor, in revision order.
       parameters:
         - { name: cursor, in: query, schema: { type: integer, format: int64, minimum: 0, default: 0 } }
         - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 1000, default: 1000 } }

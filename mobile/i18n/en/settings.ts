@@ -46,7 +46,7 @@ export const settings = {
     screenTitle: 'Delete account',
     warning: 'This can’t be undone',
     scope:
-      'Your hours, sites, photos, expenses, reports and messages are erased from this phone right away, and from our server and its backups within 30 days.',
+      'Your hours, sites, photos, expenses, reports and messages are erased from this phone right away, then from our server. Its backups are erased once they are 30 days old.',
     advice: 'Your log is your proof if wages are owed to you. Download a copy first.',
     offline: 'You’re offline. Deleting your account needs a connection.',
     confirmTitle: 'Delete everything for good?',

@@ -48,7 +48,7 @@ export const settings: typeof english = {
     screenTitle: 'Supprimer le compte',
     warning: 'C’est définitif',
     scope:
-      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur et de ses sauvegardes dans les 30 jours.',
+      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur. Ses sauvegardes sont détruites après 30 jours.',
     advice:
       'Votre carnet est votre preuve si on vous doit du salaire. Téléchargez-en d’abord une copie.',
     offline: 'Vous êtes hors ligne. Il faut une connexion Internet pour supprimer votre compte.',
