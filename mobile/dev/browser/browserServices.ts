@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { databaseFiles } from '@/lib/services/databaseFiles';
+import { databaseFiles, getDatabaseName } from '@/lib/services/databaseFiles';
 import type { DeviceServices } from '@/lib/services/deviceServices';
 
 import { appendHistory } from '../state';
@@ -16,13 +17,14 @@ export const browserServices: Partial<DeviceServices> = {
     removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
   },
   databaseFiles: {
-    ...databaseFiles,
     async open(userId) {
       const connection = await databaseFiles.open(userId);
       // A browser has no shared memory, so SQLite uses the phone's WAL mode only under this lock.
       await connection.query('pragma locking_mode = exclusive', []);
       return connection;
     },
+    // The real method reopens the file without that lock, which a browser refuses in WAL mode.
+    remove: (userId) => deleteDatabaseAsync(getDatabaseName(userId)),
   },
   photoFiles,
   documents,

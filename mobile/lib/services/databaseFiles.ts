@@ -2,7 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'exp
 
 import type { DatabaseFiles, SqlValue } from './types';
 
-function getDatabaseName(userId: string): string {
+export function getDatabaseName(userId: string): string {
   return `${userId}.db`;
 }
 
