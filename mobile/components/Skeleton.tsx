@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -14,6 +14,8 @@ import { ListCard } from './Card';
 import { Column, Row } from './Layout';
 
 const PULSE_DURATION_MS = 800;
+/** Most local reads end sooner. Drawing rows for them would flash, and delay the content. */
+const APPEARANCE_DELAY_MS = 150;
 
 function SkeletonRow() {
   const opacity = useSharedValue(1);
@@ -37,13 +39,20 @@ function SkeletonRow() {
 /** A card of pulsing rows that stands for content being loaded. */
 export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
   const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
-      <ListCard>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <SkeletonRow key={index} />
-        ))}
-      </ListCard>
+      {isShown && (
+        <ListCard>
+          {Array.from({ length: rowCount }, (_, index) => (
+            <SkeletonRow key={index} />
+          ))}
+        </ListCard>
+      )}
     </View>
   );
 }

@@ -12,16 +12,44 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAs
 
 async function openConnection() {
   const statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
-  openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
-  return { statement, connection: await databaseFiles.open('user-1') };
+  statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [[7, null]] });
+  const database = { prepareAsync: jest.fn(async () => statement), closeAsync: jest.fn() };
+  openDatabaseAsync.mockResolvedValue(database);
+  return { database, statement, connection: await databaseFiles.open('user-1') };
 }
 
-test('returns raw rows and finalizes the statement', async () => {
+test('returns raw rows', async () => {
   const { statement, connection } = await openConnection();
-  statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [[7, null]] });
 
   expect(await connection.query('SELECT ?, NULL', [7])).toEqual([[7, null]]);
   expect(statement.executeForRawResultAsync).toHaveBeenCalledWith([7]);
+});
+
+test('prepares a repeated statement once', async () => {
+  const { database, connection } = await openConnection();
+
+  await connection.query('SELECT ?', [1]);
+  await connection.query('SELECT ?', [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('prepares a failed statement again', async () => {
+  const { database, statement, connection } = await openConnection();
+  statement.executeForRawResultAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await connection.query('INSERT', []).catch(() => undefined);
+  await connection.query('INSERT', []);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+test('finalizes its statements when it closes', async () => {
+  const { statement, connection } = await openConnection();
+  await connection.query('SELECT 1', []);
+
+  await connection.close();
+
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -1,34 +1,53 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
-import type { DatabaseFiles, SqlValue } from './types';
+import type { DatabaseFiles, SqlConnection, SqlValue } from './types';
+
+// Statements with a list of ids differ by its length, so their number has no bound of its own.
+const MAXIMUM_STATEMENT_COUNT = 200;
 
 export function getDatabaseName(userId: string): string {
   return `${userId}.db`;
 }
 
-async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]) {
-  const statement = await database.prepareAsync(sql);
-  let rows: SqlValue[][];
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-    rows = await result.getAllAsync();
-  } catch (error) {
+/** Reuses prepared statements, which saves two native calls per query. Queries must not overlap. */
+function createConnection(database: SQLiteDatabase): SqlConnection {
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function finalizeStatements(): Promise<void> {
+    const cachedStatements = [...statements.values()];
+    statements.clear();
     // Finalizing a failed statement fails too, with a message that omits the violated constraint.
-    await statement.finalizeAsync().catch(() => undefined);
-    throw error;
+    await Promise.allSettled(cachedStatements.map((statement) => statement.finalizeAsync()));
   }
-  await statement.finalizeAsync();
-  return rows;
+
+  return {
+    async query(sql, parameters) {
+      if (statements.size >= MAXIMUM_STATEMENT_COUNT) await finalizeStatements();
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.set(sql, statement);
+      try {
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        return await result.getAllAsync();
+      } catch (error) {
+        await finalizeStatements();
+        throw error;
+      }
+    },
+    async close() {
+      await finalizeStatements();
+      await database.closeAsync();
+    },
+  };
 }
 
 export const databaseFiles: DatabaseFiles = {
-  async open(userId) {
-    const database = await openDatabaseAsync(getDatabaseName(userId));
-    return {
-      query: (sql, parameters) => queryRows(database, sql, parameters),
-      close: () => database.closeAsync(),
-    };
-  },
+  open: async (userId) => createConnection(await openDatabaseAsync(getDatabaseName(userId))),
 
   async remove(userId) {
     // deleteDatabaseAsync rejects an absent file and leaves the WAL and SHM files of a killed app.
