@@ -107,7 +107,7 @@ test('a new user’s month ends in a complaint with every hour counted once', as
   });
 
   const text = await readPdfText(await server.waitForAttachment(email, '.pdf'));
-  expect(text).toContain('Logged by the worker 160 h');
-  expect(text).toContain('−8 h missing from the employer’s report');
+  expect(text).toContain('Logged by the worker 168 h');
+  expect(text).toContain('160 h 152 h −8 h missing from the employer’s report');
   expect(text.match(/Tour du Canal/g)).toHaveLength(20);
 });
