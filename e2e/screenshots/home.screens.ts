@@ -11,6 +11,7 @@ test('home and the punch flow', async ({ account, phone, page }) => {
   await account.seedEntry(site, { ...day, date: '2027-03-10', end: '17:30', overtimeHours: 2 });
   await account.seedEntry(site, { date: '2027-02-10' });
   await account.seedDeclaredHours({ period: '2027-02', employer: site.employer, hours: 0 });
+  await phone.setPermissions({ notifications: 'granted' });
   await phone.setClock('2027-03-11T07:00');
   await phone.signIn(account);
   await page.getByText('Yesterday').waitFor();
@@ -30,6 +31,34 @@ test('home and the punch flow', async ({ account, phone, page }) => {
   await page.getByRole('radio', { name: '30' }).click();
   await page.getByText('Save 9 h').waitFor();
   await captureScreen(phone, 'home/punch-out', { variants: true });
+
+  await page.getByRole('button', { name: 'Save 9 h' }).click();
+  await page.getByText('9 h saved').waitFor();
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await page.getByText('9 h saved').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'week/filled');
+});
+
+test('home with a pin offer and a second phone punched in', async ({
+  account,
+  phone,
+  page,
+  createPhone,
+}) => {
+  await account.seedSite({ positionPrecision: 'town' });
+  const secondPhone = await createPhone();
+  await secondPhone.signIn(account);
+  await phone.signIn(account);
+  await phone.setOffline(true);
+  await punchIn(page);
+  await page.getByRole('button', { name: 'Pin it here' }).waitFor();
+  await captureScreen(phone, 'home/pin-offer', { height: 1100 });
+
+  await punchIn(secondPhone.page);
+  await secondPhone.synchronize();
+  await phone.setOffline(false);
+  await page.getByText('punched in on two phones').waitFor();
+  await captureScreen(phone, 'home/two-phones');
 });
 
 test('home when empty, offline, denied and forgotten', async ({ account, phone, page }) => {

@@ -1,5 +1,4 @@
 import { captureScreen } from '../support/captureScreen';
-import { openDrawerScreen } from '../support/drawer';
 import { test } from '../support/fixtures';
 
 test('drawer and settings', async ({ phone, page, server }) => {
