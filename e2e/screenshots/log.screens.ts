@@ -142,7 +142,7 @@ test('conflicts and unsent changes', async ({ account, phone, page }) => {
   await getButton(page, 'Add hours on Thursday, June 11').click();
   await saveEntry(page);
   await getButton(page, 'Open menu').click();
-  await getButton(page, /3 changes need you/).click();
+  await getButton(page, /4 changes need you/).click();
   await page.getByText('saved for').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'sync/unsent', { variants: true, height: 1000 });
 });
