@@ -15,6 +15,7 @@ import { entryReviews, geofenceState } from '../db/automaticHoursRepository';
 import { listOpenPunches } from '../db/punchRepository';
 import { getQuestionId, suggestAnswer } from '../domain/geofence/questions';
 import { answerQuestion, setAutomaticHoursMode } from '../operations/automaticHours';
+import { updateProfile } from '../operations/profile';
 
 const HOME = { homeLat: 45.57, homeLng: -73.69, homePrecision: 'exact' };
 const TOWER = {
@@ -172,6 +173,16 @@ describe('punch for me', () => {
     await resumeAt(phone, '20:00');
     expect(await listEntrySummaries(phone)).toEqual([]);
     expect(await phone.read(listOpenPunches)).toEqual([]);
+    expect(await listStoredQuestions()).toMatchObject([{ reason: 'unknownDeparture' }]);
+  });
+
+  test('an exit reported from a home close to the site is asked about', async () => {
+    const home = { lat: TOWER.lat + 0.02, lng: TOWER.lng };
+    await phone.edit(updateProfile, { homeLat: home.lat, homeLng: home.lng });
+    await emitAt(phone, '07:00', 'enter', tower);
+    phone.services.location.getPosition.mockResolvedValue(home);
+    await emitAt(phone, '18:00', 'exit', tower);
+    await resumeAt(phone, '20:00');
     expect(await listStoredQuestions()).toMatchObject([{ reason: 'unknownDeparture' }]);
   });
 

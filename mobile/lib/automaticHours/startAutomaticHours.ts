@@ -1,6 +1,7 @@
 import { geofenceState } from '../db/automaticHoursRepository';
-import { getStraightLineKm } from '../domain/distance';
+import { findProfile } from '../db/profileRepository';
 import { isOngoing } from '../domain/geofence/presence';
+import { getExactHomePosition, isExitDelayed } from '../domain/geofence/regions';
 import { acceptPrompt } from '../operations/automaticHours';
 import { createNotificationText } from '../reminders/notificationText';
 import { syncNotifications } from '../reminders/syncNotifications';
@@ -11,9 +12,6 @@ import type { Account } from '../session/account';
 import { dispatchEvent } from './dispatchEvent';
 import { GEOFENCE_NOTIFICATION_KIND, listGeofenceNotifications } from './listGeofenceNotifications';
 import { syncRegions } from './syncRegions';
-
-/** Farther than a vehicle goes during the few minutes that the system takes to report an exit. */
-const DELAYED_EXIT_KM = 5;
 
 /** The region of the stay that `event` ends, if any. */
 async function findExitedRegion({ database }: Account, { type, siteId }: GeofenceEvent) {
@@ -45,7 +43,8 @@ export function startAutomaticHours(runtime: Runtime): void {
     if (!exitedRegion) return;
     // A phone that lost power or location on the site reports its exit when it gets them back.
     const position = await services.location.getPosition();
-    if (!position || getStraightLineKm(position, exitedRegion) <= DELAYED_EXIT_KM) return;
+    const home = getExactHomePosition(await account.database.read(findProfile));
+    if (!position || !isExitDelayed(exitedRegion, position, home)) return;
     await dispatchEvent(account, { type: 'delayedExit', siteId: event.siteId });
     await requestRefresh();
   }

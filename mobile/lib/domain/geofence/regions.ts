@@ -7,6 +7,8 @@ export const MAX_REGION_COUNT = 20;
 /** Both platforms advise 100 to 150 m at least, given the accuracy of network positioning. */
 export const REGION_RADIUS_METERS = 150;
 const NEAR_HOME_KM = 0.4;
+/** Farther than a vehicle goes during the few minutes that the system takes to report an exit. */
+const DELAYED_EXIT_KM = 5;
 
 export interface SiteRegion extends Position {
   siteId: string;
@@ -47,4 +49,15 @@ export function getMonitoringStatus(site: SiteRecord, regions: SiteRegion[]): Mo
   const region = regions.find(({ siteId }) => siteId === site.id);
   if (region) return region.isNearHome ? 'nearHome' : 'monitored';
   return getExactSitePosition(site) ? 'overLimit' : 'noPosition';
+}
+
+/** True if the phone, at `position` when its exit is reported, may have left `region` long before. */
+export function isExitDelayed(
+  region: SiteRegion,
+  position: Position,
+  home: Position | null,
+): boolean {
+  const isAtHome =
+    home !== null && getStraightLineKm(position, home) * 1000 <= REGION_RADIUS_METERS;
+  return (isAtHome && !region.isNearHome) || getStraightLineKm(position, region) > DELAYED_EXIT_KM;
 }
