@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
 import { LIMITS } from '@/lib/domain/limits';
 
+import { rootDirectory } from '../scripts/paths';
 import type { Account } from './support/Account';
 import { test } from './support/fixtures';
 import { chooseImportFile, listDeclaredHours, openCheck, seedWorkdays } from './support/hoursCheck';
@@ -18,6 +21,9 @@ const STATEMENT_FILES = {
   'Windows-1252 with semicolons': Buffer.from(
     `Période;Employeur;Heures\r\n2026-03;${EMPLOYER};150,5\r\n2026-04;${EMPLOYER};80\r\n2026-04;Pavage Été;12,75\r\n`,
     'latin1',
+  ),
+  'an Excel workbook with date cells': readFileSync(
+    path.join(rootDirectory, 'testdata/statement.xlsx'),
   ),
   'tabs and one line per sector': [
     'Month\tEmployer\tSector\tHours',
