@@ -37,6 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       {TABS.map(({ name, icon, labelKey }) => {
+        // Passing the parameters again keeps the week or period that the tab was showing.
+        const params = state.routes.find((route) => route.name === name)?.params;
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primary' : 'mutedText';
         const count = name === 'Jobs' ? unreadOfferCount : 0;
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? t('navigation.jobsUnread', { count }) : t(labelKey)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, params)}
             style={{ flex: 1, alignItems: 'center', gap: space.xxs }}
           >
             <Column
