@@ -91,6 +91,7 @@ test('a new user’s month ends in a complaint with every hour counted once', as
   await test.step('a second phone', async () => {
     await newPhone.setClock(toMayTime(24, '18:00'));
     await signInWithCode(newPhone.page, server, email);
+    await newPhone.page.getByText('Not punched in').waitFor();
     await workDays(newPhone, [25, 26, 27, 28, 29]);
     await expect(newPhone.page.getByText('All backed up')).toBeVisible();
   });

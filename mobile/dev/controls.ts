@@ -7,7 +7,7 @@ import { isBrowser, useDevState, type DevState } from './state';
 
 /** On a phone, permissions and the clock are changed outside the app, which then resumes. */
 function emulateReturnToForeground() {
-  if (isBrowser) document.dispatchEvent(new Event('visibilitychange'));
+  if (isBrowser) document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
 }
 
 /** The controls of the dev panel. End-to-end tests reach them as `globalThis.aplombDev`. */
