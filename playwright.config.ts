@@ -25,6 +25,8 @@ export default defineConfig({
   outputDir: path.join('test-results', process.env.E2E_RUN_ID),
   globalSetup: ['./scripts/buildDevServer.ts', './e2e/support/servePreview.ts'],
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is listed as flaky, to be fixed.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
