@@ -11,6 +11,7 @@ import type { Phone } from './Phone';
 const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_WIDTH = 320;
+const LARGE_FONT_SCALE = 2;
 const MAX_CAPTURE_ATTEMPTS = 6;
 
 interface CaptureOptions {
@@ -18,7 +19,6 @@ interface CaptureOptions {
   variants?: boolean;
   /** A taller viewport shows all of a scrolling screen. */
   height?: number;
-  fontScale?: number;
 }
 
 /** Captures until two consecutive frames are equal. An endless animation gives its last frame. */
@@ -40,7 +40,7 @@ async function captureAndAudit(page: Page, name: string) {
   expect.soft(await listAxeViolations(page), `${name}: labels and contrast`).toEqual([]);
 }
 
-async function captureVariants(phone: Phone, name: string, height: number, fontScale: number) {
+async function captureVariants(phone: Phone, name: string, height: number) {
   const { page } = phone;
   const { theme, locale } = await phone.getPreferences();
 
@@ -54,18 +54,18 @@ async function captureVariants(phone: Phone, name: string, height: number, fontS
   await page.setViewportSize({ width: SMALL_PHONE_WIDTH, height });
   // A frame is rendered first, so that the sizes are those of the narrow layout.
   await page.screenshot();
-  const restoreFonts = await scaleFonts(page, fontScale);
+  const restoreFonts = await scaleFonts(page, LARGE_FONT_SCALE);
   await saveScreenshot(page, `${name}.large`);
   await restoreFonts();
 }
 
 /** Writes screenshots/<name>.png. Accessibility faults fail the test at its end. */
 export async function captureScreen(phone: Phone, name: string, options: CaptureOptions = {}) {
-  const { variants = false, height = PHONE_VIEWPORT.height, fontScale = 1.5 } = options;
+  const { variants = false, height = PHONE_VIEWPORT.height } = options;
   const { page } = phone;
   await page.setViewportSize({ ...PHONE_VIEWPORT, height });
   await captureAndAudit(page, name);
   expect.soft(await listSmallTouchTargets(page), `${name}: touch targets`).toEqual([]);
-  if (variants) await captureVariants(phone, name, height, fontScale);
+  if (variants) await captureVariants(phone, name, height);
   await page.setViewportSize(PHONE_VIEWPORT);
 }
