@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { DevControls } from '@/dev/controls';
+
+declare const aplombDev: DevControls;
+
 interface Fiber {
   type: unknown;
   return: Fiber | null;
@@ -41,10 +45,14 @@ function addFontScaleStyle(fontScale: number): HTMLStyleElement {
 
 /** Emulates the system's large text setting. Returns the function that restores the sizes. */
 export async function scaleFonts(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  await page.evaluate((scale) => aplombDev.setFontScale(scale), fontScale);
+  // A frame is rendered first, so that the text of the large-text layouts is mounted.
+  await page.screenshot();
   const style = await page.evaluateHandle(addFontScaleStyle, fontScale);
   return () =>
     style.evaluate((element) => {
       element.remove();
+      aplombDev.setFontScale(1);
       for (const text of document.querySelectorAll('[data-text-index]')) {
         text.removeAttribute('data-text-index');
       }

@@ -1,6 +1,7 @@
 import type { Runtime } from '@/lib/runtime';
 import { navigationRef } from '@/navigation/navigationRef';
 
+import { setFontScale } from './browser/fontScale';
 import { DevServerClient } from './devServerClient';
 import type { DevServices } from './devServices';
 import { isBrowser, useDevState, type DevState } from './state';
@@ -28,6 +29,7 @@ export function createDevControls(runtime: Runtime, services: DevServices) {
     setPosition: services.geofencing.setPosition,
     tapNotification: services.notifications.respond,
     emitPushMessages: () => services.pushChannel.emitMessages(),
+    setFontScale,
     synchronize,
 
     setOffline(isOffline: boolean) {

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { startRuntime } from '@/lib/startRuntime';
 
+import { emulateFontScale } from './browser/fontScale';
 import { emulateSafeArea } from './browser/safeArea';
 import { createDevControls } from './controls';
 import { createDevServices } from './devServices';
@@ -14,7 +15,10 @@ const runtime = startRuntime(services);
 const controls = createDevControls(runtime, services);
 Object.assign(globalThis, { aplombDev: controls });
 
-if (isBrowser) emulateSafeArea();
+if (isBrowser) {
+  emulateSafeArea();
+  emulateFontScale();
+}
 const isPanelHidden =
   isBrowser && navigator.webdriver && !new URLSearchParams(location.search).has('panel');
 
