@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   message: string;
@@ -15,6 +16,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'warning', icon = 'alert-circle', action }: BannerProps) {
   const { foreground, background } = tones[tone];
+  const isLargeText = useIsLargeText();
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -25,7 +27,7 @@ export function Banner({ message, tone = 'warning', icon = 'alert-circle', actio
       borderRadius="button"
       backgroundColor={background}
     >
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <Column flex={1}>
         <Text variant="note" color={foreground}>
           {message}

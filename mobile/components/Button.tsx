@@ -9,6 +9,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { foreground: 'onBrand', background: 'button' },
@@ -43,6 +44,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANTS[variant];
   const isPunch = size === 'punch';
   const hasLargeLabel = isPunch && foreground === 'onBrand';
@@ -74,7 +76,7 @@ export function Button({
       )}
       <Row position="relative" gap="sm" justifyContent="center">
         {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isLargeText && (
           <Icon name={icon} size={hasLargeLabel ? 24 : 20} color={foreground} />
         )}
         <Text

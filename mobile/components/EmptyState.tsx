@@ -1,5 +1,4 @@
-import type { Tone } from '@/constants/themes';
-import { tones } from '@/constants/themes';
+import { type Tone, tones } from '@/constants/themes';
 
 import { Button } from './Button';
 import { type IconName, IconTile } from './Icon';

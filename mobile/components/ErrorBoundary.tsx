@@ -1,6 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/constants/tokens';
 
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
@@ -9,15 +13,23 @@ import { useIsDarkTheme } from './useColors';
 function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const isDark = useIsDarkTheme();
+  const insets = useSafeAreaInsets();
   return (
-    <Column flex={1} padding="lg" backgroundColor="background">
+    <Column
+      flex={1}
+      paddingTop={insets.top}
+      paddingBottom={insets.bottom}
+      backgroundColor="background"
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <EmptyState
-        icon="tool"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
-      />
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: space.lg }}>
+        <EmptyState
+          icon="tool"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
+        />
+      </ScrollView>
     </Column>
   );
 }

@@ -6,7 +6,11 @@ import { Icon, type IconName, IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
+
+/** With large text, `trailing` wraps to its own line if it would leave the title less than this. */
+const MIN_LARGE_TITLE_WIDTH = 190;
 
 interface ListRowProps {
   title: string;
@@ -34,17 +38,27 @@ export function ListRow({
   isCompact = false,
 }: ListRowProps) {
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const content = (
-    <Row gap="md" paddingVertical={isCompact ? 0 : 'md'}>
+    <Row
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      columnGap="md"
+      rowGap="xs"
+      paddingVertical={isCompact ? 0 : 'md'}
+    >
       {icon && !isNarrow ? <IconTile name={icon} tone={tone} /> : leading}
-      <Column flex={1}>
-        <Text variant="label" numberOfLines={3}>
+      <Column flexGrow={1} flexShrink={1} flexBasis={isLargeText ? MIN_LARGE_TITLE_WIDTH : 0}>
+        <Text variant="label" numberOfLines={isLargeText ? 6 : 3}>
           {title}
         </Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
       </Column>
       {!!trailing && (
-        <Column alignItems="flex-end" gap="xs" maxWidth="45%">
+        <Column
+          alignItems={isLargeText ? 'flex-start' : 'flex-end'}
+          gap="xs"
+          maxWidth={isLargeText ? '100%' : '45%'}
+        >
           {trailing}
         </Column>
       )}

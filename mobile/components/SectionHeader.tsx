@@ -5,6 +5,7 @@ import { space } from '@/constants/tokens';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -14,10 +15,11 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, trailing, isInCard = false }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Row
       gap="md"
-      flexWrap={action ? 'wrap' : 'nowrap'}
+      flexWrap={action || isLargeText ? 'wrap' : 'nowrap'}
       justifyContent="space-between"
       paddingHorizontal={isInCard ? 0 : 'xs'}
       paddingTop={isInCard ? 0 : 'xs'}

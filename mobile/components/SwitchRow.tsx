@@ -8,6 +8,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const TRACK_WIDTH = 52;
@@ -64,6 +65,8 @@ export function SwitchRow({
   isCompact = false,
 }: SwitchRowProps) {
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
+  const caption = !!description && <Text variant="caption">{description}</Text>;
   return (
     <Touchable
       role="switch"
@@ -81,10 +84,11 @@ export function SwitchRow({
         {icon && !isNarrow && <IconTile name={icon} tone="neutral" />}
         <Column flex={1}>
           <Text variant={description || icon ? 'label' : 'body'}>{label}</Text>
-          {!!description && <Text variant="caption">{description}</Text>}
+          {!isLargeText && caption}
         </Column>
         <SwitchTrack isOn={value} />
       </Row>
+      {isLargeText && caption}
     </Touchable>
   );
 }

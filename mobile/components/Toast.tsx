@@ -12,6 +12,7 @@ import { IconTile } from './Icon';
 import { Row } from './Layout';
 import { useIsInTopLayer, useOpenProgress } from './ModalLayer';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const KINDS = {
   success: { icon: 'check-circle', tone: 'success', durationMs: 3000 },
@@ -62,6 +63,7 @@ export function useToast() {
 
 function ToastPanel({ kind, message }: Toast) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const progress = useOpenProgress(true);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -85,7 +87,7 @@ function ToastPanel({ kind, message }: Toast) {
         backgroundColor="surface"
         boxShadow={shadow.raised}
       >
-        <IconTile name={KINDS[kind].icon} tone={KINDS[kind].tone} />
+        {!isLargeText && <IconTile name={KINDS[kind].icon} tone={KINDS[kind].tone} />}
         <Text variant="label">{message}</Text>
       </Row>
     </Animated.View>
