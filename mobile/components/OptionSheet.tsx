@@ -17,7 +17,7 @@ export interface Option<Value> {
   icon?: IconName;
 }
 
-interface OptionSheetProps<Value> extends Omit<SheetProps, 'toolbar' | 'children'> {
+interface OptionSheetProps<Value> extends Omit<SheetProps, 'toolbar'> {
   options: readonly Option<Value>[];
   /** An array makes the options checkboxes and keeps the sheet open after `onSelect`. */
   selected?: NoInfer<Value> | readonly NoInfer<Value>[] | null;
@@ -30,6 +30,7 @@ export function OptionSheet<Value extends string | number>({
   selected,
   onSelect,
   isSearchable = false,
+  children,
   ...sheetProps
 }: OptionSheetProps<Value>) {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function OptionSheet<Value extends string | number>({
         )
       }
     >
+      {children}
       <DividedList>
         {visibleOptions.map(({ value, ...option }) => (
           <OptionRow
