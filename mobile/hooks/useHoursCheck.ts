@@ -78,7 +78,7 @@ export function useLoggedHoursByBasis(period: string) {
 }
 
 export function useEmployerAliases() {
-  return useLocalQuery(['employerAliases'], listEmployerAliases).data ?? [];
+  return useLocalQuery(['employerAliases'], listEmployerAliases);
 }
 
 export function useEnterDeclaredHours() {

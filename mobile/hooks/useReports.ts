@@ -54,7 +54,7 @@ export function useLogBounds() {
 export function useReportEmployers(scope: ReportScope) {
   return useLocalQuery(['reportEmployers', scope], (db) => listReportEmployers(db, scope), {
     keepsPreviousData: true,
-  }).data;
+  });
 }
 
 export function useReportBlockers(scope: ReportScope) {
@@ -73,11 +73,11 @@ export function useReportBlockers(scope: ReportScope) {
 export function useServerHoursCheck(period: string, periodBasis: PeriodBasis) {
   const account = useAccount();
   const isConnected = useStore(useRuntime().connectivity, (state) => state.isConnected);
-  const cursor = useLocalQuery(['syncCursor'], syncCursor.get).data;
+  const { data: cursor, isPending } = useLocalQuery(['syncCursor'], syncCursor.get);
   return useQuery({
     queryKey: ['serverHoursCheck', period, periodBasis, cursor, isConnected],
     queryFn: () => fetchHoursCheck(account, period, periodBasis),
-    enabled: cursor !== undefined,
+    enabled: !isPending,
     placeholderData: keepPreviousData,
     retry: false,
     gcTime: 0,

@@ -16,8 +16,8 @@ export function useSiteSnapshot(siteId: string) {
 export function useSiteActions(siteId: string) {
   const account = useAccount();
   return {
-    save: (input: SiteInput, employerChange?: EmployerChange) =>
+    saveSite: (input: SiteInput, employerChange?: EmployerChange) =>
       account.edit((edit) => saveSite(edit, input, employerChange)),
-    remove: () => account.edit((edit) => deleteSite(edit, siteId)),
+    deleteSite: () => account.edit((edit) => deleteSite(edit, siteId)),
   };
 }

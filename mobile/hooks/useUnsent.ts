@@ -14,6 +14,15 @@ export function useUnsentItems() {
   return useLocalQuery(['unsentItems'], listUnsentItems);
 }
 
+/** The keys of the employers whose declaration for `period` the server rejected. */
+export function useRejectedEmployerKeys(period: string): string[] {
+  return (useUnsentItems().data ?? []).flatMap(({ type, status, content }) =>
+    type === 'declaredHours' && status === 'rejected' && content?.period === period
+      ? [content.employerKey]
+      : [],
+  );
+}
+
 /** Resolves when the records are sent. Photos may still be uploading. */
 export function useRetryUnsent() {
   const account = useAccount();
@@ -26,7 +35,7 @@ export function useRetryUnsent() {
 }
 
 export function useConflicts() {
-  return useLocalQuery(['conflicts'], listConflicts).data ?? [];
+  return useLocalQuery(['conflicts'], listConflicts);
 }
 
 export function useResolveConflict() {

@@ -24,5 +24,5 @@ async function readApprenticeship(db: Db) {
 }
 
 export function useApprenticeship() {
-  return useLocalQuery(['apprenticeship'], readApprenticeship).data;
+  return useLocalQuery(['apprenticeship'], readApprenticeship);
 }

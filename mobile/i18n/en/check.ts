@@ -43,9 +43,9 @@ export const check = {
     running: 'This period runs until {{endDate}}. Employers report it by {{dueDate}}.',
     awaitingReport:
       'Employers have until {{dueDate}} to report this period, so it may not be on your statement yet.',
-    doubtfulEntries_one:
+    unresolvedEntries_one:
       '{{count}} entry overlaps another or has two versions, so your total may be wrong.',
-    doubtfulEntries_other:
+    unresolvedEntries_other:
       '{{count}} entries overlap or have two versions, so your total may be wrong.',
     fixEntries: 'Fix {{date}}',
     basis: 'The result depends on which dates the declared hours cover.',
@@ -109,7 +109,7 @@ export const check = {
     chart: 'Chart of logged and declared hours. The list below gives each period.',
     running: 'Running difference',
     runningAfter: 'Running difference: {{hours}}',
-    even: 'Nothing missing overall',
+    balanced: 'Nothing missing overall',
     scope:
       'Only periods with a declared figure count. In the residential sector, hours can be banked and declared later.',
     noFigure: 'Enter a declared figure to start the running difference.',
@@ -120,6 +120,7 @@ export const check = {
       'Hours declared by {{name}} will count for the employer you choose, in later imports too.',
     joined: 'Now counted for {{employer}}',
     heading: 'Other names on statements',
+    loadFailed: 'This employer’s other names didn’t load.',
     separate: 'Separate',
     separateName: 'Separate {{name}}',
     separateTitle: 'Separate these two names?',

@@ -56,7 +56,7 @@ export const entry = {
     saveAction_one: 'Save and copy to {{count}} day',
     saveAction_other: 'Save and copy to {{count}} days',
     chooseDays: 'Choose the days',
-    occupied: 'Already logged: {{site}}, {{times}}',
+    overlap: 'Already logged: {{site}}, {{times}}',
     done_one: 'Copied to {{count}} day',
     done_other: 'Copied to {{count}} days',
     skipped: 'Saved, but not copied to: {{days}}.',

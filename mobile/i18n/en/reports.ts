@@ -36,6 +36,7 @@ export const reports = {
     all: 'All employers',
     one: 'One employer',
     absent: 'Your choice has no hours on these dates',
+    loadFailed: 'Your employers didn’t load, so you can’t choose one.',
     allHint: 'Choose one to keep the others out of the PDF.',
     oneHint: 'The PDF names no other employer.',
   },

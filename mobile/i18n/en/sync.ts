@@ -32,7 +32,8 @@ export const sync = {
     conflict: 'Also changed on another phone. Choose the version to keep.',
     rejected: 'This wasn’t accepted online. Check it and save it again.',
     rejectedField: 'This wasn’t accepted online. Check “{{field}}” and save it again.',
-    rejectedDeletion: 'This deletion wasn’t accepted online. Send it again or write to Support.',
+    rejectedWithoutEditor:
+      'This wasn’t accepted online. Send it again, or tap to write to Support.',
     photoMissing: 'This photo is no longer on this phone. Remove it from the entry.',
     offline: 'Will be sent when you’re back online.',
     signedOut: 'Will be sent once you sign in again.',

@@ -34,6 +34,7 @@ export const year = {
   },
   apprentice: {
     title: 'Apprenticeship',
+    loadFailed: 'Your apprenticeship hours didn’t load.',
     invitation: 'Are you an apprentice?',
     invitationHint: 'Follow your hours toward your next period.',
     edit: 'Edit apprenticeship',

@@ -50,9 +50,9 @@ export const check: typeof english = {
       'Cette période se termine le {{endDate}}. Les employeurs la déclarent d’ici le {{dueDate}}.',
     awaitingReport:
       'Les employeurs ont jusqu’au {{dueDate}} pour déclarer cette période. Elle n’est peut-être pas encore sur votre relevé.',
-    doubtfulEntries_one:
+    unresolvedEntries_one:
       '{{count}} quart en chevauche un autre ou a deux versions\u00A0: votre total peut être faux.',
-    doubtfulEntries_other:
+    unresolvedEntries_other:
       '{{count}} quarts se chevauchent ou ont deux versions\u00A0: votre total peut être faux.',
     fixEntries: 'Corriger le {{date}}',
     basis: 'Le résultat dépend des dates que couvrent les heures déclarées.',
@@ -118,7 +118,7 @@ export const check: typeof english = {
       'Graphique des heures du carnet et des heures déclarées. La liste ci-dessous détaille chaque période.',
     running: 'Écart cumulé',
     runningAfter: 'Écart cumulé\u00A0: {{hours}}',
-    even: 'Rien ne manque au total',
+    balanced: 'Rien ne manque au total',
     scope:
       'Seules les périodes avec un chiffre déclaré comptent. Dans le résidentiel, des heures peuvent être mises en banque et déclarées plus tard.',
     noFigure: 'Saisissez des heures déclarées pour suivre l’écart cumulé.',
@@ -129,6 +129,7 @@ export const check: typeof english = {
       'Les heures déclarées par {{name}} compteront pour l’employeur choisi, y compris dans les prochaines importations.',
     joined: 'Compte maintenant pour {{employer}}',
     heading: 'Autres noms sur les relevés',
+    loadFailed: 'Impossible de charger les autres noms de cet employeur.',
     separate: 'Séparer',
     separateName: 'Séparer {{name}}',
     separateTitle: 'Séparer ces deux noms?',

@@ -59,7 +59,7 @@ export const entry: typeof english = {
     saveAction_one: 'Enregistrer et copier vers {{count}} jour',
     saveAction_other: 'Enregistrer et copier vers {{count}} jours',
     chooseDays: 'Choisissez les jours',
-    occupied: 'Déjà inscrit\u00A0: {{site}}, {{times}}',
+    overlap: 'Déjà inscrit\u00A0: {{site}}, {{times}}',
     done_one: 'Quart copié vers {{count}} jour',
     done_other: 'Quart copié vers {{count}} jours',
     skipped: 'Quart enregistré, mais pas copié vers ces jours\u00A0: {{days}}.',

@@ -38,6 +38,7 @@ export const reports: typeof english = {
     all: 'Tous les employeurs',
     one: 'Un seul employeur',
     absent: 'L’employeur choisi n’a aucune heure à ces dates',
+    loadFailed: 'Impossible de charger vos employeurs pour en choisir un.',
     allHint: 'Choisissez-en un pour exclure les autres du PDF.',
     oneHint: 'Le PDF ne nomme aucun autre employeur.',
   },

@@ -36,7 +36,8 @@ export const sync: typeof english = {
     rejected: 'L’envoi a été refusé. Vérifiez, puis enregistrez de nouveau.',
     rejectedField:
       'L’envoi a été refusé. Vérifiez «\u00A0{{field}}\u00A0», puis enregistrez de nouveau.',
-    rejectedDeletion: 'Cette suppression a été refusée. Renvoyez-la ou écrivez au soutien.',
+    rejectedWithoutEditor:
+      'L’envoi a été refusé. Réessayez, ou touchez ici pour écrire au soutien.',
     photoMissing: 'Cette photo n’est plus sur ce téléphone. Retirez-la du quart.',
     offline: 'L’envoi se fera au retour du réseau.',
     signedOut: 'L’envoi se fera quand vous vous reconnecterez.',

@@ -38,6 +38,7 @@ export const year: typeof english = {
   },
   apprentice: {
     title: 'Apprentissage',
+    loadFailed: 'Impossible de charger vos heures d’apprentissage.',
     invitation: 'Êtes-vous en apprentissage?',
     invitationHint: 'Suivez vos heures jusqu’à votre prochaine période.',
     edit: 'Modifier l’apprentissage',

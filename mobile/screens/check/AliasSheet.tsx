@@ -1,36 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/OptionSheet';
+import { QueryState } from '@/components/QueryState';
 import { useToast } from '@/components/Toast';
 import { useAddEmployerAlias } from '@/hooks/useHoursCheck';
 import { useEmployers } from '@/hooks/useSites';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import type { Employer } from '@/lib/db/employerRepository';
 
-const MAX_UNSEARCHED_COUNT = 8;
+const MAX_COUNT_WITHOUT_SEARCH = 8;
 
 interface AliasSheetProps {
   /** The name on the statement. Null closes the sheet. */
   source: Employer | null;
   onClose: () => void;
-  onJoined?: (target: Employer) => void;
+  onAliasAdded?: (target: Employer) => void;
 }
 
-export function AliasSheet({ source, onClose, onJoined }: AliasSheetProps) {
+export function AliasSheet({ source, onClose, onAliasAdded }: AliasSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const { describeError } = useViolationMessage();
-  const employers = useEmployers().data ?? [];
+  const query = useEmployers();
+  const employers = query.data ?? [];
   const addAlias = useAddEmployerAlias();
 
-  function joinEmployer(employerKey: string) {
+  function saveAlias(employerKey: string) {
     const target = employers.find((row) => row.employerKey === employerKey);
     if (!source || !target) return;
     addAlias.mutate(
       { source, target },
       {
         onSuccess() {
-          onJoined?.(target);
+          onAliasAdded?.(target);
           toast.showSuccess(t('check.alias.joined', { employer: target.employer }));
         },
         onError: (error) => toast.showError(describeError(error)),
@@ -44,13 +46,15 @@ export function AliasSheet({ source, onClose, onJoined }: AliasSheetProps) {
       onClose={onClose}
       title={t('check.alias.action')}
       subtitle={t('check.alias.explanation', { name: source?.employer })}
-      isSearchable={employers.length > MAX_UNSEARCHED_COUNT}
+      isSearchable={employers.length > MAX_COUNT_WITHOUT_SEARCH}
       options={employers.map(({ employer, employerKey }) => ({
         value: employerKey,
         label: employer,
         icon: 'briefcase',
       }))}
-      onSelect={joinEmployer}
-    />
+      onSelect={saveAlias}
+    >
+      <QueryState query={query} />
+    </OptionSheet>
   );
 }

@@ -72,16 +72,16 @@ interface OtherEmployerFieldsProps extends FieldProps {
 export function OtherEmployerFields({ control, comparisons, onSubmit }: OtherEmployerFieldsProps) {
   const { t } = useTranslation();
   const { formatHours } = useFormat();
-  const aliases = useEmployerAliases();
+  const aliases = useEmployerAliases().data ?? [];
   const { field } = useController({ control, name: 'otherEmployer' });
   const typedName = field.value;
   const { employer, employerKey, statementEmployer } = resolveEmployerName(typedName, aliases);
-  const listed = comparisons.find((row) => row.employerKey === employerKey);
+  const listedRow = comparisons.find((row) => row.employerKey === employerKey);
 
   function describeTarget(): string | undefined {
-    if (listed && listed.declaredHours !== null) {
-      const hours = formatHours(listed.declaredHours);
-      return t('check.form.replaces', { hours, employer: listed.employer });
+    if (listedRow && listedRow.declaredHours !== null) {
+      const hours = formatHours(listedRow.declaredHours);
+      return t('check.form.replaces', { hours, employer: listedRow.employer });
     }
     return statementEmployer && t('check.form.countsFor', { employer });
   }

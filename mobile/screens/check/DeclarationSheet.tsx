@@ -9,6 +9,7 @@ import { useToast } from '@/components/Toast';
 import { useConfirmDiscard } from '@/components/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useEnterDeclaredHours } from '@/hooks/useHoursCheck';
+import { useRejectedEmployerKeys } from '@/hooks/useUnsent';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { capitalizeText } from '@/i18n/formatDates';
 import type { EmployerComparison } from '@/lib/api/generated';
@@ -38,6 +39,7 @@ function DeclarationForm(props: DeclarationFormProps) {
   const toast = useToast();
   const { describeError } = useViolationMessage();
   const enterHours = useEnterDeclaredHours();
+  const rejectedKeys = useRejectedEmployerKeys(period);
   const [hasOtherEmployer, setHasOtherEmployer] = useState(comparisons.length === 0);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(declarationFormSchema),
@@ -52,10 +54,11 @@ function DeclarationForm(props: DeclarationFormProps) {
   const firstEmptyIndex = comparisons.findIndex((row) => row.declaredHours === null);
   const focusedIndex = comparisons.length === 1 ? 0 : firstEmptyIndex;
 
-  const submit = handleSubmit(({ hours, otherEmployer, otherHours }) => {
+  const submitForm = handleSubmit(({ hours, otherEmployer, otherHours }) => {
     const changes = comparisons
       .map((row, index) => ({ ...row, hours: hours[index] ?? null }))
-      .filter((row) => row.hours !== row.declaredHours);
+      // Saving a rejected declaration sends it again.
+      .filter((row) => row.hours !== row.declaredHours || rejectedKeys.includes(row.employerKey));
     const addition =
       otherHours === null ? undefined : { employer: otherEmployer, hours: otherHours };
     if (changes.length === 0 && !addition) return onSaved(null);
@@ -67,7 +70,7 @@ function DeclarationForm(props: DeclarationFormProps) {
     const onError = (error: unknown) => toast.showError(describeError(error));
     enterHours.mutate({ period, changes, addition }, { onSuccess, onError });
   });
-  const fieldProps = { control, onSubmit: () => void submit() };
+  const fieldProps = { control, onSubmit: () => void submitForm() };
 
   return (
     <>
@@ -89,7 +92,7 @@ function DeclarationForm(props: DeclarationFormProps) {
           onPress={() => setHasOtherEmployer(true)}
         />
       )}
-      <Button label={t('common.save')} isLoading={enterHours.isPending} onPress={submit} />
+      <Button label={t('common.save')} isLoading={enterHours.isPending} onPress={submitForm} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useToast } from '@/components/Toast';
 import { useEmployerAliases, useRemoveEmployerAlias } from '@/hooks/useHoursCheck';
@@ -16,10 +17,12 @@ export function EmployerAliases({ employerKey }: { employerKey: string }) {
   const confirm = useConfirm();
   const { describeError } = useViolationMessage();
   const removeAlias = useRemoveEmployerAlias();
-  const aliases = useEmployerAliases().filter((alias) => alias.employerKey === employerKey);
+  const query = useEmployerAliases();
+  if (!query.data) return <QueryErrorBanner query={query} message={t('check.alias.loadFailed')} />;
+  const aliases = query.data.filter((alias) => alias.employerKey === employerKey);
   if (aliases.length === 0) return null;
 
-  async function separateAlias(alias: EmployerAliasRecord) {
+  async function confirmRemoval(alias: EmployerAliasRecord) {
     const isConfirmed = await confirm({
       icon: 'link',
       title: t('check.alias.separateTitle'),
@@ -47,7 +50,7 @@ export function EmployerAliases({ employerKey }: { employerKey: string }) {
                 variant="text"
                 label={t('check.alias.separate')}
                 accessibilityLabel={t('check.alias.separateName', { name: alias.alias })}
-                onPress={() => separateAlias(alias)}
+                onPress={() => confirmRemoval(alias)}
               />
             }
           />

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BreakdownBars } from '@/components/BreakdownBars';
 import { Button } from '@/components/Button';
-import { Card, ListCard } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
@@ -14,6 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
 import type { LoggedEntry } from '@/lib/domain/records';
 import { getEntryHours, sumEntries } from '@/lib/domain/totals';
+import { HoursBreakdownCard } from '@/screens/year/HoursBreakdownCard';
 
 const COLLAPSED_ENTRY_COUNT = 5;
 
@@ -42,20 +42,14 @@ function DayRow({ entry }: { entry: LoggedEntry }) {
 
 function SectorCard({ entries }: { entries: LoggedEntry[] }) {
   const { t } = useTranslation();
-  const { formatHours } = useFormat();
-  const items = [...new Set(entries.map(({ sector }) => sector))]
-    .map((sector) => {
-      const { hours } = sumEntries(entries.filter((entry) => entry.sector === sector));
-      const label = t(`common.sector.${sector}`);
-      return { key: sector, label, value: hours, valueText: formatHours(hours) };
-    })
+  const rows = [...new Set(entries.map(({ sector }) => sector))]
+    .map((sector) => ({
+      key: sector,
+      label: t(`common.sector.${sector}`),
+      value: sumEntries(entries.filter((entry) => entry.sector === sector)).hours,
+    }))
     .sort((a, b) => b.value - a.value);
-  return (
-    <Card>
-      <SectionHeader isInCard title={t('check.employer.bySector')} />
-      <BreakdownBars items={items} />
-    </Card>
-  );
+  return <HoursBreakdownCard title={t('check.employer.bySector')} rows={rows} />;
 }
 
 /** One employer's entries in a period, and their hours by sector. */

@@ -52,12 +52,12 @@ function HistoryChart({ periods, comparisons, selectedPeriod }: EmployerHistoryP
 function RunningDifference({ differenceHours }: { differenceHours: number }) {
   const { t } = useTranslation();
   const describeDifference = useDifferenceText();
-  const isEven = differenceHours === 0;
+  const isBalanced = differenceHours === 0;
   return (
     <Column gap="xxs">
       <Text variant="caption">{t('check.history.running')}</Text>
-      <Text variant="heading" color={isEven ? 'success' : 'danger'}>
-        {isEven ? t('check.history.even') : describeDifference(differenceHours)}
+      <Text variant="heading" color={isBalanced ? 'success' : 'danger'}>
+        {isBalanced ? t('check.history.balanced') : describeDifference(differenceHours)}
       </Text>
       <Text variant="caption">{t('check.history.scope')}</Text>
     </Column>

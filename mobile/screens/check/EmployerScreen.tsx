@@ -8,6 +8,7 @@ import { useCurrentPeriod, useEmployerHistory, usePeriodCheck } from '@/hooks/us
 import { useRefresh } from '@/hooks/useSyncStatus';
 import { createEmptyComparison, hasDifference, listHistoryPeriods } from '@/lib/domain/hoursCheck';
 import type { StackScreenProps } from '@/navigation/routes';
+import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
 
 import { EmployerAliases } from './EmployerAliases';
 import { EmployerDays } from './EmployerDays';
@@ -65,9 +66,10 @@ export function EmployerScreen({ navigation, route }: StackScreenProps<'Employer
               <PeriodNotices {...check} entries={entries} />
               <UnknownEmployerNotice
                 candidates={comparison ? [comparison] : []}
-                onJoined={(target) => navigation.setParams({ employerKey: target.employerKey })}
+                onAliasAdded={(target) => navigation.setParams({ employerKey: target.employerKey })}
               />
               <ActEarlyBanner comparisons={[row]} />
+              <ConnectionBanner />
               <EmployerDays entries={entries} />
             </>
           );
@@ -85,7 +87,7 @@ export function EmployerScreen({ navigation, route }: StackScreenProps<'Employer
           )}
         </QueryState>
       )}
-      <EmployerAliases employerKey={employerKey} />
+      {checkQuery.data && <EmployerAliases employerKey={employerKey} />}
       <PeriodSheet
         isOpen={isChoosingPeriod}
         period={period}

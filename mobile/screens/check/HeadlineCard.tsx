@@ -73,8 +73,8 @@ function DifferenceHeadline({ comparisons }: HeadlineCardProps) {
   const { t } = useTranslation();
   const { formatHours, formatSignedHours } = useFormat();
   const { missingHours, excessHours } = summarizeComparisons(comparisons);
-  const flagged = comparisons.filter(hasDifference);
-  const isAllSettled = flagged.every((row) => row.isSettled);
+  const differingRows = comparisons.filter(hasDifference);
+  const isAllSettled = differingRows.every((row) => row.isSettled);
   const isMissing = missingHours > 0;
   return (
     <>
@@ -91,7 +91,7 @@ function DifferenceHeadline({ comparisons }: HeadlineCardProps) {
       {isMissing && excessHours > 0 && (
         <Caption>{t('check.headline.alsoExcess', { hours: formatHours(excessHours) })}</Caption>
       )}
-      {flagged.some((row) => row.isSettled) && (
+      {differingRows.some((row) => row.isSettled) && (
         <Row justifyContent="center" paddingTop="xs">
           <Pill
             icon="check"

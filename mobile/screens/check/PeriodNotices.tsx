@@ -12,17 +12,19 @@ import { openDrawerScreen, openTab } from '@/navigation/navigationRef';
 
 import { BasisQuestionSheet } from './BasisQuestionSheet';
 
-function DoubtfulEntriesBanner({ entries }: Pick<PeriodCheck, 'entries'>) {
+function UnresolvedEntriesBanner({ entries }: Pick<PeriodCheck, 'entries'>) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const doubtful = entries.filter((entry) => entry.isOverlapping || entry.syncState === 'conflict');
-  const date = doubtful[0]?.date;
+  const unresolvedEntries = entries.filter(
+    (entry) => entry.isOverlapping || entry.syncState === 'conflict',
+  );
+  const date = unresolvedEntries[0]?.date;
   if (!date) return null;
   return (
     <Banner
       tone="danger"
       icon="layers"
-      message={t('check.notice.doubtfulEntries', { count: doubtful.length })}
+      message={t('check.notice.unresolvedEntries', { count: unresolvedEntries.length })}
       action={{
         label: t('check.notice.fixEntries', { date: formatDate(date) }),
         onPress: () => openTab({ screen: 'Week', params: { date } }),
@@ -47,25 +49,25 @@ function StageBanner({ period, basis }: Pick<PeriodCheck, 'period' | 'basis'>) {
   );
 }
 
-/** Everything that makes the period's result provisional or doubtful. */
+/** One banner for each condition that makes the period's result provisional. */
 export function PeriodNotices({ period, basis, entries, basisQuestion }: PeriodCheck) {
   const { t } = useTranslation();
-  const [askedQuestion, setAskedQuestion] = useState<BasisQuestion | null>(null);
+  const [openQuestion, setOpenQuestion] = useState<BasisQuestion | null>(null);
   return (
     <>
-      <DoubtfulEntriesBanner entries={entries} />
+      <UnresolvedEntriesBanner entries={entries} />
       {basisQuestion && (
         <Banner
           icon="calendar"
           message={t('check.notice.basis')}
           action={{
             label: t('check.notice.chooseBasis'),
-            onPress: () => setAskedQuestion(basisQuestion),
+            onPress: () => setOpenQuestion(basisQuestion),
           }}
         />
       )}
       <StageBanner period={period} basis={basis} />
-      <BasisQuestionSheet question={askedQuestion} onClose={() => setAskedQuestion(null)} />
+      <BasisQuestionSheet question={openQuestion} onClose={() => setOpenQuestion(null)} />
     </>
   );
 }

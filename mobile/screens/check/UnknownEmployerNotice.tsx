@@ -9,11 +9,11 @@ import { AliasSheet } from './AliasSheet';
 
 interface UnknownEmployerNoticeProps {
   candidates: Employer[];
-  onJoined?: (target: Employer) => void;
+  onAliasAdded?: (target: Employer) => void;
 }
 
 /** Offers an alias for the first of `candidates` that has no site and no entry. */
-export function UnknownEmployerNotice({ candidates, onJoined }: UnknownEmployerNoticeProps) {
+export function UnknownEmployerNotice({ candidates, onAliasAdded }: UnknownEmployerNoticeProps) {
   const { t } = useTranslation();
   const knownKeys = (useEmployers().data ?? []).map(({ employerKey }) => employerKey);
   const [source, setSource] = useState<Employer | null>(null);
@@ -28,7 +28,7 @@ export function UnknownEmployerNotice({ candidates, onJoined }: UnknownEmployerN
           action={{ label: t('check.alias.action'), onPress: () => setSource(unknown) }}
         />
       )}
-      <AliasSheet source={source} onClose={() => setSource(null)} onJoined={onJoined} />
+      <AliasSheet source={source} onClose={() => setSource(null)} onAliasAdded={onAliasAdded} />
     </>
   );
 }

@@ -82,7 +82,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
   const items: ListItem[] = [...problems, ...declarations];
   const changes = declarations.filter((row) => row.status !== 'unchanged');
 
-  function showCheck() {
+  function openCheckTab() {
     setQuestion(null);
     openTab({ screen: 'Check', params: { period: declarations[0]?.period } });
   }
@@ -93,7 +93,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
       onSuccess(pendingQuestion) {
         toast.showSuccess(message);
         if (pendingQuestion) setQuestion(pendingQuestion);
-        else showCheck();
+        else openCheckTab();
       },
       onError: toast.showError,
     });
@@ -103,7 +103,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
     const isProblem = 'code' in item;
     const isFirst = index === 0 || index === problems.length;
     const isLast = index === problems.length - 1 || index === items.length - 1;
-    const canJoin = !isProblem && !item.isKnownEmployer && context.employers.length > 0;
+    const canAddAlias = !isProblem && !item.isKnownEmployer && context.employers.length > 0;
     const heading = t(
       isProblem ? 'declaredImport.problemsHeading' : 'declaredImport.declarationsHeading',
     );
@@ -116,7 +116,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
           ) : (
             <DeclarationRow
               declaration={item}
-              onJoin={canJoin ? () => setAliasSource(item) : undefined}
+              onAddAlias={canAddAlias ? () => setAliasSource(item) : undefined}
             />
           )}
         </CardSegment>
@@ -154,7 +154,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
         }
       />
       <AliasSheet source={aliasSource} onClose={() => setAliasSource(null)} />
-      <BasisQuestionSheet question={question} onClose={showCheck} />
+      <BasisQuestionSheet question={question} onClose={openCheckTab} />
     </>
   );
 }

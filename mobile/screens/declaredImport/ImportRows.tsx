@@ -46,11 +46,11 @@ export function ProblemRow({ problem }: { problem: ImportProblem }) {
 
 interface DeclarationRowProps {
   declaration: PlannedDeclaration;
-  /** Set when the employer is not in the log and can be joined to one that is. */
-  onJoin?: () => void;
+  /** Set when the employer is not in the log and can become an alias of one that is. */
+  onAddAlias?: () => void;
 }
 
-export function DeclarationRow({ declaration, onJoin }: DeclarationRowProps) {
+export function DeclarationRow({ declaration, onAddAlias }: DeclarationRowProps) {
   const { t } = useTranslation();
   const { formatHours, formatPeriod } = useFormat();
   const formatPeriodDates = usePeriodDates();
@@ -83,12 +83,12 @@ export function DeclarationRow({ declaration, onJoin }: DeclarationRowProps) {
           {t('check.employer.statementName', { name: statementEmployer })}
         </Text>
       )}
-      {onJoin && (
+      {onAddAlias && (
         <Text variant="caption" weight="semibold" color="primary">
           {t('declaredImport.unknownEmployer')}
         </Text>
       )}
     </Column>
   );
-  return onJoin ? <Touchable onPress={onJoin}>{content}</Touchable> : content;
+  return onAddAlias ? <Touchable onPress={onAddAlias}>{content}</Touchable> : content;
 }

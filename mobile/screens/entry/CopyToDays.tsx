@@ -27,10 +27,10 @@ function DayList({ source, selectedDates, onToggle }: DayListProps) {
   const { describeViolation } = useViolationMessage();
   const query = useCopyDays(source);
 
-  function describeObstacle(violation: Violation): string {
+  function describeCopyViolation(violation: Violation): string {
     if (violation.code !== 'overlap') return describeViolation(violation);
     const { siteName, start, end } = violation.entry;
-    return t('entry.copy.occupied', { site: siteName, times: formatTimeRange(start, end) });
+    return t('entry.copy.overlap', { site: siteName, times: formatTimeRange(start, end) });
   }
 
   return (
@@ -43,7 +43,7 @@ function DayList({ source, selectedDates, onToggle }: DayListProps) {
               <ListRow
                 key={date}
                 title={label}
-                subtitle={describeObstacle(violation)}
+                subtitle={describeCopyViolation(violation)}
                 trailing={<Icon name="slash" size={22} color="control" />}
               />
             ) : (
@@ -82,7 +82,7 @@ export function CopyToDays({ source, isUnsaved, isDisabled, onCopy }: CopyToDays
     setSelectedDates(dates.includes(date) ? otherDates : [...dates, date].sort());
   }
 
-  function copy() {
+  function copyToDates() {
     setSelectedDates(null);
     onCopy(dates);
   }
@@ -105,7 +105,7 @@ export function CopyToDays({ source, isUnsaved, isDisabled, onCopy }: CopyToDays
           <Button
             label={count === 0 ? t('entry.copy.chooseDays') : actionLabel}
             isDisabled={count === 0}
-            onPress={copy}
+            onPress={copyToDates}
           />
         }
       >

@@ -34,7 +34,7 @@ function useHeaderTexts({ values, stored, isChanged }: EntryEditor) {
   return { title, subtitle: `${t(`entry.source.${entrySource}`)} · ${stateText}` };
 }
 
-/** The form's content beside the entry as it is stored now. */
+/** The form's content as `local`, and the stored entry as `remote`. */
 function getVersions({ base, values, preview, stored }: EntryEditor): EntryVersions | null {
   if (!preview?.entry) return null;
   const { notes, photoIds, expenses } = values;
@@ -69,13 +69,13 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }) {
     onPress: actions.deleteEntry,
   } as const;
   const footer = isReadOnly ? (
-    isChanged && <Button label={t('entry.finishLater')} onPress={actions.finishLater} />
+    isChanged && <Button label={t('entry.finishLater')} onPress={actions.deferEdit} />
   ) : (
     <Button
       label={t('common.save')}
       isLoading={actions.isSaving}
       isDisabled={attachment.isImporting}
-      onPress={() => actions.save([])}
+      onPress={() => actions.saveEntry([])}
     />
   );
 
@@ -91,7 +91,7 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }) {
           source={shiftInput}
           isUnsaved={isChanged || !stored}
           isDisabled={!preview?.entry || attachment.isImporting}
-          onCopy={actions.save}
+          onCopy={actions.saveEntry}
         />
       )}
       <ExpenseSheet editor={editor} />

@@ -64,7 +64,7 @@ function ExpenseFields({ editor }: { editor: EntryEditor }) {
 
 export function ExpenseSheet({ editor }: { editor: EntryEditor }) {
   const { isReadOnly, attachment } = editor;
-  const { form, values, isOpen, close } = editor.expenseEditor;
+  const { form, values, isOpen, closeSheet } = editor.expenseEditor;
   const { expenses } = editor.values;
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -74,13 +74,13 @@ export function ExpenseSheet({ editor }: { editor: EntryEditor }) {
 
   function applyExpenses(newExpenses: Expense[]) {
     editor.form.setValue('expenses', newExpenses);
-    close();
+    closeSheet();
   }
 
   async function requestClose() {
-    // The receipt being imported would otherwise land on the next expense that is opened.
+    // The receipt being imported would otherwise be attached to the next expense that is opened.
     if (attachment.getPendingCount('receipt') > 0) return;
-    if (!isChanged || (await confirmDiscard())) close();
+    if (!isChanged || (await confirmDiscard())) closeSheet();
   }
 
   async function removeExpense() {
@@ -99,7 +99,7 @@ export function ExpenseSheet({ editor }: { editor: EntryEditor }) {
       onClose={requestClose}
       title={t(listedExpense ? 'entry.expenses.edit' : 'entry.expenses.add')}
       footer={
-        // An expense typed just before the connection dropped can still join the draft.
+        // An expense typed just before the connection dropped can still be added to the draft.
         (!isReadOnly || isChanged) && (
           <>
             <Button

@@ -18,7 +18,7 @@ import type { EntryEditor } from './useEntryEditor';
 
 const NOTE_PREVIEW_LENGTH = 80;
 
-function shortenNote(note: string): string {
+function truncateNote(note: string): string {
   const characters = [...note];
   if (characters.length <= NOTE_PREVIEW_LENGTH) return note;
   return `${characters.slice(0, NOTE_PREVIEW_LENGTH).join('')}…`;
@@ -35,12 +35,12 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
   const addAction = {
     label: t('common.add'),
     accessibilityLabel: t('entry.expenses.add'),
-    onPress: () => expenseEditor.open(createExpenseValues(createUuid())),
+    onPress: () => expenseEditor.openSheet(createExpenseValues(createUuid())),
   };
 
   function openExpense({ id, category, amountCents, note, photoId }: Expense) {
     const amount = formatMoneyInput(amountCents);
-    expenseEditor.open({ id, category, amount, note, photoId: photoId ?? null });
+    expenseEditor.openSheet({ id, category, amount, note, photoId: photoId ?? null });
   }
 
   return (
@@ -58,7 +58,10 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
             icon={EXPENSE_ICONS[expense.category]}
             tone="neutral"
             title={t(`common.expenseCategory.${expense.category}`)}
-            subtitle={[shortenNote(expense.note), expense.photoId && t('entry.expenses.hasReceipt')]
+            subtitle={[
+              truncateNote(expense.note),
+              expense.photoId && t('entry.expenses.hasReceipt'),
+            ]
               .filter(Boolean)
               .join(' · ')}
             trailing={<Text variant="label">{formatMoney(expense.amountCents)}</Text>}

@@ -80,10 +80,10 @@ export function PhotoGrid(props: PhotoGridProps) {
   const camera = usePermission('camera');
   const uploads = useUnsentPhotos().filter(({ id }) => photoIds.includes(id));
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const freeCount = maximumCount - photoIds.length;
-  const canAdd = !isReadOnly && freeCount > 0 && !attachment.isImporting;
+  const remainingCount = maximumCount - photoIds.length;
+  const canAdd = !isReadOnly && remainingCount > 0 && !attachment.isImporting;
   const requestPhotos = (source: PhotoSource) =>
-    attachment.requestPhotos({ target, source, maximumCount: freeCount, onAdd });
+    attachment.requestPhotos({ target, source, maximumCount: remainingCount, onAdd });
 
   return (
     <>

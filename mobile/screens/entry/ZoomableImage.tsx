@@ -34,13 +34,13 @@ export function ZoomableImage({ uri, label, width, height, onZoomChange }: Zooma
     ],
   }));
 
-  function moveBy(deltaX: number, deltaY: number) {
+  function translateImage(deltaX: number, deltaY: number) {
     const overflow = (scale.get() - 1) / 2;
     offsetX.set(clamp(offsetX.get() + deltaX, -width * overflow, width * overflow));
     offsetY.set(clamp(offsetY.get() + deltaY, -height * overflow, height * overflow));
   }
 
-  function reportZoom(newScale: number) {
+  function updateZoomState(newScale: number) {
     setIsZoomed(newScale > 1);
     onZoomChange(newScale > 1);
   }
@@ -49,13 +49,13 @@ export function ZoomableImage({ uri, label, width, height, onZoomChange }: Zooma
     .runOnJS(true)
     .onChange(({ scaleChange }) => {
       scale.set(clamp(scale.get() * scaleChange, 1, MAXIMUM_SCALE));
-      moveBy(0, 0);
+      translateImage(0, 0);
     })
-    .onEnd(() => reportZoom(scale.get()));
+    .onEnd(() => updateZoomState(scale.get()));
   const pan = Gesture.Pan()
     .runOnJS(true)
     .enabled(isZoomed)
-    .onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
+    .onChange(({ changeX, changeY }) => translateImage(changeX, changeY));
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
@@ -64,7 +64,7 @@ export function ZoomableImage({ uri, label, width, height, onZoomChange }: Zooma
       scale.set(withTiming(newScale));
       offsetX.set(withTiming(0));
       offsetY.set(withTiming(0));
-      reportZoom(newScale);
+      updateZoomState(newScale);
     });
 
   return (

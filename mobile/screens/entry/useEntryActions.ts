@@ -28,13 +28,13 @@ export function useEntryActions(editor: EntryEditor) {
   const submission = useSubmitEntry();
   const deletion = useDeleteEntry();
   const isLeaving = useRef(false);
-  /** The copy dates of a save that was refused because the stored entry had changed. */
-  const [refusedCopyDates, setRefusedCopyDates] = useState<string[] | null>(null);
+  /** The copy dates of a save that was rejected because the stored entry had changed. */
+  const [rejectedCopyDates, setRejectedCopyDates] = useState<string[] | null>(null);
   const { allowLeaving } = useDiscardGuard(isChanged || attachment.isImporting, () => {
     autosave.discardDraft().catch(toast.showError);
   });
 
-  async function leaveAfter(action: () => Promise<unknown>, copyDates: string[] = []) {
+  async function runAndGoBack(action: () => Promise<unknown>, copyDates: string[] = []) {
     if (isLeaving.current) return;
     isLeaving.current = true;
     try {
@@ -47,22 +47,22 @@ export function useEntryActions(editor: EntryEditor) {
       if (!hasChanged) toast.showError(describeError(error));
       // Invalid times are fixed first, since they could not be the version to keep.
       else if (preview?.violation) toast.showError(describeViolation(preview.violation));
-      else setRefusedCopyDates(copyDates);
+      else setRejectedCopyDates(copyDates);
     }
   }
 
-  function announceSave(entry: EntryRecord, copyDates: string[], skippedDates: string[]) {
+  function showSaveToast(entry: EntryRecord, copyDates: string[], skippedDates: string[]) {
     if (skippedDates.length > 0) {
       const days = skippedDates.map((date) => formatWeekday(date)).join(', ');
       return toast.showError(t('entry.copy.skipped', { days }));
     }
-    const figures = { hours: formatHours(getEntryHours(entry)), date: formatDate(entry.date) };
+    const toastValues = { hours: formatHours(getEntryHours(entry)), date: formatDate(entry.date) };
     const count = copyDates.length;
-    toast.showSuccess(count > 0 ? t('entry.copy.done', { count }) : t('entry.saved', figures));
+    toast.showSuccess(count > 0 ? t('entry.copy.done', { count }) : t('entry.saved', toastValues));
   }
 
-  function submit(replacedVersion: EntryRecord | null, copyDates: string[]) {
-    const write = async (output: EntryFormOutput) => {
+  function submitForm(replacedVersion: EntryRecord | null, copyDates: string[]) {
+    const writeEntry = async (output: EntryFormOutput) => {
       const { entry, skippedDates } = await submission.mutateAsync({
         input: toEntryInput(base, output),
         baseVersion: base.version,
@@ -71,10 +71,10 @@ export function useEntryActions(editor: EntryEditor) {
         isChanged: isChanged || stored?.entry.syncState === 'rejected',
         copyDates,
       });
-      announceSave(entry, copyDates, skippedDates);
+      showSaveToast(entry, copyDates, skippedDates);
     };
     return form.handleSubmit(
-      (output) => leaveAfter(() => autosave.stopAfter(() => write(output)), copyDates),
+      (output) => runAndGoBack(() => autosave.runFinalWrite(() => writeEntry(output)), copyDates),
       (errors) => toast.showError(getValidationMessage(t, Object.values(errors)[0]?.message)),
     )();
   }
@@ -90,26 +90,26 @@ export function useEntryActions(editor: EntryEditor) {
       confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
-    await leaveAfter(async () => {
-      await autosave.stopAfter(() => deletion.mutateAsync(base.entryId));
+    await runAndGoBack(async () => {
+      await autosave.runFinalWrite(() => deletion.mutateAsync(base.entryId));
       toast.showSuccess(t('entry.delete.done'));
     });
   }
 
   function chooseVersion(choice: 'local' | 'remote') {
-    setRefusedCopyDates(null);
-    if (choice === 'local') void submit(stored?.base.version ?? null, refusedCopyDates ?? []);
+    setRejectedCopyDates(null);
+    if (choice === 'local') void submitForm(stored?.base.version ?? null, rejectedCopyDates ?? []);
     else if (stored) editor.setBase(stored.base);
-    else void leaveAfter(autosave.discardDraft);
+    else void runAndGoBack(autosave.discardDraft);
   }
 
   return {
     isSaving: submission.isPending,
-    isChoosingVersion: refusedCopyDates !== null,
-    save: (copyDates: string[]) => submit(base.version, copyDates),
+    isChoosingVersion: rejectedCopyDates !== null,
+    saveEntry: (copyDates: string[]) => submitForm(base.version, copyDates),
     deleteEntry,
-    finishLater: () => leaveAfter(autosave.deferDraft),
+    deferEdit: () => runAndGoBack(autosave.deferDraft),
     chooseVersion,
-    cancelVersionChoice: () => setRefusedCopyDates(null),
+    cancelVersionChoice: () => setRejectedCopyDates(null),
   };
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useDraftAutosave } from '@/hooks/useEntryDrafts';
+import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useDateRestriction, useStoredEntry } from '@/hooks/useEntryEditing';
 import { useEntryPreview } from '@/hooks/useEntryPreview';
 import {
@@ -20,7 +20,7 @@ import type { EntryPreview } from '@/lib/operations/buildEntry';
 import { useExpenseEditor } from './useExpenseEditor';
 import { usePhotoAttachment } from './usePhotoAttachment';
 
-/** The editor's form, and everything that follows from it and from the stored entry. */
+/** The editor's form, and the state derived from it and from the stored entry. */
 export function useEntryEditor(initialDraft: EntryDraft) {
   const [base, setBase] = useState(initialDraft.base);
   const form = useForm({
@@ -35,8 +35,8 @@ export function useEntryEditor(initialDraft: EntryDraft) {
   const storedQuery = useStoredEntry(base.entryId);
   const stored = storedQuery.data;
   const dateRestriction = useDateRestriction(values.date);
-  const isDateMoved = values.date !== stored?.entry.date;
-  const restriction = stored?.restriction ?? (isDateMoved ? dateRestriction : null);
+  const isDateChanged = values.date !== stored?.entry.date;
+  const restriction = stored?.restriction ?? (isDateChanged ? dateRestriction : null);
   const isReadOnly = restriction !== null;
 
   const openExpense = expenseEditor.isOpen ? expenseEditor.values : null;
@@ -48,15 +48,15 @@ export function useEntryEditor(initialDraft: EntryDraft) {
   const enteredKm = distanceSchema.safeParse(values.distance).data ?? null;
   const shiftInput = values.siteId ? toShiftInput(base, values, enteredKm) : null;
   const livePreview = useEntryPreview(shiftInput);
-  // An untouched entry shows its stored hours, which another time zone could compute differently.
+  // An unchanged entry shows its stored hours, which another time zone could compute differently.
   const isShownAsStored = stored && !isChanged && !stored.entry.isOverlapping;
   const preview: EntryPreview | undefined = isShownAsStored
     ? { entry: stored.entry, violation: null }
     : livePreview;
 
-  // An editor with nothing to lose follows the changes that arrive from another phone.
-  const canFollow = stored && base.version && !hasDraft && !expenseEditor.isOpen;
-  if (canFollow && !hasSameEnteredContent(base.version, stored.base.version)) setBase(stored.base);
+  // Without unsaved changes, the form is reset to each version pulled from another phone.
+  const canRebase = stored && base.version && !hasDraft && !expenseEditor.isOpen;
+  if (canRebase && !hasSameEnteredContent(base.version, stored.base.version)) setBase(stored.base);
   useLayoutEffect(() => {
     if (base !== initialDraft.base) form.reset(base.values);
   }, [base, initialDraft.base, form]);

@@ -21,10 +21,10 @@ export function useExpenseEditor(restoredValues: ExpenseFormValues | null) {
     form,
     values,
     isOpen,
-    open(initialValues: ExpenseFormValues) {
+    openSheet(initialValues: ExpenseFormValues) {
       form.reset(initialValues);
       setIsOpen(true);
     },
-    close: () => setIsOpen(false),
+    closeSheet: () => setIsOpen(false),
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/Toast';
-import type { DraftAutosave } from '@/hooks/useEntryDrafts';
+import type { DraftAutosave } from '@/hooks/useDraftAutosave';
 import { usePermission } from '@/hooks/usePermission';
 import { usePhotoImport } from '@/hooks/usePhotos';
 import { useServices } from '@/hooks/useRuntime';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { SelectField } from '@/components/SelectField';
 import { useReportEmployers } from '@/hooks/useReports';
 import type { ReportScope } from '@/lib/domain/reportScope';
@@ -12,12 +13,15 @@ interface EmployerFieldProps {
   onChange: (employerKey: string | undefined) => void;
 }
 
-/** The choice outlives a change of dates, so that a PDF never gains employers unasked. */
+/** The selection persists when the dates change, so that no employer is added implicitly. */
 export function EmployerField({ scope, onChange }: EmployerFieldProps) {
   const { t } = useTranslation();
-  const employers = useReportEmployers(scope);
+  const query = useReportEmployers(scope);
+  const employers = query.data;
   const isLimited = scope.employerKey !== undefined;
-  if (!employers || (employers.length < 2 && !isLimited)) return null;
+  if (!employers)
+    return <QueryErrorBanner query={query} message={t('reports.employer.loadFailed')} />;
+  if (employers.length < 2 && !isLimited) return null;
   return (
     <SelectField
       label={t('reports.employer.label')}

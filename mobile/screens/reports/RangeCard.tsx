@@ -24,7 +24,7 @@ export type RangeChoice = RangePreset | DateRange;
 function LoggedHoursPill({ scope }: { scope: ReportScope }) {
   const { t } = useTranslation();
   const { formatHours } = useFormat();
-  const employers = useReportEmployers(scope);
+  const employers = useReportEmployers(scope).data;
   if (!employers) return null;
   const scopeEmployers = employers.filter((row) => includesEmployer(scope, row.employerKey));
   if (scopeEmployers.length === 0) return <Pill tone="warning" label={t('reports.range.empty')} />;

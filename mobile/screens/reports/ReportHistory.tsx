@@ -13,14 +13,14 @@ import type { useReports } from '@/hooks/useReports';
 import type { Report } from '@/lib/api/generated';
 
 import { FORMAT_ICONS, STATUS_APPEARANCES } from './reportAppearance';
-import { useReportScope } from './useReportScope';
+import { useScopeText } from './useScopeText';
 
 const PAGE_SIZE = 10;
 
 function ReportRow({ report, onPress }: { report: Report; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
-  const describeScope = useReportScope();
+  const describeScope = useScopeText();
   const { format, status, failureCode, createdAt } = report;
   const details = [
     describeScope(report),

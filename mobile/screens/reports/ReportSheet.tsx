@@ -11,7 +11,7 @@ import { useShareReport } from '@/hooks/useReports';
 import type { Report } from '@/lib/api/generated';
 
 import { STATUS_APPEARANCES } from './reportAppearance';
-import { useReportScope } from './useReportScope';
+import { useScopeText } from './useScopeText';
 
 function ReportOutcome({ report }: { report: Report }) {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ interface ReportSheetProps {
 export function ReportSheet({ report, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const describeScope = useReportScope();
+  const describeScope = useScopeText();
   const share = useShareReport();
   return (
     <Sheet

@@ -16,7 +16,7 @@ export function SendFooter({ form }: { form: ReportForm }) {
         icon="send"
         label={t(`reports.send.${form.scope.format}`)}
         isLoading={form.isSending}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </Column>
   );

@@ -51,12 +51,12 @@ function BlockerRow({ blocker }: { blocker: ReportBlocker }) {
 
 function BlockerCard({ blockers }: { blockers: ReportBlocker[] }) {
   const { t } = useTranslation();
-  const isWaiting = !blockers.some(needsCorrection);
+  const isOnlyPending = !blockers.some(needsCorrection);
   const hiddenCount = blockers.length - MAXIMUM_ROW_COUNT;
   return (
     <Card gap={0} paddingBottom={hiddenCount > 0 ? 'lg' : 'xs'}>
-      <Text variant="heading" role="heading" color={isWaiting ? 'text' : 'danger'}>
-        {isWaiting
+      <Text variant="heading" role="heading" color={isOnlyPending ? 'text' : 'danger'}>
+        {isOnlyPending
           ? t('sync.unsent.waiting')
           : t('reports.blocker.title', { count: blockers.length })}
       </Text>
@@ -72,7 +72,7 @@ function BlockerCard({ blockers }: { blockers: ReportBlocker[] }) {
   );
 }
 
-/** Says what prevents sending. Renders nothing when all is well. */
+/** Shows each cause that prevents sending a report. */
 export function SendNotices({ blockers }: { blockers: ReportBlocker[] }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

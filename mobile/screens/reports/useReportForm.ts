@@ -43,7 +43,7 @@ export function useReportForm(
   const { t } = useTranslation();
   const showInvalidToast = useInvalidFormToast();
   const describeError = useSendErrorMessage();
-  const send = useSendReport();
+  const sendMutation = useSendReport();
   const blockers = useReportBlockers(scope);
   const needsName = scope.format === 'pdf' && !profile.name;
   const { control, handleSubmit, reset } = useForm({
@@ -60,18 +60,18 @@ export function useReportForm(
     onQueued(report);
   }
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
-    send.mutate(
+    sendMutation.mutate(
       { scope, ...values },
       { onSuccess: handleResult, onError: () => playHaptic('error') },
     );
   }, showInvalidToast);
 
   function getFailureMessage(): string | null {
-    if (!isEqual(send.variables?.scope, scope)) return null;
-    if (send.error) return describeError(send.error);
-    const isBlocked = send.data === null && blockers.length > 0;
+    if (!isEqual(sendMutation.variables?.scope, scope)) return null;
+    if (sendMutation.error) return describeError(sendMutation.error);
+    const isBlocked = sendMutation.data === null && blockers.length > 0;
     return isBlocked ? t('reports.error.notSent', { reason: t('reports.error.blocked') }) : null;
   }
 
@@ -82,11 +82,11 @@ export function useReportForm(
     control,
     needsName,
     isDirty,
-    isSending: send.isPending,
+    isSending: sendMutation.isPending,
     failureMessage,
-    // Sending syncs first, so a pending record is worth naming only after that has failed.
+    // Sending syncs first, so a pending record is listed only after that has failed.
     blockers: blockers.filter((blocker) => failureMessage || needsCorrection(blocker)),
-    submit,
+    submitForm,
   };
 }
 

@@ -43,10 +43,11 @@ export function SiteForm({ siteId, site, profile, punchInAt }: SiteFormProps) {
   const { control, handleSubmit, toSiteInput } = useSiteForm(siteId, site);
   const { isDirty, isSubmitting } = useFormState({ control });
   const { allowLeaving } = useDiscardGuard(isDirty);
-  const [inputAwaitingAnswer, setInputAwaitingAnswer] = useState<SiteInput | null>(null);
+  /** The input that waits for the user's EmployerChange. */
+  const [pendingInput, setPendingInput] = useState<SiteInput | null>(null);
 
-  function leaveAfter(work: Promise<unknown>, message: string): Promise<void> {
-    return work.then(
+  function goBackOnSuccess(operation: Promise<unknown>, message: string): Promise<void> {
+    return operation.then(
       () => {
         toast.showSuccess(message);
         allowLeaving();
@@ -57,22 +58,22 @@ export function SiteForm({ siteId, site, profile, punchInAt }: SiteFormProps) {
   }
 
   async function saveAndPunchIn(input: SiteInput, employerChange?: EmployerChange) {
-    await actions.save(input, employerChange);
+    await actions.saveSite(input, employerChange);
     if (punchInAt) await punchIn(siteId, new Date(punchInAt));
   }
 
-  function save(input: SiteInput, employerChange?: EmployerChange) {
+  function saveSite(input: SiteInput, employerChange?: EmployerChange) {
     const archiveMessage = t(input.archived ? 'sites.archivedDone' : 'sites.restoredDone');
     const message = site && site.archived !== input.archived ? archiveMessage : t('sites.saved');
-    return leaveAfter(saveAndPunchIn(input, employerChange), message);
+    return goBackOnSuccess(saveAndPunchIn(input, employerChange), message);
   }
 
   /** Archiving and restoring also save the form, so that no typed change is lost. */
-  function submitWith(changes: Partial<SiteInput>) {
+  function submitForm(changes: Partial<SiteInput>) {
     return handleSubmit(async (values) => {
       const input = { ...toSiteInput(values), ...changes };
-      if (site && site.employer !== input.employer) setInputAwaitingAnswer(input);
-      else await save(input);
+      if (site && site.employer !== input.employer) setPendingInput(input);
+      else await saveSite(input);
     }, showInvalidToast)();
   }
 
@@ -84,7 +85,7 @@ export function SiteForm({ siteId, site, profile, punchInAt }: SiteFormProps) {
       message: t('sites.deleteMessage'),
       confirmLabel: t('common.delete'),
     });
-    if (isConfirmed) await leaveAfter(actions.remove(), t('sites.deleted'));
+    if (isConfirmed) await goBackOnSuccess(actions.deleteSite(), t('sites.deleted'));
   }
 
   return (
@@ -101,7 +102,7 @@ export function SiteForm({ siteId, site, profile, punchInAt }: SiteFormProps) {
           label={t(punchInAt ? 'sites.saveAndPunchIn' : 'common.save')}
           variant={punchInAt ? 'success' : 'primary'}
           isLoading={isSubmitting}
-          onPress={() => submitWith({})}
+          onPress={() => submitForm({})}
         />
       }
     >
@@ -116,16 +117,13 @@ export function SiteForm({ siteId, site, profile, punchInAt }: SiteFormProps) {
           variant="tinted"
           icon={site.archived ? 'rotate-ccw' : 'archive'}
           label={t(site.archived ? 'sites.restore' : 'sites.archive')}
-          onPress={() => submitWith({ archived: !site.archived })}
+          onPress={() => submitForm({ archived: !site.archived })}
         />
       )}
       <EmployerChangeSheet
-        names={
-          site &&
-          inputAwaitingAnswer && { previous: site.employer, next: inputAwaitingAnswer.employer }
-        }
-        onSelect={(change) => inputAwaitingAnswer && save(inputAwaitingAnswer, change)}
-        onClose={() => setInputAwaitingAnswer(null)}
+        names={site && pendingInput && { previous: site.employer, next: pendingInput.employer }}
+        onSelect={(change) => pendingInput && saveSite(pendingInput, change)}
+        onClose={() => setPendingInput(null)}
       />
     </Screen>
   );

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { OptionSheet } from '@/components/OptionSheet';
+import { QueryState } from '@/components/QueryState';
 import { useSites } from '@/hooks/useSites';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
-const SEARCH_THRESHOLD_COUNT = 7;
+const MAX_COUNT_WITHOUT_SEARCH = 7;
 
 interface SitePickerSheetProps {
   isOpen: boolean;
@@ -28,17 +28,14 @@ export function SitePickerSheet({
   ...sheetProps
 }: SitePickerSheetProps) {
   const { t } = useTranslation();
-  const { data: sites, error } = useSites();
-  const activeSites = (sites ?? []).filter((site) => !site.archived || site.id === selectedSiteId);
+  const query = useSites();
+  const activeSites = (query.data ?? []).filter(
+    (site) => !site.archived || site.id === selectedSiteId,
+  );
   const orderedSites = [
     ...firstSiteIds.flatMap((id) => activeSites.filter((site) => site.id === id)),
     ...activeSites.filter((site) => !firstSiteIds.includes(site.id)),
   ];
-
-  function getSubtitle(): string | undefined {
-    if (!sites) return error ? getErrorMessage(t, error) : subtitle;
-    return activeSites.length === 0 ? t('log.noSites') : subtitle;
-  }
 
   function createSite() {
     sheetProps.onClose();
@@ -48,9 +45,9 @@ export function SitePickerSheet({
   return (
     <OptionSheet
       {...sheetProps}
-      subtitle={getSubtitle()}
+      subtitle={query.data && activeSites.length === 0 ? t('log.noSites') : subtitle}
       selected={selectedSiteId}
-      isSearchable={activeSites.length > SEARCH_THRESHOLD_COUNT}
+      isSearchable={activeSites.length > MAX_COUNT_WITHOUT_SEARCH}
       options={orderedSites.map(({ id, name, employer }) => ({
         value: id,
         label: name,
@@ -62,6 +59,8 @@ export function SitePickerSheet({
           <Button variant="tinted" icon="plus" label={t('log.newSite')} onPress={createSite} />
         )
       }
-    />
+    >
+      <QueryState query={query} />
+    </OptionSheet>
   );
 }

@@ -30,8 +30,8 @@ export function useSiteForm(siteId: string, site: SiteRecord | null) {
   });
 
   function toSiteInput({ location, odometerDistance, ...fields }: SiteFormOutput): SiteInput {
-    // An untouched distance keeps its stored km, which a round trip through miles would alter.
-    const isUntouched = getValues('odometerDistance') === initialDistance;
+    // An unchanged distance keeps its stored km, which a round trip through miles would alter.
+    const isDistancePristine = getValues('odometerDistance') === initialDistance;
     return {
       ...fields,
       id: siteId,
@@ -40,7 +40,7 @@ export function useSiteForm(siteId: string, site: SiteRecord | null) {
       lng: location.pin?.lng,
       positionPrecision: location.pin?.precision,
       isOdometerKm: odometerDistance !== null,
-      oneWayKm: isUntouched ? odometerKm : convertToKm(odometerDistance ?? 0, distanceUnit),
+      oneWayKm: isDistancePristine ? odometerKm : convertToKm(odometerDistance ?? 0, distanceUnit),
       archived: site?.archived ?? false,
     };
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryState } from '@/components/QueryState';
 import { useToast } from '@/components/Toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useConflicts, useResolveConflict, type VersionChoice } from '@/hooks/useUnsent';
@@ -23,7 +24,8 @@ export function ConflictSheet({ entryId, onClose }: ConflictSheetProps) {
   const toast = useToast();
   const { formatDate } = useFormat();
   const resolution = useResolveConflict();
-  const versions = useConflicts().find((conflict) => conflict.entryId === entryId) ?? null;
+  const query = useConflicts();
+  const versions = query.data?.find((conflict) => conflict.entryId === entryId) ?? null;
   const date = (versions?.local ?? versions?.remote)?.date;
 
   function keepVersion(choice: VersionChoice) {
@@ -43,6 +45,7 @@ export function ConflictSheet({ entryId, onClose }: ConflictSheetProps) {
       titles={{ local: t('sync.conflict.local'), remote: t('sync.conflict.remote') }}
       onChoose={keepVersion}
       onClose={onClose}
+      fallback={entryId !== null && !query.data && <QueryState query={query} />}
     />
   );
 }

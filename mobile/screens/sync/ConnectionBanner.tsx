@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { useBackupState } from '@/hooks/useSyncStatus';
 
-/** Says why the log is not being backed up. Renders nothing when all is well. */
+/** Shows the cause that prevents a sync, if there is one. */
 export function ConnectionBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,51 +13,18 @@ import { useSession } from '@/hooks/useSession';
 import { useRefresh } from '@/hooks/useSyncStatus';
 import { useRetryUnsent, useUnsentItems } from '@/hooks/useUnsent';
 import type { UnsentItem } from '@/lib/db/unsentRepository';
-import { toLocalDate } from '@/lib/domain/dates';
-import { openTab } from '@/navigation/navigationRef';
-import type { StackScreenProps } from '@/navigation/routes';
 
 import { ConflictSheet } from './ConflictSheet';
 import { ConnectionBanner } from './ConnectionBanner';
+import { getOpenHandler } from './unsentNavigation';
 import { UnsentRow } from './UnsentRow';
 import { useLastBackupText } from './useLastBackupText';
 
-type Navigation = StackScreenProps<'Unsent'>['navigation'];
-
-/** Opens the screen on which `item` can be fixed. Undefined if its record is deleted. */
-function getOpener(navigation: Navigation, item: UnsentItem): (() => void) | undefined {
-  if (item.isDeleted || !item.content) return undefined;
-  switch (item.type) {
-    case 'entry':
-      return () => navigation.navigate('EntryEditor', { entryId: item.id });
-    case 'photo':
-      return () => navigation.navigate('EntryEditor', { entryId: item.entryId });
-    case 'site':
-      return () => navigation.navigate('SiteEditor', { siteId: item.id });
-    case 'punch': {
-      const date = toLocalDate(new Date(item.content.inAt));
-      const isOpen = item.content.status === 'open';
-      return () => openTab(isOpen ? { screen: 'Home' } : { screen: 'Week', params: { date } });
-    }
-    case 'declaredHours': {
-      const { period } = item.content;
-      return () => openTab({ screen: 'Check', params: { period } });
-    }
-    case 'employerAlias':
-      return () => openTab({ screen: 'Check' });
-    case 'profile':
-      return () =>
-        item.failureCode === 'invalid_phone'
-          ? openTab({ screen: 'Jobs' })
-          : navigation.navigate('Profile');
-  }
+function getSection(item: UnsentItem) {
+  return item.status === 'pending' ? 'waiting' : 'blocked';
 }
 
-function getSection(item: UnsentItem | undefined) {
-  return item && (item.status === 'pending' ? 'waiting' : 'blocked');
-}
-
-export function UnsentScreen({ navigation }: StackScreenProps<'Unsent'>) {
+export function UnsentScreen() {
   const { t } = useTranslation();
   const toast = useToast();
   const query = useUnsentItems();
@@ -68,11 +35,12 @@ export function UnsentScreen({ navigation }: StackScreenProps<'Unsent'>) {
   const lastBackupText = useLastBackupText();
   const [conflictId, setConflictId] = useState<string | null>(null);
   const items = query.data ?? [];
-  const sendAll = () => retry.mutate(undefined, { onError: toast.showError });
+  const sections = items.map(getSection);
+  const sendItems = () => retry.mutate(undefined, { onError: toast.showError });
 
   function renderItem({ item, index }: { item: UnsentItem; index: number }) {
-    const section = item.status === 'pending' ? 'waiting' : 'blocked';
-    const isFirst = section !== getSection(items[index - 1]);
+    const section = getSection(item);
+    const isFirst = sections[index - 1] !== section;
     const openConflict = () => setConflictId(item.id);
     return (
       <>
@@ -81,10 +49,10 @@ export function UnsentScreen({ navigation }: StackScreenProps<'Unsent'>) {
             <SectionHeader title={t(`sync.unsent.${section}`)} />
           </Column>
         )}
-        <CardSegment isFirst={isFirst} isLast={section !== getSection(items[index + 1])}>
+        <CardSegment isFirst={isFirst} isLast={sections[index + 1] !== section}>
           <UnsentRow
             item={item}
-            onPress={item.status === 'conflict' ? openConflict : getOpener(navigation, item)}
+            onPress={item.status === 'conflict' ? openConflict : getOpenHandler(item)}
           />
         </CardSegment>
       </>
@@ -119,7 +87,7 @@ export function UnsentScreen({ navigation }: StackScreenProps<'Unsent'>) {
               variant={items.length > 0 ? 'primary' : 'tinted'}
               label={t(items.length > 0 ? 'sync.unsent.retry' : 'sync.unsent.check')}
               isLoading={retry.isPending}
-              onPress={sendAll}
+              onPress={sendItems}
             />
           )
         }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -15,8 +15,10 @@ import { VersionDifferences } from './VersionDifferences';
 const OTHER_CHOICES = { local: 'remote', remote: 'local' } as const;
 
 interface VersionChoiceSheetProps {
-  /** Null closes the sheet. */
+  /** Null closes the sheet, unless there is a `fallback`. */
   versions: EntryVersions | null;
+  /** The loading or error state of `versions`. */
+  fallback?: ReactNode;
   message: string;
   titles: Record<VersionChoice, string>;
   onChoose: (choice: VersionChoice) => void;
@@ -24,7 +26,7 @@ interface VersionChoiceSheetProps {
 }
 
 export function VersionChoiceSheet(props: VersionChoiceSheetProps) {
-  const { versions, message, titles, onChoose, onClose } = props;
+  const { versions, fallback, message, titles, onChoose, onClose } = props;
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const [selection, setSelection] = useState<VersionChoice | null>(null);
@@ -55,23 +57,28 @@ export function VersionChoiceSheet(props: VersionChoiceSheetProps) {
 
   return (
     <Sheet
-      isOpen={versions !== null}
+      isOpen={versions !== null || !!fallback}
       onClose={onClose}
       title={t('sync.conflict.title')}
       footer={
-        <Button
-          variant={isDeletion ? 'danger' : 'primary'}
-          label={t(isDeletion ? 'sync.conflict.keepDeleted' : 'sync.conflict.keep')}
-          onPress={() => onChoose(choice)}
-        />
+        versions && (
+          <Button
+            variant={isDeletion ? 'danger' : 'primary'}
+            label={t(isDeletion ? 'sync.conflict.keepDeleted' : 'sync.conflict.keep')}
+            onPress={() => onChoose(choice)}
+          />
+        )
       }
     >
-      <Text color="mutedText">{message}</Text>
+      {fallback}
       {versions && (
-        <Column role="radiogroup" aria-label={t('sync.conflict.title')} gap="md">
-          {renderVersion('local', versions)}
-          {renderVersion('remote', versions)}
-        </Column>
+        <>
+          <Text color="mutedText">{message}</Text>
+          <Column role="radiogroup" aria-label={t('sync.conflict.title')} gap="md">
+            {renderVersion('local', versions)}
+            {renderVersion('remote', versions)}
+          </Column>
+        </>
       )}
     </Sheet>
   );

@@ -31,6 +31,11 @@ type Failure = Pick<UnsentItem, 'type' | 'status' | 'failureCode' | 'failureFiel
   isDeleted?: boolean;
 };
 
+/** False for an item that no form can change and save again. */
+export function hasEditor({ type, isDeleted }: Failure): boolean {
+  return !isDeleted && type !== 'punch' && type !== 'employerAlias';
+}
+
 /** Returns a function that says why an item is not on the server yet. */
 export function useUnsentReason() {
   const { t } = useTranslation();
@@ -40,7 +45,7 @@ export function useUnsentReason() {
   const describeCode = (code: string) =>
     getErrorMessage(t, new ApiError(code as FailureCode, code));
 
-  function describeWait(): string {
+  function describePending(): string {
     if (!isOnline) return t('sync.reason.offline');
     if (needsReauthentication) return t('sync.reason.signedOut');
     if (isSyncing) return t('sync.reason.sending');
@@ -48,10 +53,11 @@ export function useUnsentReason() {
     return t('sync.reason.queued');
   }
 
-  function describeRejection({ type, failureCode, failureField, isDeleted }: Failure): string {
+  function describeRejection(item: Failure): string {
+    const { type, failureCode, failureField } = item;
     if (type === 'photo' && failureCode === 'not_found') return t('sync.reason.photoMissing');
+    if (!hasEditor(item)) return t('sync.reason.rejectedWithoutEditor');
     if (failureCode && failureCode !== 'invalid_request') return describeCode(failureCode);
-    if (isDeleted) return t('sync.reason.rejectedDeletion');
     const field = EDITABLE_FIELDS[failureField?.match(/\w+/)?.[0] ?? ''];
     if (!field) return t('sync.reason.rejected');
     return t('sync.reason.rejectedField', { field: t(`sync.field.${field}`) });
@@ -59,6 +65,6 @@ export function useUnsentReason() {
 
   return (item: Failure): string => {
     if (item.status === 'conflict') return t('sync.reason.conflict');
-    return item.status === 'rejected' ? describeRejection(item) : describeWait();
+    return item.status === 'rejected' ? describeRejection(item) : describePending();
   };
 }

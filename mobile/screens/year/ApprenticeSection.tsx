@@ -6,6 +6,7 @@ import { Figure } from '@/components/Figure';
 import { Column, Divider } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { TileRow } from '@/components/TileRow';
@@ -77,11 +78,12 @@ function ProgressCard({ progress, onEdit }: { progress: ApprenticeProgress; onEd
 export function ApprenticeSection() {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { profile, progress } = useApprenticeship() ?? {};
+  const query = useApprenticeship();
+  const { profile, progress } = query.data ?? {};
   const tradePeriodCount =
     TRADES.find(({ id }) => id === profile?.trade)?.apprenticePeriodCount ?? 0;
   const openSheet = () => setIsSheetOpen(true);
-  if (!profile) return null;
+  if (!profile) return <QueryErrorBanner query={query} message={t('year.apprentice.loadFailed')} />;
   return (
     <>
       {progress && <ProgressCard progress={progress} onEdit={openSheet} />}

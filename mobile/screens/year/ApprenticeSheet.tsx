@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { SelectField } from '@/components/SelectField';
 import { Sheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
 import { useToast } from '@/components/Toast';
@@ -13,46 +12,15 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePeriodBasis } from '@/hooks/useHoursCheck';
 import { useUpdateProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
-import { capitalizeText } from '@/i18n/formatDates';
-import type { PeriodBasis, Profile, ProfileFields } from '@/lib/api/generated';
+import type { Profile, ProfileFields } from '@/lib/api/generated';
 import {
   APPRENTICE_PERIOD_HOURS,
   apprenticeFormSchema,
   MAXIMUM_APPRENTICE_PERIOD_COUNT,
 } from '@/lib/domain/apprenticeship';
-import { getPeriodOfDate, getPeriodRange, shiftPeriod } from '@/lib/domain/periods';
+import { getPeriodOfDate, shiftPeriod } from '@/lib/domain/periods';
 
-const LISTED_PERIOD_COUNT = 60;
-
-interface BalancePeriodFieldProps {
-  currentPeriod: string;
-  basis: PeriodBasis;
-  value: string;
-  onChange: (period: string) => void;
-}
-
-function BalancePeriodField({ currentPeriod, basis, value, onChange }: BalancePeriodFieldProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatDateRange, formatPeriod } = useFormat();
-  const recentPeriods = Array.from({ length: LISTED_PERIOD_COUNT }, (_, index) =>
-    shiftPeriod(currentPeriod, -index),
-  );
-  const options = [...new Set([...recentPeriods, value])].map((period) => {
-    const { startDate, endDate } = getPeriodRange(period, basis);
-    const description = formatDateRange(startDate, endDate);
-    return { value: period, label: capitalizeText(formatPeriod(period)), description };
-  });
-  const date = formatDate(getPeriodRange(value, basis).endDate, 'mediumWithYear');
-  return (
-    <SelectField
-      label={t('year.apprentice.balancePeriod')}
-      hint={t('year.apprentice.balancePeriodHint', { date })}
-      options={options}
-      value={value}
-      onChange={onChange}
-    />
-  );
-}
+import { BalancePeriodField } from './BalancePeriodField';
 
 interface ApprenticeSheetProps {
   isOpen: boolean;
@@ -69,7 +37,7 @@ function useApprenticeForm(
   const toast = useToast();
   const confirmDiscard = useConfirmDiscard();
   const { formatDecimalInput } = useFormat();
-  const update = useUpdateProfile();
+  const updateProfile = useUpdateProfile();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(apprenticeFormSchema),
     values: {
@@ -86,7 +54,7 @@ function useApprenticeForm(
   }
 
   function saveFields(fields: ProfileFields, message: string) {
-    update.mutate(fields, {
+    updateProfile.mutate(fields, {
       onError: toast.showError,
       onSuccess() {
         closeSheet();
@@ -97,10 +65,11 @@ function useApprenticeForm(
 
   return {
     control,
-    isSaving: update.isPending,
-    save: handleSubmit((fields) => saveFields(fields, t('year.apprentice.saved'))),
-    turnOff: () => saveFields({ apprenticePeriodCount: 0 }, t('year.apprentice.stopped')),
-    async cancel() {
+    isSaving: updateProfile.isPending,
+    submitForm: handleSubmit((fields) => saveFields(fields, t('year.apprentice.saved'))),
+    disableApprenticeship: () =>
+      saveFields({ apprenticePeriodCount: 0 }, t('year.apprentice.stopped')),
+    async requestClose() {
       if (!isDirty || (await confirmDiscard())) closeSheet();
     },
   };
@@ -111,15 +80,18 @@ export function ApprenticeSheet(props: ApprenticeSheetProps) {
   const { formatHours } = useFormat();
   const periodBasis = usePeriodBasis();
   const currentPeriod = getPeriodOfDate(useToday(), periodBasis);
-  const { control, isSaving, save, turnOff, cancel } = useApprenticeForm(props, currentPeriod);
+  const { control, isSaving, submitForm, disableApprenticeship, requestClose } = useApprenticeForm(
+    props,
+    currentPeriod,
+  );
   const { field: periodField } = useController({ control, name: 'openingBalancePeriod' });
   const { field: countField } = useController({ control, name: 'apprenticePeriodCount' });
   return (
     <Sheet
       isOpen={props.isOpen}
-      onClose={cancel}
+      onClose={requestClose}
       title={t('year.apprentice.title')}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={save} />}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
@@ -148,7 +120,7 @@ export function ApprenticeSheet(props: ApprenticeSheetProps) {
         onChange={countField.onChange}
       />
       {!!props.profile.apprenticePeriodCount && (
-        <Button variant="text" label={t('year.apprentice.stop')} onPress={turnOff} />
+        <Button variant="text" label={t('year.apprentice.stop')} onPress={disableApprenticeship} />
       )}
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { useEmployers } from '@/hooks/useSites';
 import type { Report } from '@/lib/api/generated';
 
 /** Returns a function that gives a report's dates, and its employer if it is limited to one. */
-export function useReportScope(): (report: Report) => string {
+export function useScopeText(): (report: Report) => string {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
   const employers = useEmployers().data ?? [];
