@@ -10,7 +10,6 @@ const untranspiledPackages = [
   '@react-navigation',
   'standard-navigation',
   '@tamagui',
-  '@formatjs',
   '@shopify/flash-list',
   'uuid',
 ];

@@ -1,7 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs to choose between `_one` and `_other`.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
