@@ -62,6 +62,7 @@ paths:
     patch:
       operationId: updateProfile
       summary: Change the given fields. The whole profile is returned by /changes.
+      parameters: [{ $ref: '#/components/parameters/LostRevision' }]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ProfileFields' } } } }
       responses:
         '200': { $ref: '#/components/responses/Written' }
@@ -93,7 +94,7 @@ paths:
     delete:
       operationId: deleteSite
       summary: Delete a site. Its entries are kept.
-      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/MutationId' }]
+      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/LostRevision' }, { $ref: '#/components/parameters/MutationId' }]
       responses:
         '200': { $ref: '#/components/responses/Written' }
         default: { $ref: '#/components/responses/Failure' }
@@ -111,7 +112,7 @@ paths:
     delete:
       operationId: deletePunch
       summary: Delete a punch.
-      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/MutationId' }]
+      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/LostRevision' }, { $ref: '#/components/parameters/MutationId' }]
       responses:
         '200': { $ref: '#/components/responses/Written' }
         default: { $ref: '#/components/responses/Failure' }
@@ -130,7 +131,7 @@ paths:
     delete:
       operationId: deleteEntry
       summary: Delete an entry if baseRevision is its stored revision. Deleting an absent or deleted entry succeeds.
-      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/MutationId' }]
+      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/LostRevision' }, { $ref: '#/components/parameters/MutationId' }]
       responses:
         '200': { $ref: '#/components/responses/Written' }
         '409': { $ref: '#/components/responses/Conflicted' }
@@ -147,7 +148,7 @@ paths:
     delete:
       operationId: deleteDeclaredHours
       summary: Delete a declaration.
-      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/MutationId' }]
+      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/LostRevision' }, { $ref: '#/components/parameters/MutationId' }]
       responses:
         '200': { $ref: '#/components/responses/Written' }
         default: { $ref: '#/components/responses/Failure' }
@@ -163,7 +164,7 @@ paths:
     delete:
       operationId: deleteEmployerAlias
       summary: Delete an employer alias.
-      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/MutationId' }]
+      parameters: [{ $ref: '#/components/parameters/BaseRevision' }, { $ref: '#/components/parameters/LostRevision' }, { $ref: '#/components/parameters/MutationId' }]
       responses:
         '200': { $ref: '#/components/responses/Written' }
         default: { $ref: '#/components/responses/Failure' }
@@ -358,6 +359,7 @@ components:
   parameters:
     RecordId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
     BaseRevision: { name: baseRevision, in: query, required: true, schema: { $ref: '#/components/schemas/Revision' } }
+    LostRevision: { name: lostRevision, in: query, schema: { $ref: '#/components/schemas/LostRevision' } }
     MutationId: { name: mutationId, in: query, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
 
   responses:
@@ -369,6 +371,14 @@ components:
   schemas:
     Uuid: { type: string, pattern: '^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$' }
     Revision: { type: integer, format: int64, minimum: 0 }
+    LostRevision:
+      type: integer
+      format: int64
+      minimum: 0
+      x-go-type-skip-optional-pointer: true
+      description: >-
+        The revision that this unedited version had before a restore. The version is stored under that number,
+        unless the record already has that revision or a later one. Ignored for an entry.
     Instant: { type: string, format: date-time, x-go-type: string, description: An RFC 3339 timestamp. }
     LocalDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$', description: 'A calendar date as entered, in no time zone.' }
     LocalTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$', description: 'HH:mm as entered, in no time zone.' }
@@ -503,6 +513,13 @@ components:
             email: { $ref: '#/components/schemas/EmailAddress' }
             createdAt: { $ref: '#/components/schemas/Instant' }
 
+    FormerEmployer:
+      type: object
+      required: [employer, employerKey, lastDate]
+      properties:
+        employer: { $ref: '#/components/schemas/Name' }
+        employerKey: { $ref: '#/components/schemas/EmployerKey' }
+        lastDate: { $ref: '#/components/schemas/LocalDate' }
     Site:
       type: object
       required: [name, employer, employerKey, sector, address, isOdometerKm, isDriven, notes, archived, updatedAt]
@@ -510,6 +527,7 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         employer: { $ref: '#/components/schemas/Name' }
         employerKey: { $ref: '#/components/schemas/EmployerKey' }
+        formerEmployers: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/FormerEmployer' }, description: Oldest first. }
         sector: { $ref: '#/components/schemas/Sector' }
         address: { $ref: '#/components/schemas/Address' }
         lat: { $ref: '#/components/schemas/Latitude' }
@@ -610,6 +628,7 @@ components:
       required: [baseRevision, mutationId]
       properties:
         baseRevision: { $ref: '#/components/schemas/Revision' }
+        lostRevision: { $ref: '#/components/schemas/LostRevision' }
         mutationId: { $ref: '#/components/schemas/Uuid' }
     SiteWrite:
       allOf: [{ $ref: '#/components/schemas/Site' }, { $ref: '#/components/schemas/Mutation' }]

@@ -110,6 +110,7 @@ export const revisions = sqliteTable(
 export interface SentMutation {
   mutationId: string;
   baseRevision: number;
+  lostRevision?: number;
   content: RecordContent | null;
 }
 export interface RemoteVersion {

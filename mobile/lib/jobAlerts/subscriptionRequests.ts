@@ -77,6 +77,7 @@ export async function sendAvailability(account: Account, available: boolean, dat
 
 /** Bypasses the outbox, so that a number that the server refuses is never stored on the phone. */
 export async function saveProfilePhone(account: Account, phone: string): Promise<void> {
-  assertReply(account.api, writeResultSchema, await api.updateProfile({ phone }, account.api));
+  const result = await api.updateProfile({ phone }, {}, account.api);
+  assertReply(account.api, writeResultSchema, result);
   account.sync.request();
 }

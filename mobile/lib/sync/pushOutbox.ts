@@ -16,6 +16,11 @@ import { acceptRemoteVersion, reconcileEntry } from './versions';
 
 const CONCURRENT_REQUEST_COUNT = 6;
 
+/** Entries and punches have their own rules for two versions, which do not go by revision. */
+function getLostRevision({ type, revisionBeforeRestore }: OutboxItem): number | undefined {
+  return type === 'entry' || type === 'punch' ? undefined : (revisionBeforeRestore ?? undefined);
+}
+
 /** Freezes the record's current content as a mutation, unless one is still unanswered. */
 async function prepareMutation(
   db: Db,
@@ -28,6 +33,7 @@ async function prepareMutation(
   const sentMutation = {
     mutationId,
     baseRevision: await getRevision(db, key),
+    lostRevision: getLostRevision(item),
     content: await findContent(db, key.type, key.id),
   };
   await updateOutboxItem(db, key, { sentMutation, hasUnsentEdit: false });

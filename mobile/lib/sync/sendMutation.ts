@@ -37,7 +37,8 @@ function getChangedProfileFields(base: RecordContent | null, profile: RecordCont
 function callEndpoint(connection: ApiConnection, item: SentItem): Promise<api.WriteResult> {
   const { content, ...mutation } = item.sentMutation;
   if (item.type === 'profile') {
-    return api.updateProfile(getChangedProfileFields(item.baseContent, content), connection);
+    const fields = getChangedProfileFields(item.baseContent, content);
+    return api.updateProfile(fields, { lostRevision: mutation.lostRevision }, connection);
   }
   const { put, remove }: { put: PutRecord; remove: typeof api.deleteSite } = ENDPOINTS[item.type];
   if (!content) return remove(item.id, mutation, connection);

@@ -62,7 +62,7 @@ async function resolveAllConflicts(simulation) {
   await syncUntilStable(simulation.phones);
 }
 
-async function expectFinalState({ phones, history }, hasRestore) {
+async function expectFinalState({ phones, history }) {
   await expectCopiesToMatch(...phones);
   for (const phone of phones) {
     expect(await phone.read(listOutboxItems)).toEqual([]);
@@ -71,8 +71,7 @@ async function expectFinalState({ phones, history }, hasRestore) {
   const records = await fetchServerRecords(phones[0]);
   expect(history.listLostEntryEdits([records])).toEqual([]);
   expect(history.listLostPunches(records)).toEqual([]);
-  // After a restore, the last write to arrive can be another phone's older copy.
-  if (!hasRestore) expect(history.listStaleRecords(records)).toEqual([]);
+  expect(history.listStaleRecords(records)).toEqual([]);
   const entries = await listAllEntries(phones[0]);
   expect(entries).toEqual(expect.arrayContaining(splitOvertime(entries)));
 }
@@ -95,5 +94,5 @@ test.each(seeds)('seed %d converges and loses no edit', async (seed) => {
 
   await expectOnlyConflictsToDiffer(simulation, hasRestore);
   await resolveAllConflicts(simulation);
-  await expectFinalState(simulation, hasRestore);
+  await expectFinalState(simulation);
 });

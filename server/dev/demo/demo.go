@@ -88,7 +88,7 @@ func (s *seeder) seedProfile(ctx context.Context) error {
 		PeriodBasis:            new(api.PeriodBasisRegulator),
 		HourlyRateCents:        new(3985),
 		ApprenticePeriodCount:  new(3),
-	})
+	}, 0)
 	return err
 }
 

@@ -4,7 +4,9 @@ package account
 import (
 	"cmp"
 	"context"
+	"database/sql"
 	"encoding/json"
+	"errors"
 	"strings"
 	"time"
 
@@ -71,7 +73,7 @@ func FindOrCreate(tx *gorm.DB, registration Registration, now time.Time) (string
 	if err != nil {
 		return "", err
 	}
-	_, err = patchProfile(tx, userID, now, api.Profile{
+	_, err = patchProfile(tx, userID, changelog.Revision{ReceivedAt: now.UnixMilli()}, api.Profile{
 		Email:     registration.Email,
 		CreatedAt: clock.FormatInstant(now.UnixMilli()),
 		Locale:    new(cmp.Or(registration.Locale, api.LocaleFr)),
@@ -93,7 +95,8 @@ func GetProfile(tx *gorm.DB, userID string) (profile api.Profile, err error) {
 }
 
 // UpdateProfile changes the fields that are set and keeps the others.
-func (s *Service) UpdateProfile(ctx context.Context, userID string, fields api.ProfileFields) (api.WriteResult, error) {
+// lostRevision is 0 unless fields is a version that a restore lost.
+func (s *Service) UpdateProfile(ctx context.Context, userID string, fields api.ProfileFields, lostRevision int64) (api.WriteResult, error) {
 	result := api.WriteResult{DatabaseEpoch: s.db.Epoch()}
 	if fields.Phone != nil {
 		phone, err := NormalizePhone("phone", *fields.Phone)
@@ -103,14 +106,21 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, fields api.P
 		fields.Phone = &phone
 	}
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		result.Revision, err = patchProfile(tx, userID, s.clock.Now(), fields)
+		result.Revision, err = patchProfile(tx, userID, changelog.Revision{ReceivedAt: s.clock.Now().UnixMilli(), LostRevision: lostRevision}, fields)
 		return err
 	})
 	return result, err
 }
 
-// patchProfile merges patch into the stored profile and appends the result to the change log.
-func patchProfile(tx *gorm.DB, userID string, now time.Time, patch any) (int64, error) {
+// patchProfile merges patch into the stored profile and appends the result to the change log as revision.
+func patchProfile(tx *gorm.DB, userID string, revision changelog.Revision, patch any) (int64, error) {
+	head, err := changelog.GetHead(tx, changelog.Key{UserID: userID, Type: api.RecordTypeProfile, RecordID: userID})
+	if errors.Is(err, sql.ErrNoRows) {
+		return 0, NewDeletedError()
+	}
+	if err != nil || head.Covers(revision.LostRevision) {
+		return revision.LostRevision, err
+	}
 	encodedPatch, err := json.Marshal(patch)
 	if err != nil {
 		return 0, err
@@ -124,11 +134,8 @@ func patchProfile(tx *gorm.DB, userID string, now time.Time, patch any) (int64, 
 	if profile == "" {
 		return 0, NewDeletedError()
 	}
-	head, err := changelog.GetHead(tx, changelog.Key{UserID: userID, Type: api.RecordTypeProfile, RecordID: userID})
-	if err != nil {
-		return 0, err
-	}
-	return changelog.Append(tx, head, changelog.Revision{ReceivedAt: now.UnixMilli(), Content: []byte(profile)})
+	revision.Content = []byte(profile)
+	return changelog.Append(tx, head, revision)
 }
 
 // NormalizePhone returns a Canadian number in E.164, "" for blank input, or invalid_phone for field.

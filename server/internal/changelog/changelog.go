@@ -34,6 +34,15 @@ type Head struct {
 	revisionOffset  int64
 }
 
+// Covers reports whether the record already has the version that lostRevision names, or a later one.
+func (h Head) Covers(lostRevision int64) bool {
+	return h.isFromEarlierEpoch(lostRevision) && lostRevision <= h.Revision
+}
+
+func (h Head) isFromEarlierEpoch(revision int64) bool {
+	return 0 < revision && revision <= h.revisionOffset
+}
+
 // Revision is one accepted write. Content is JSON, or nil for a deletion.
 type Revision struct {
 	MutationID string
@@ -41,6 +50,8 @@ type Revision struct {
 	Content    []byte
 	// EntryColumns is nil unless Content is an entry.
 	EntryColumns *EntryColumns
+	// LostRevision is the number that this version had before a restore, or 0.
+	LostRevision int64
 }
 
 // EntryColumns are the values of an entry that queries filter, group and sum by.
@@ -113,7 +124,7 @@ func FindMutation(tx *gorm.DB, key Key, mutationID string) (revision int64, err 
 }
 
 // Append stores revision under the user's next revision number, which it returns.
-// head must be the last one read for this user in tx.
+// head must be the last one read for this user in tx, and must not cover revision.LostRevision.
 func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 	if head.Revision != 0 {
 		if err := execute(tx, supersedeSQL, head.rowKey); err != nil {
@@ -126,6 +137,10 @@ func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 	// The first write is the empty profile. If a restore lost the account, it must rank below the phone's profile.
 	if sequence == 1 {
 		number = 1
+	}
+	// A lost version keeps its number, so that a later one held by another phone still ranks above it.
+	if head.isFromEarlierEpoch(revision.LostRevision) {
+		number = revision.LostRevision
 	}
 	values := []any{rowKey, head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
 	if entry := revision.EntryColumns; entry != nil {

@@ -3,6 +3,7 @@ package changelog
 import (
 	"database/sql"
 	"testing"
+	"time"
 
 	"github.com/mattn/go-sqlite3"
 	"github.com/stretchr/testify/assert"
@@ -47,6 +48,25 @@ func TestOnlyEntriesKeepSupersededContent(t *testing.T) {
 	})
 
 	assert.Equal(t, []string{"old entry", "new entry", "new profile"}, contents)
+}
+
+func TestLostRevisionIsKeptOnlyIfFromAnEarlierEpoch(t *testing.T) {
+	t.Parallel()
+	var numbers []int64
+
+	runInWriter(t, func(tx *gorm.DB) {
+		appendRevisions(t, tx, api.RecordTypeSite, "in the backup")
+		assert.NoError(t, StartEpoch(tx, time.Unix(0, 0)))
+		for _, lostRevision := range []int64{12, 2 * minOffsetIncrement} {
+			head, err := GetHead(tx, Key{UserID: "user", Type: api.RecordTypeSite, RecordID: "id"})
+			assert.NoError(t, err)
+			number, err := Append(tx, head, Revision{Content: []byte("lost"), LostRevision: lostRevision})
+			assert.NoError(t, err)
+			numbers = append(numbers, number)
+		}
+	})
+
+	assert.Equal(t, []int64{12, minOffsetIncrement + 3}, numbers)
 }
 
 func TestRepeatedWritesCompileNoStatement(t *testing.T) {

@@ -18,7 +18,7 @@ type AccountHandlers struct {
 }
 
 func (h *AccountHandlers) UpdateProfile(ctx context.Context, request api.UpdateProfileRequestObject) (api.UpdateProfileResponseObject, error) {
-	result, err := h.Accounts.UpdateProfile(ctx, getUserID(ctx), *request.Body)
+	result, err := h.Accounts.UpdateProfile(ctx, getUserID(ctx), *request.Body, request.Params.LostRevision)
 	return api.UpdateProfile200JSONResponse{WrittenJSONResponse: api.WrittenJSONResponse(result)}, err
 }
 

@@ -72,10 +72,18 @@ func (s *Service) putRecord(ctx context.Context, key changelog.Key, mutation api
 
 func (s *Service) applyMutation(ctx context.Context, key changelog.Key, mutation api.Mutation, content []byte, resolve resolver) (api.WriteResult, error) {
 	result := api.WriteResult{DatabaseEpoch: s.db.Epoch()}
+	// The user chooses between two versions of an entry, whatever their order.
+	if key.Type == api.RecordTypeEntry {
+		mutation.LostRevision = 0
+	}
 	err := s.db.Write(ctx, func(tx *gorm.DB) error {
 		head, err := changelog.GetHead(tx, key)
 		if err != nil {
 			return err
+		}
+		if head.Covers(mutation.LostRevision) {
+			result.Revision = mutation.LostRevision
+			return nil
 		}
 		// An accepted mutation moved the record past its base, so only a stale base can be a repeat.
 		if head.Revision != 0 && head.Revision != mutation.BaseRevision {
@@ -83,7 +91,7 @@ func (s *Service) applyMutation(ctx context.Context, key changelog.Key, mutation
 				return err
 			}
 		}
-		revision := changelog.Revision{MutationID: mutation.MutationId, ReceivedAt: s.clock.Now().UnixMilli(), Content: content}
+		revision := changelog.Revision{MutationID: mutation.MutationId, ReceivedAt: s.clock.Now().UnixMilli(), Content: content, LostRevision: mutation.LostRevision}
 		if err := resolve(head, &revision); err != nil {
 			return err
 		}
