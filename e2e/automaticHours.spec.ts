@@ -12,6 +12,8 @@ import { test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
 const HOME_POSITION = { lat: 45.56995, lng: -73.692 };
+/** 4.8 km from the default seeded site. */
+const ACROSS_TOWN_POSITION = { lat: 45.54, lng: -73.63 };
 
 async function listSyncedEntries(phone: Phone, account: Account): Promise<string[]> {
   await phone.synchronize();
@@ -126,6 +128,24 @@ test('a missed exit logs nothing until the worker gives the end', async ({
   await page.getByRole('button', { name: 'Save 9 h' }).click();
   await expect(page.getByText('Did you work on June 8?')).toBeHidden();
   expect(await listSyncedEntries(phone, account)).toEqual(['2026-06-08 07:00-16:00 0 manual']);
+});
+
+test('an exit reported from across town is logged only once the worker confirms it', async ({
+  account,
+  phone,
+  page,
+}) => {
+  await enableAutomaticHours(phone, 'Punch for me');
+  await arriveAt(phone, '2026-06-08T07:00');
+  await arriveAt(phone, '2026-06-08T17:00', ACROSS_TOWN_POSITION);
+  await phone.setClock('2026-06-08T20:00');
+  await expect(page.getByText('Your phone may have noticed late that you left.')).toBeVisible();
+  expect(await listSyncedEntries(phone, account)).toEqual([]);
+
+  await page.getByRole('button', { name: 'Add my hours' }).click();
+  await page.getByRole('button', { name: 'Save 10 h' }).click();
+  await expect(page.getByText('Did you work on June 8?')).toBeHidden();
+  expect(await listSyncedEntries(phone, account)).toEqual(['2026-06-08 07:00-17:00 0 geofence']);
 });
 
 test('a short stop can be left out', async ({ account, phone, page }) => {

@@ -32,6 +32,12 @@ function formatInterval({ startMs, endMs }: Interval): string {
   return `${weekday} ${lightFormat(startMs, 'HH:mm')}-${lightFormat(endMs, 'HH:mm')}`;
 }
 
+function createEvent(type: string | undefined, siteId: string): PresenceEvent {
+  if (type === 'enter' || type === 'exit') return { type, siteId };
+  if (type !== 'delayedExit') return { type: 'tick' };
+  return { type: 'exitLocated', siteId, distanceKm: 20, isDelayed: true };
+}
+
 /** Runs `decide` against an in-memory log, passing its state through JSON as storage does. */
 export class GeofenceSimulator {
   state = INITIAL_GEOFENCE_STATE;
@@ -51,7 +57,7 @@ export class GeofenceSimulator {
     const { nowMs, mode, isHomeKnown, punches } = this;
     const openPunches = punches.filter(({ outAt }) => !outAt);
     const loggedIntervals = punches.filter(({ outAt }) => outAt).map(getPunchInterval);
-    return { nowMs, mode, isHomeKnown, openPunches, loggedIntervals };
+    return { nowMs, mode, isHomeKnown, openPunches, loggedIntervals, overtimeThresholdHours: 8 };
   }
 
   dispatch(event: PresenceEvent, nowMs = this.nowMs): void {
@@ -66,10 +72,9 @@ export class GeofenceSimulator {
     for (const step of steps) {
       const [weekday, clockTime, type, siteId = ''] = step.split(' ');
       const atMs = parseWeekTime(`${weekday} ${clockTime}`);
-      const isGeofenceEvent = type === 'enter' || type === 'exit' || type === 'delayedExit';
       if (type === 'punchIn' || type === 'punchOut')
         this.runCommand({ type, siteId, atMs }, 'punch');
-      this.dispatch(isGeofenceEvent ? { type, siteId } : { type: 'tick' }, atMs);
+      this.dispatch(createEvent(type, siteId), atMs);
     }
     return this;
   }

@@ -88,6 +88,7 @@ export const automaticHours = {
     more_other: '{{count}} more shifts to confirm after these',
     reason: {
       unknownDeparture: 'Your phone didn’t notice when you left.',
+      unconfirmedDeparture: 'Your phone may have noticed late that you left. Check the end time.',
       unknownArrival: 'Your phone didn’t notice when you arrived.',
       overlappingSites: 'These sites are too close together to tell which one it was.',
       partlyLogged: 'You were on the site longer than your log shows.',

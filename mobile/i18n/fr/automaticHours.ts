@@ -18,7 +18,8 @@ export const automaticHours: typeof english = {
     },
     punch: {
       title: 'Poinçonner pour moi',
-      description: 'Vos heures s’inscrivent toutes seules. Vous les vérifiez à l’accueil.',
+      description:
+        'Vos heures s’inscrivent toutes seules. Vous les vérifiez sur l’écran d’accueil.',
       saved: 'Aplomb poinçonnera pour vous',
     },
   },
@@ -26,7 +27,8 @@ export const automaticHours: typeof english = {
     heading: 'Votre position reste à vous',
     employer: {
       title: 'Votre employeur ne voit rien',
-      description: 'Rien ne va à un employeur ni à la CCQ, sauf si vous l’envoyez vous-même.',
+      description:
+        'Rien n’est transmis à un employeur ni à la CCQ, sauf ce que vous envoyez vous-même.',
     },
     stored: {
       title: 'Seules les heures sont conservées',
@@ -36,7 +38,7 @@ export const automaticHours: typeof english = {
     control: {
       title: 'Vous avez le dernier mot',
       description:
-        'Votre poinçon passe toujours en premier. Dans le doute, Aplomb vous le demande.',
+        'Ce que vous poinçonnez a toujours priorité. Dans le doute, Aplomb vous pose la question.',
     },
   },
   consent: {
@@ -58,7 +60,7 @@ export const automaticHours: typeof english = {
     add: 'Ajouter un chantier',
     status: {
       monitored: 'Détecté dans un rayon d’environ {{meters}}\u00A0m',
-      nearHome: 'Près de chez vous\u00A0: Aplomb vous demande avant de poinçonner',
+      nearHome: 'Près de chez vous\u00A0: Aplomb vous consulte avant de poinçonner',
       noPosition: 'Non détecté\u00A0: touchez pour placer son repère',
       overLimit: 'Non détecté\u00A0: seuls vos {{count}} chantiers les plus récents le sont',
     },
@@ -82,7 +84,7 @@ export const automaticHours: typeof english = {
   question: {
     title: 'Avez-vous travaillé le {{date}}?',
     notification:
-      'Votre téléphone était au chantier {{site}}, et ces heures ne sont pas à votre carnet.',
+      'Votre téléphone était au chantier {{site}}, et ces heures ne sont pas dans votre carnet.',
     from: 'dès {{time}}',
     until: 'jusqu’à {{time}}',
     accept: 'Inscrire',
@@ -96,6 +98,8 @@ export const automaticHours: typeof english = {
     more_other: '{{count}} autres quarts à confirmer ensuite',
     reason: {
       unknownDeparture: 'Votre téléphone n’a pas détecté votre départ.',
+      unconfirmedDeparture:
+        'Votre téléphone a peut-être détecté votre départ en retard. Vérifiez l’heure de fin.',
       unknownArrival: 'Votre téléphone n’a pas détecté votre arrivée.',
       overlappingSites: 'Ces chantiers sont trop proches pour qu’Aplomb les distingue.',
       partlyLogged: 'Vous étiez sur place plus longtemps que ce qui est inscrit.',
@@ -117,6 +121,6 @@ export const automaticHours: typeof english = {
     confirm_one: 'C’est exact',
     confirm_other: 'Ces {{count}} quarts sont exacts',
     confirmed: 'Heures confirmées',
-    hint: 'Déjà à votre carnet. Touchez un quart pour le modifier.',
+    hint: 'Déjà dans votre carnet. Touchez un quart pour le modifier.',
   },
 };

@@ -1,7 +1,7 @@
 import { geofenceState } from '../db/automaticHoursRepository';
 import { findProfile } from '../db/profileRepository';
 import { isOngoing } from '../domain/geofence/presence';
-import { getExactHomePosition, isExitDelayed } from '../domain/geofence/regions';
+import { getExactHomePosition, locateExit } from '../domain/geofence/regions';
 import { acceptPrompt } from '../operations/automaticHours';
 import { createNotificationText } from '../reminders/notificationText';
 import { syncNotifications } from '../reminders/syncNotifications';
@@ -43,9 +43,10 @@ export function startAutomaticHours(runtime: Runtime): void {
     if (!exitedRegion) return;
     // A phone that lost power or location on the site reports its exit when it gets them back.
     const position = await services.location.getPosition();
+    if (!position) return;
     const home = getExactHomePosition(await account.database.read(findProfile));
-    if (!position || !isExitDelayed(exitedRegion, position, home)) return;
-    await dispatchEvent(account, { type: 'delayedExit', siteId: event.siteId });
+    const location = locateExit(exitedRegion, position, home);
+    await dispatchEvent(account, { type: 'exitLocated', siteId: event.siteId, ...location });
     await requestRefresh();
   }
 

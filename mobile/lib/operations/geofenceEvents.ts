@@ -1,7 +1,7 @@
 import { automaticHoursMode, entryReviews, geofenceState } from '../db/automaticHoursRepository';
 import type { Db } from '../db/database';
 import { listEntries } from '../db/entryRepository';
-import { findProfile } from '../db/profileRepository';
+import { findProfile, getThresholdHours } from '../db/profileRepository';
 import { listOpenPunches, listPunchCorrections } from '../db/punchRepository';
 import { findRecord } from '../db/recordRepository';
 import { toLocalDate, widenRange } from '../domain/dates';
@@ -43,6 +43,7 @@ export async function readGeofenceSnapshot(db: Db, now: Date) {
     openPunches: await listOpenPunches(db),
     loggedIntervals: await listLoggedIntervals(db, state, now),
     isHomeKnown: getExactHomePosition(await findProfile(db)) !== null,
+    overtimeThresholdHours: await getThresholdHours(db),
   };
   return { state, context };
 }

@@ -44,6 +44,7 @@ function planWorkday(day, dayIndex) {
   const events = presences.flatMap(([enterMs, exitMs]) => [
     { type: 'enter', siteId: day.siteId, atMs: enterMs },
     { type: 'exit', siteId: day.siteId, atMs: exitMs },
+    { type: 'exitLocated', siteId: day.siteId, atMs: exitMs, distanceKm: 0.3, isDelayed: false },
   ]);
   const breaks = day.lunchMs ? [{ startMs: lunchStartMs, endMs: lunchStartMs + day.lunchMs }] : [];
   return { events, shift: { siteId: day.siteId, startMs, endMs, breaks } };

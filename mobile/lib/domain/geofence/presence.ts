@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/lib/domain/dates';
 import { getStraightLineKm } from '@/lib/domain/distance';
 
 import { type Interval, MAX_SHIFT_MS } from './intervals';
-import type { SiteRegion } from './regions';
+import type { ExitLocation, SiteRegion } from './regions';
 
 /** A shorter absence is attributed to position error at the edge of the region. */
 export const JITTER_MS = 10 * MINUTE_MS;
@@ -23,6 +23,8 @@ export interface Stay {
   isArrivalKnown: boolean;
   /** False if the phone may have left at another time than endMs. */
   isDepartureKnown: boolean;
+  /** From the region's centre when the exit was reported. Absent if there was no position. */
+  exitDistanceKm?: number;
   /** Being inside is no evidence of work: the region includes home, or its exit is overdue. */
   isInconclusive: boolean;
 }
@@ -36,8 +38,8 @@ export interface Presence {
 
 export type PresenceEvent =
   | { type: 'enter' | 'exit'; siteId: string }
-  /** The site's last exit was reported long after the phone left. */
-  | { type: 'delayedExit'; siteId: string }
+  /** Where the phone was when it reported the site's last exit. */
+  | ({ type: 'exitLocated'; siteId: string } & ExitLocation)
   | { type: 'regionsChanged'; regions: SiteRegion[] }
   | { type: 'tick' };
 
@@ -102,7 +104,11 @@ function applyEnter(presence: Presence, region: SiteRegion, nowMs: number): Pres
   // Each launch repeats every region's state, so an enter during a stay only continues it.
   if (last?.isInconclusive === isNearHome && isJitter(last, nowMs)) {
     const absentMs = last.absentMs + nowMs - (last.endMs ?? nowMs);
-    const continued = { ...last, endMs: null, absentMs, isDepartureKnown: true };
+    const continued = createStay(siteId, last.startMs, {
+      absentMs,
+      isArrivalKnown: last.isArrivalKnown,
+      isInconclusive: isNearHome,
+    });
     return { ...presence, outsideSiteIds, stays: stays.map((s) => (s === last ? continued : s)) };
   }
   const isArrivalKnown = presence.outsideSiteIds.includes(siteId);
@@ -120,10 +126,11 @@ function applyExit(presence: Presence, siteId: string, nowMs: number): Presence 
   };
 }
 
-function applyDelayedExit(presence: Presence, siteId: string): Presence {
+function applyExitLocation(presence: Presence, siteId: string, location: ExitLocation): Presence {
+  const departure = { isDepartureKnown: !location.isDelayed, exitDistanceKm: location.distanceKm };
   const last = presence.stays.findLast((stay) => stay.siteId === siteId);
   const stays = presence.stays.map((stay) =>
-    stay === last && !isOngoing(stay) ? { ...stay, isDepartureKnown: false } : stay,
+    stay === last && !isOngoing(stay) ? { ...stay, ...departure } : stay,
   );
   return { ...presence, stays };
 }
@@ -156,7 +163,7 @@ export function updatePresence(previous: Presence, event: PresenceEvent, nowMs: 
   if (event.type === 'regionsChanged') return applyRegions(presence, event.regions, nowMs);
   const region = presence.regions.find(({ siteId }) => siteId === event.siteId);
   if (!region) return presence;
+  if (event.type === 'exitLocated') return applyExitLocation(presence, region.siteId, event);
   if (event.type === 'enter') return applyEnter(presence, region, nowMs);
-  if (event.type === 'exit') return applyExit(presence, region.siteId, nowMs);
-  return applyDelayedExit(presence, region.siteId);
+  return applyExit(presence, region.siteId, nowMs);
 }

@@ -19,6 +19,12 @@ import { MIN_WORK_MS, type Visit } from './visits';
 /** A longer visit is more often a late exit event than a shift. */
 const MAX_UNQUESTIONED_MS = 13 * HOUR_MS;
 const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
+/** Time on the site that a usual day adds to the shift: an early arrival and a lunch there. */
+const SHIFT_MARGIN_MS = HOUR_MS;
+/** An exit reported this close to the site is taken as prompt, whatever the visit's length. */
+const NEARBY_EXIT_KM = 1;
+/** The distance of city driving during the three minutes that Android takes to report an exit. */
+const PLAUSIBLE_EXIT_KM = 2.5;
 const MIN_WORKDAY_PRESENCE_MS = 3 * HOUR_MS;
 const EXAMINED_DAY_COUNT = 7;
 const QUESTION_LIFETIME_MS = 90 * 24 * HOUR_MS;
@@ -34,6 +40,16 @@ export function getQuestionId({ startMs, siteIds }: Question): string {
 function isOvernight({ startMs, endMs }: Interval): boolean {
   const nightMs = toLocalTimeMs(toLocalDate(new Date(endMs)), '03:00');
   return startMs <= nightMs && nightMs <= endMs;
+}
+
+/** A phone that was off at the departure reports the exit later, from elsewhere or with no position. */
+function isDepartureConfirmed(visit: Visit, { overtimeThresholdHours }: GeofenceContext): boolean {
+  const { exitDistanceKm } = visit;
+  if (exitDistanceKm !== undefined && exitDistanceKm <= NEARBY_EXIT_KM) return true;
+  if (exitDistanceKm !== undefined && exitDistanceKm > PLAUSIBLE_EXIT_KM) return false;
+  const usualShiftMs = Math.max(TYPICAL_SHIFT_MS, overtimeThresholdHours * HOUR_MS);
+  const presentMs = getDurationMs(visit) - sumOverlapMs(visit, visit.breaks);
+  return presentMs <= usualShiftMs + SHIFT_MARGIN_MS;
 }
 
 /** Why `visit` must not be recorded without the user, or null. `punch` is its automatic punch. */
@@ -55,7 +71,8 @@ export function findQuestionReason(
   if (getDurationMs(visit) > MAX_UNQUESTIONED_MS) return 'tooLong';
   if (visit.isOngoing) return null;
   if (getDurationMs(visit) < MIN_WORK_MS) return 'tooShort';
-  return punch && isOnBreak(punch) ? 'runningBreak' : null;
+  if (punch && isOnBreak(punch)) return 'runningBreak';
+  return isDepartureConfirmed(visit, context) ? null : 'unconfirmedDeparture';
 }
 
 /** The visit's absences, except those during which the user recorded a break. */

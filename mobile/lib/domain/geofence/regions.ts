@@ -1,6 +1,7 @@
 import type { Position, Profile } from '@/lib/api/generated';
 import { getExactSitePosition, getHomePosition, getStraightLineKm } from '@/lib/domain/distance';
 import type { SiteRecord } from '@/lib/domain/records';
+import { roundTo } from '@/lib/domain/totals';
 
 /** iOS monitors at most 20 regions for an app. */
 export const MAX_REGION_COUNT = 20;
@@ -13,6 +14,12 @@ const DELAYED_EXIT_KM = 5;
 export interface SiteRegion extends Position {
   siteId: string;
   isNearHome: boolean;
+}
+
+export interface ExitLocation {
+  distanceKm: number;
+  /** The phone left the region long before it reported the exit. */
+  isDelayed: boolean;
 }
 
 export type MonitoringStatus = 'monitored' | 'nearHome' | 'noPosition' | 'overLimit';
@@ -51,13 +58,15 @@ export function getMonitoringStatus(site: SiteRecord, regions: SiteRegion[]): Mo
   return getExactSitePosition(site) ? 'overLimit' : 'noPosition';
 }
 
-/** True if the phone, at `position` when its exit is reported, may have left `region` long before. */
-export function isExitDelayed(
+/** `position` is the phone's when it reports its exit from `region`. */
+export function locateExit(
   region: SiteRegion,
   position: Position,
   home: Position | null,
-): boolean {
+): ExitLocation {
+  const distanceKm = roundTo(getStraightLineKm(position, region), 1);
   const isAtHome =
     home !== null && getStraightLineKm(position, home) * 1000 <= REGION_RADIUS_METERS;
-  return (isAtHome && !region.isNearHome) || getStraightLineKm(position, region) > DELAYED_EXIT_KM;
+  const isDelayed = (isAtHome && !region.isNearHome) || distanceKm > DELAYED_EXIT_KM;
+  return { distanceKm, isDelayed };
 }

@@ -7,6 +7,7 @@ import { listVisits, type Visit } from './visits';
 
 export type QuestionReason =
   | 'unknownDeparture'
+  | 'unconfirmedDeparture'
   | 'unknownArrival'
   | 'overlappingSites'
   | 'partlyLogged'
@@ -51,6 +52,7 @@ export interface GeofenceContext {
   loggedIntervals: Interval[];
   /** False unless home has an exact position, without which no region is known to exclude it. */
   isHomeKnown: boolean;
+  overtimeThresholdHours: number;
 }
 
 export const INITIAL_GEOFENCE_STATE: GeofenceState = {

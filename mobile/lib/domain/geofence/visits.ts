@@ -17,6 +17,7 @@ export interface Visit extends Interval {
   isOngoing: boolean;
   isArrivalKnown: boolean;
   isDepartureKnown: boolean;
+  exitDistanceKm?: number;
   /** The log covers the time just before or after it. */
   isPartlyLogged: boolean;
 }
@@ -60,6 +61,7 @@ function createVisit(group: TimedStay[], earliestStartMs: number): Visit {
     isOngoing: group.some(({ stay }) => isOngoing(stay)),
     isArrivalKnown: group.every((item) => item.startMs > firstStartMs || item.stay.isArrivalKnown),
     isDepartureKnown: group.every((item) => item.endMs < endMs || item.stay.isDepartureKnown),
+    exitDistanceKm: group.findLast((item) => item.endMs === endMs)?.stay.exitDistanceKm,
     isPartlyLogged: false,
   };
 }
