@@ -5,6 +5,7 @@ import { isInRange, toLocalDate, widenRange } from '../domain/dates';
 import { findOverlappingIds } from '../domain/overlaps';
 import { exceedsShiftLimit } from '../domain/punch';
 import { getScopePeriods, includesEmployer, type ReportScope } from '../domain/reportScope';
+import { getSiteEmployer } from '../domain/siteEmployers';
 import type { Db } from './database';
 import { listOutboxItems } from './outboxRepository';
 import { listOpenPunches, listPunchCorrections } from './punchRepository';
@@ -77,10 +78,13 @@ async function listUncorrectedPunches(db: Db, scope: ReportScope, now: Date) {
   ];
   const scopePunches = [];
   for (const { id, inAt, siteId } of punches) {
-    if (!isInRange(toLocalDate(new Date(inAt)), scope)) continue;
+    const date = toLocalDate(new Date(inAt));
+    if (!isInRange(date, scope)) continue;
     const site = await findContent(db, 'site', siteId);
     // Without its site, a punch may be any employer's.
-    if (!site || includesEmployer(scope, site.employerKey)) scopePunches.push({ id, inAt });
+    if (!site || includesEmployer(scope, getSiteEmployer(site, date).employerKey)) {
+      scopePunches.push({ id, inAt });
+    }
   }
   return scopePunches;
 }

@@ -3,6 +3,7 @@ export const LIMITS = {
   nameLength: 200,
   addressLength: 300,
   notesLength: 5000,
+  formerEmployersPerSite: 50,
   entryKm: 1000,
   photosPerEntry: 10,
   expensesPerEntry: 50,

@@ -10,6 +10,7 @@ import { splitOvertime } from '../domain/overtime';
 import type { EntryRecord } from '../domain/records';
 import { RuleViolation, type Violation } from '../domain/RuleViolation';
 import { calculateWorkedHours, hasSameTimes, type Shift } from '../domain/shift';
+import { getMovedEntryEmployer, getSiteEmployer } from '../domain/siteEmployers';
 import { roundToQuarter } from '../domain/totals';
 import type { Edit } from './edit';
 
@@ -26,15 +27,17 @@ export interface EntryInput
 
 /** An entry keeps its own copy of the site until the user picks another site. */
 async function getSiteFields({ db }: Edit, input: EntryInput, stored: EntryRecord | null) {
-  if (stored?.siteId === input.siteId) {
-    const { siteName, siteAddress, employer, employerKey, sector, oneWayKm, km } = stored;
-    return { siteName, siteAddress, employer, employerKey, sector, oneWayKm, km: input.km ?? km };
-  }
   const site = await findRecord(db, 'site', input.siteId);
+  if (stored?.siteId === input.siteId) {
+    const { siteName, siteAddress, sector, oneWayKm, km } = stored;
+    const employer = getMovedEntryEmployer(stored, site, input.date);
+    return { siteName, siteAddress, ...employer, sector, oneWayKm, km: input.km ?? km };
+  }
   if (!site) throw new RuleViolation({ code: 'site_missing' });
-  const { name, address, employer, employerKey, sector, oneWayKm } = site;
+  const { name, address, sector, oneWayKm } = site;
+  const employer = getSiteEmployer(site, input.date);
   const km = input.km ?? getDefaultEntryKm(site);
-  return { siteName: name, siteAddress: address, employer, employerKey, sector, oneWayKm, km };
+  return { siteName: name, siteAddress: address, ...employer, sector, oneWayKm, km };
 }
 
 function getSplitFields(hours: number, input: EntryInput, stored: EntryRecord | null) {

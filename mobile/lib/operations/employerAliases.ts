@@ -1,10 +1,24 @@
 import { listDeclarations } from '../db/declarationRepository';
-import type { Employer } from '../db/employerRepository';
+import { type Employer, listEmployerAliases } from '../db/employerRepository';
 import { getEmployerKey } from '../domain/employers';
 import { getEmployerAliasId } from '../domain/recordIds';
 import type { EmployerAliasRecord } from '../domain/records';
+import { moveDeclaration } from './declarations';
 import { deleteRecord, type Edit, saveRecord } from './edit';
-import { moveAliases, moveDeclaration } from './employers';
+
+/**
+ * Aliases resolve in one step, so those that led to `employerKey` must lead to `target`. One that
+ * has the name of `target` is removed, and its declarations follow that name.
+ */
+export async function moveAliases(edit: Edit, employerKey: string, target: Employer) {
+  for (const alias of await listEmployerAliases(edit.db)) {
+    if (alias.aliasKey === target.employerKey) {
+      await removeEmployerAlias(edit, alias);
+    } else if (alias.employerKey === employerKey) {
+      await saveRecord(edit, 'employerAlias', { ...alias, ...target });
+    }
+  }
+}
 
 /** Counts the declarations of `source`, a name on statements, for `target`, now and later. */
 export async function addEmployerAlias(

@@ -5,6 +5,7 @@ import { listDeclarations } from '../db/declarationRepository';
 import { listEmployerAliases } from '../db/employerRepository';
 import { listComparisons, listOpenDifferences } from '../db/hoursCheckRepository';
 import { listOutboxItems } from '../db/outboxRepository';
+import { saveDeclaration } from './declarations';
 import { addEmployerAlias, removeEmployerAlias } from './employerAliases';
 import { enterDeclaredHours, importDeclaredHours, settleDifference } from './hoursCheck';
 import { updateProfile } from './profile';
@@ -53,6 +54,18 @@ test('null hours remove the declaration', async () => {
   await enterHours('2026-03', null);
 
   expect(await phone.read(listDeclarations)).toEqual([]);
+});
+
+test('declaring hours again, in any spelling and for a past year, replaces the figure', async () => {
+  const declaration = { period: '2025-03', source: 'manual' };
+  await phone.edit(saveDeclaration, { ...declaration, employer: EMPLOYER.employer, hours: 150 });
+  await phone.edit(saveDeclaration, {
+    ...declaration,
+    employer: 'COFFRAGES BOREAL INC.',
+    hours: 152,
+  });
+
+  expect(await phone.read(listDeclarations)).toMatchObject([{ period: '2025-03', hours: 152 }]);
 });
 
 test('two figures typed together for one employer are refused', async () => {

@@ -15,6 +15,7 @@ import { getPunchEntryId } from '../domain/recordIds';
 import type { EntryRecord, PunchRecord } from '../domain/records';
 import { RuleViolation } from '../domain/RuleViolation';
 import { getMinutesBetween, hasSameTimes, type Shift } from '../domain/shift';
+import { getSiteEmployer } from '../domain/siteEmployers';
 import { type EntryInput, previewEntry } from './buildEntry';
 import { deleteRecord, type Edit, saveRecord } from './edit';
 import { writeEntry } from './entries';
@@ -34,8 +35,9 @@ async function preferExtension(edit: Edit, input: EntryInput): Promise<EntryInpu
   const earlier = (await listEntries(edit.db, getDayRange(input.date))).findLast(
     (entry) => entry.siteId === input.siteId && canPrecedePunch(entry, input),
   );
+  const employerKey = site && getSiteEmployer(site, input.date).employerKey;
   // Hours added to a conflicting entry would be lost if the user kept the other version.
-  if (!earlier || earlier.syncState === 'conflict' || earlier.employerKey !== site?.employerKey) {
+  if (!earlier || earlier.syncState === 'conflict' || earlier.employerKey !== employerKey) {
     return input;
   }
   const extension: EntryInput = {
@@ -49,7 +51,10 @@ async function preferExtension(edit: Edit, input: EntryInput): Promise<EntryInpu
 }
 
 /** An open punch has an entry when another phone closed it and only the entry has arrived. */
-async function findPunchEntry({ db }: Edit, punch: PunchRecord): Promise<EntryRecord | null> {
+export async function findPunchEntry(
+  { db }: Edit,
+  punch: PunchRecord,
+): Promise<EntryRecord | null> {
   const nearbyDates = widenRange(getDayRange(toLocalDate(new Date(punch.inAt))), 1);
   const nearbyEntries = await listEntries(db, nearbyDates);
   const entry = nearbyEntries.find(({ punchIds }) => punchIds.includes(punch.id));

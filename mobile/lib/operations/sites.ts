@@ -6,17 +6,19 @@ import { toLocalDate } from '../domain/dates';
 import { getHomePosition, getOneWayKm } from '../domain/distance';
 import { getEmployerKey } from '../domain/employers';
 import type { SiteRecord, WithId } from '../domain/records';
+import { addFormerEmployer } from '../domain/siteEmployers';
 import { deleteRecord, type Edit, saveRecord } from './edit';
 import { renameEmployer } from './employers';
 import { splitDays } from './splitDays';
 
-export type SiteInput = WithId<Omit<Site, 'employerKey' | 'updatedAt'>>;
+export type SiteInput = WithId<Omit<Site, 'employerKey' | 'formerEmployers' | 'updatedAt'>>;
 
 /** The user's answer when a site's employer is edited. */
 export type EmployerChange = 'newEmployer' | 'nameFix';
 
-async function moveEntriesFromToday(edit: Edit, site: SiteRecord, employer: string) {
+async function startNewEmployer(edit: Edit, site: SiteRecord, employer: string) {
   const today = toLocalDate(edit.now);
+  await saveRecord(edit, 'site', { ...site, formerEmployers: addFormerEmployer(site, today) });
   const entries = (await listEmployerEntries(edit.db, site.employerKey)).filter(
     (entry) => entry.siteId === site.id && entry.date >= today,
   );
@@ -38,12 +40,14 @@ export async function saveSite(
   if (stored && stored.employer !== input.employer) {
     if (employerChange === 'nameFix')
       await renameEmployer(edit, stored.employerKey, input.employer);
-    else await moveEntriesFromToday(edit, stored, input.employer);
+    else await startNewEmployer(edit, stored, input.employer);
   }
   const profile = await findProfile(edit.db);
   await saveRecord(edit, 'site', {
     ...input,
     employerKey: getEmployerKey(input.employer),
+    // Read again, since a change of employer has just updated them.
+    formerEmployers: (await findRecord(edit.db, 'site', input.id))?.formerEmployers,
     oneWayKm: getOneWayKm(input, profile && getHomePosition(profile)),
   });
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/components/DateSheet';
@@ -16,6 +16,7 @@ import { useSites } from '@/hooks/useSites';
 import { useToday } from '@/hooks/useToday';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { getEditableRange } from '@/lib/domain/editableRange';
+import { getMovedEntryEmployer, getSiteEmployer } from '@/lib/domain/siteEmployers';
 import { SitePickerSheet } from '@/screens/sites/SitePickerSheet';
 
 import type { EntryEditor } from './useEntryEditor';
@@ -29,10 +30,12 @@ function SiteField({ editor: { base, form, isReadOnly } }: { editor: EntryEditor
   const { value: siteId, onChange } = field;
   const [isPicking, setIsPicking] = useState(false);
   const newSiteId = useRef<string | null>(null);
+  const date = useWatch({ control: form.control, name: 'date' });
+  const listedSite = sites?.find(({ id }) => id === siteId) ?? null;
   const site =
     base.version?.siteId === siteId
-      ? { name: base.version.siteName, employer: base.version.employer }
-      : sites?.find(({ id }) => id === siteId);
+      ? { name: base.version.siteName, ...getMovedEntryEmployer(base.version, listedSite, date) }
+      : listedSite && { name: listedSite.name, ...getSiteEmployer(listedSite, date) };
   const title = site?.name ?? t('entry.chooseSite');
 
   useEffect(() => {
