@@ -4,7 +4,6 @@ import { MINUTE_MS, toTimestamp } from './dates';
 import { LIMITS } from './limits';
 import type { EntryRecord } from './records';
 import { getElapsedMinutes, getMinutesBetween, type Shift, toShiftTimes } from './shift';
-import { sumBy } from './totals';
 
 /** Why a closed punch has no entry yet. */
 export type CorrectionReason = 'too_long' | 'too_short' | 'overlap' | 'site_missing';
@@ -17,12 +16,17 @@ export function endBreaks(breaks: BreakInterval[], at: Date): BreakInterval[] {
   return breaks.map((interval) => ({ ...interval, endAt: interval.endAt ?? toTimestamp(at) }));
 }
 
-/** Break time up to `until`. A running break counts. */
+/** Break time up to `until`. A running break counts, and time that two phones recorded counts once. */
 export function getBreakMs(punch: Punch, until: Date): number {
-  return sumBy(punch.breaks, ({ startAt, endAt }) => {
+  const breaks = [...punch.breaks].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  let breakMs = 0;
+  let countedUntilMs = -Infinity;
+  for (const { startAt, endAt } of breaks) {
     const endMs = Math.min(endAt ? Date.parse(endAt) : Infinity, until.getTime());
-    return Math.max(0, endMs - Date.parse(startAt));
-  });
+    breakMs += Math.max(0, endMs - Math.max(Date.parse(startAt), countedUntilMs));
+    countedUntilMs = Math.max(countedUntilMs, endMs);
+  }
+  return breakMs;
 }
 
 export function getWorkedMs(punch: Punch, until: Date): number {

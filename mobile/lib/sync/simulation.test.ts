@@ -42,9 +42,14 @@ async function expectOnlyConflictsToDiffer({ phones, history }, hasRestore) {
     copies.push({ ...records });
     for (const { id, status, remoteVersion } of await phone.read(listOutboxItems)) {
       expect(status).toBe('conflict');
+      const key = `entry ${id}`;
+      const isJustified =
+        history.isEditedOnBothSides(phoneIndex, key) ||
+        history.hasConcurrentBreak(remoteVersion.content) ||
+        history.hasConcurrentBreak(records[key]);
       // After a restore, an entry that differs is a conflict whoever edited it.
-      if (!hasRestore) expect(history.isEditedOnBothSides(phoneIndex, `entry ${id}`)).toBe(true);
-      records[`entry ${id}`] = remoteVersion.content ?? undefined;
+      expect(isJustified || hasRestore).toBe(true);
+      records[key] = remoteVersion.content ?? undefined;
     }
     expect(records).toEqual(await fetchServerRecords(phone));
   }

@@ -1,4 +1,5 @@
 import { listPendingKeys } from '../db/outboxRepository';
+import { mergeOverwrittenPunches } from './mergeOverwrittenPunches';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { EpochChange, startRestoreRecovery } from './restore';
@@ -14,6 +15,7 @@ async function pushThenPull(context: SyncContext, onProgress: ProgressListener):
     await pullChanges(context, onProgress);
   const serverError = await pushOutbox(context);
   await pullChanges(context, onProgress);
+  await context.runOperation(mergeOverwrittenPunches);
   await splitSyncedDays(context);
   if (serverError) throw serverError;
 }

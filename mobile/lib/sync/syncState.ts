@@ -1,3 +1,4 @@
+import type { Punch } from '../api/generated';
 import { defineLocalValue } from '../db/localValueRepository';
 import { syncValues } from '../db/schema';
 
@@ -12,3 +13,16 @@ export const isRecoveringFromRestore = defineLocalValue(
 );
 /** When the last complete sync ended, in epoch milliseconds. */
 export const lastSyncedAt = defineLocalValue<number | null>('lastSyncedAt', null, syncValues);
+
+export interface OverwrittenPunch {
+  id: string;
+  local: Punch;
+  remote: Punch;
+}
+
+/** Punches whose pulled version lacked a position or break that this phone held. */
+export const overwrittenPunches = defineLocalValue<OverwrittenPunch[]>(
+  'overwrittenPunches',
+  [],
+  syncValues,
+);

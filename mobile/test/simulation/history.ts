@@ -29,6 +29,21 @@ function getFingerprint(key: string, content: Content): string {
   return JSON.stringify(fields, [...Object.keys(fields).sort(), 'startAt', 'endAt']);
 }
 
+/** True if `punch` has the status, position and breaks that its `versions` add up to. */
+function isCompletePunch(punch: Punch | undefined, versions: Punch[]): boolean {
+  const outTimes = versions.flatMap(({ outAt }) => (outAt ? Date.parse(outAt) : []));
+  if (punch?.status !== (outTimes.length > 0 ? 'closed' : 'open')) return false;
+  const hasPosition = punch.inLat !== undefined;
+  const breakStarts = punch.breaks.map(({ startAt }) => startAt);
+  return (
+    hasPosition === versions.some(({ inLat }) => inLat !== undefined) &&
+    versions
+      .flatMap(({ breaks }) => breaks)
+      .filter(({ startAt }) => Date.parse(startAt) < Math.min(...outTimes))
+      .every(({ startAt }) => breakStarts.includes(startAt))
+  );
+}
+
 /** What users did, from which the allowed final states follow. */
 export class History {
   private readonly edits: UserEdit[] = [];
@@ -68,15 +83,22 @@ export class History {
     return editors.has(phoneIndex) && editors.size > 1;
   }
 
-  /** Punches that nobody discarded and that are missing, or open after someone closed them. */
+  /** Punches that nobody discarded and that are missing, reopened, or short of a position or break. */
   listLostPunches(records: Records): string[] {
     return this.listKeys('punch').filter((key) => {
       const versions = this.edits.filter((edit) => edit.key === key).map(({ after }) => after);
       if (versions.includes(DELETED)) return false;
-      const wasClosed = versions.some(
-        (version) => (JSON.parse(version) as Punch).status === 'closed',
-      );
-      return (records[key] as Punch | undefined)?.status !== (wasClosed ? 'closed' : 'open');
+      const punches = versions.map((version) => JSON.parse(version) as Punch);
+      return !isCompletePunch(records[key] as Punch | undefined, punches);
+    });
+  }
+
+  /** True if a break was recorded on a punch that `entry` cites, and two phones edited that punch. */
+  hasConcurrentBreak(entry: Entry | undefined): boolean {
+    return (entry?.punchIds ?? []).some((punchId) => {
+      const edits = this.edits.filter(({ key }) => key === `punch ${punchId}`);
+      const editors = new Set(edits.map(({ phoneIndex }) => phoneIndex));
+      return editors.size > 1 && edits.some(({ after }) => after.includes('startAt'));
     });
   }
 

@@ -7,7 +7,7 @@ import { saveDeclaration } from '@/lib/operations/declarations';
 import type { Edit } from '@/lib/operations/edit';
 import { deleteEntry, writeEntry } from '@/lib/operations/entries';
 import { updateProfile } from '@/lib/operations/profile';
-import { addPunchPosition, punchIn, startBreak } from '@/lib/operations/punchIn';
+import { addPunchPosition, endBreak, punchIn, startBreak } from '@/lib/operations/punchIn';
 import { correctPunch, discardPunch, punchOut } from '@/lib/operations/punchOut';
 import { deleteSite, saveSite } from '@/lib/operations/sites';
 
@@ -73,7 +73,9 @@ export const USER_ACTIONS: UserAction[] = [
     action,
   ]),
   defineAction(getEntries, (edit, entry) => deleteEntry(edit, entry.id)),
-  defineAction(getOpenPunches, (edit, punch) => startBreak(edit, punch.id)),
+  ...[startBreak, startBreak, endBreak].map((operation) =>
+    defineAction(getOpenPunches, (edit, punch) => operation(edit, punch.id)),
+  ),
   defineAction(getOpenPunches, (edit, punch) =>
     addPunchPosition(edit, punch.id, { lat: 45.5, lng: -73.6 }),
   ),
