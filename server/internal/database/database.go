@@ -23,22 +23,23 @@ const FileName = "aplomb.db"
 
 const (
 	readerCount   = 8
-	busyTimeoutMs = "10000"
-	commonOptions = "_busy_timeout=" + busyTimeoutMs + "&_foreign_keys=on&_stmt_cache_size=64"
+	commonOptions = "_busy_timeout=10000&_foreign_keys=on&_stmt_cache_size=64"
 	readerOptions = commonOptions + "&_query_only=on"
 	// Phones mark an acknowledged write as synced, so a commit must survive power loss: FULL.
-	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-24000"
-	// All writes wait for a checkpoint. In a large database, one of 10,000 pages doubles their p99.
-	writerPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 3000"
+	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-12000"
+	writerPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 0"
+	// All writes wait while a truncation waits for readers, hence the shorter timeout.
+	checkpointerOptions = "_busy_timeout=1000&_synchronous=FULL"
 )
 
 // DB is the application's database.
 type DB struct {
-	readerPool *sql.DB
-	reader     *gorm.DB
-	writerPool *sql.DB
-	writer     *writer
-	epoch      string
+	readerPool   *sql.DB
+	reader       *gorm.DB
+	writerPool   *sql.DB
+	writer       *writer
+	checkpointer *checkpointer
+	epoch        string
 }
 
 // Open creates or opens the database in dataDirectory and applies pending migrations.
@@ -60,6 +61,11 @@ func (db *DB) connect(ctx context.Context, path string) (err error) {
 	if db.writer, err = startWriter(ctx, db.writerPool); err != nil {
 		return err
 	}
+	checkpointerPool, err := openPool(path, checkpointerOptions)
+	if err != nil {
+		return err
+	}
+	db.checkpointer = startCheckpointer(checkpointerPool, db.writer)
 	if db.readerPool, err = openPool(path, readerOptions); err != nil {
 		return err
 	}
@@ -117,6 +123,9 @@ func (db *DB) Close() error {
 	}
 	if db.writer != nil {
 		err = errors.Join(err, db.writer.stop())
+	}
+	if db.checkpointer != nil {
+		err = errors.Join(err, db.checkpointer.stop())
 	}
 	if db.writerPool != nil {
 		err = errors.Join(err, db.writerPool.Close())

@@ -10,10 +10,7 @@ import (
 	"gorm.io/gorm"
 )
 
-const (
-	maxBatchSize        = 256
-	checkpointTimeoutMs = "1000"
-)
+const maxBatchSize = 256
 
 var errClosed = errors.New("database is closed")
 
@@ -23,8 +20,10 @@ type writer struct {
 	connection *sql.Conn
 	tx         *gorm.DB
 	requests   chan *writeRequest
-	stopping   chan struct{}
-	stopped    chan struct{}
+	// batchEnds wakes the checkpointer. It holds at most one signal.
+	batchEnds chan struct{}
+	stopping  chan struct{}
+	stopped   chan struct{}
 }
 
 type writeRequest struct {
@@ -40,24 +39,6 @@ type writeRequest struct {
 // do no other I/O and not call Write. ctx cancels the wait for the writer, never a started write.
 func (db *DB) Write(ctx context.Context, apply func(tx *gorm.DB) error) error {
 	return db.writer.submit(ctx, &writeRequest{apply: apply})
-}
-
-// TruncateLog empties the write-ahead log, which still holds copies of deleted rows.
-// It fails if a long read, such as a backup, is in progress.
-func (db *DB) TruncateLog(ctx context.Context) error {
-	return db.writer.submit(ctx, &writeRequest{isStandalone: true, apply: func(tx *gorm.DB) error {
-		var result struct{ Busy bool }
-		// All writes wait while the checkpoint waits for readers, hence the shorter timeout.
-		err := errors.Join(
-			tx.Exec("PRAGMA busy_timeout = "+checkpointTimeoutMs).Error,
-			tx.Raw("PRAGMA wal_checkpoint(TRUNCATE)").Scan(&result).Error,
-			tx.Exec("PRAGMA busy_timeout = "+busyTimeoutMs).Error,
-		)
-		if err == nil && result.Busy {
-			return errors.New("a reader blocks the truncation of the write-ahead log")
-		}
-		return err
-	}})
 }
 
 func startWriter(ctx context.Context, pool *sql.DB) (*writer, error) {
@@ -76,6 +57,7 @@ func startWriter(ctx context.Context, pool *sql.DB) (*writer, error) {
 		connection: connection,
 		tx:         tx,
 		requests:   make(chan *writeRequest),
+		batchEnds:  make(chan struct{}, 1),
 		stopping:   make(chan struct{}),
 		stopped:    make(chan struct{}),
 	}
@@ -104,13 +86,22 @@ func (w *writer) stop() error {
 
 func (w *writer) run() {
 	defer close(w.stopped)
+	defer close(w.batchEnds)
 	for {
 		select {
 		case request := <-w.requests:
 			w.runBatch(w.collectBatch(request))
+			w.signalBatchEnd()
 		case <-w.stopping:
 			return
 		}
+	}
+}
+
+func (w *writer) signalBatchEnd() {
+	select {
+	case w.batchEnds <- struct{}{}:
+	default:
 	}
 }
 
@@ -135,13 +126,21 @@ func (w *writer) runBatch(batch []*writeRequest) {
 	}
 	for _, request := range batch {
 		if request.isStandalone {
-			request.err = w.applySafely(request)
-		} else if batchErr != nil {
+			// Deferred, so that the batch's committed writes are answered first.
+			defer w.runStandalone(request)
+			continue
+		}
+		if batchErr != nil {
 			// Even a refusal is void: it may rest on a write of this batch that was rolled back.
 			request.err = batchErr
 		}
 		close(request.done)
 	}
+}
+
+func (w *writer) runStandalone(request *writeRequest) {
+	request.err = w.applySafely(request)
+	close(request.done)
 }
 
 func (w *writer) commitBatch(batch []*writeRequest) error {
