@@ -17,20 +17,14 @@ export async function enqueueEdits(
   db: Db,
   edits: (RecordKey & { baseContent: RecordContent | null })[],
 ): Promise<void> {
-  await db
-    .insert(outbox)
-    .values(edits.map((edit) => ({ ...edit, status: 'pending' as const, hasUnsentEdit: true })))
-    .onConflictDoUpdate({
-      target: [outbox.type, outbox.id],
-      set: {
-        hasUnsentEdit: true,
-        // Only the user's choice ends a conflict.
-        status: sql`iif(${outbox.status} = 'conflict', 'conflict', 'pending')`,
-        revisionBeforeRestore: null,
-        failureCode: null,
-        failureField: null,
-      },
-    });
+  // One JSON parameter, as in storeContents. Only the user's choice ends a conflict.
+  await db.run(sql`
+    insert into ${outbox} (type, id, base_content, status, has_unsent_edit)
+    select value ->> 'type', value ->> 'id', value ->> 'baseContent', 'pending', 1
+    from json_each(${JSON.stringify(edits)}) where true
+    on conflict (type, id) do update set
+      has_unsent_edit = 1, status = iif(status = 'conflict', 'conflict', 'pending'),
+      revision_before_restore = null, failure_code = null, failure_field = null`);
 }
 
 export async function findOutboxItem(db: Db, key: RecordKey): Promise<OutboxItem | null> {

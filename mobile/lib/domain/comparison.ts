@@ -20,11 +20,13 @@ export function compareHours(
   const namesByKey = new Map(
     [...declared, ...logged].map((row) => [row.employerKey, row.employer]),
   );
+  const loggedByKey = new Map(logged.map((row) => [row.employerKey, row.hours]));
+  const declaredByKey = new Map(declared.map((row) => [row.employerKey, row.hours]));
   return [...namesByKey]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([employerKey, employer]) => {
-      const loggedHours = logged.find((row) => row.employerKey === employerKey)?.hours ?? 0;
-      const declaredHours = declared.find((row) => row.employerKey === employerKey)?.hours ?? null;
+      const loggedHours = loggedByKey.get(employerKey) ?? 0;
+      const declaredHours = declaredByKey.get(employerKey) ?? null;
       const differenceHours =
         declaredHours === null ? null : roundTo(loggedHours - declaredHours, 2);
       return { employer, employerKey, loggedHours, declaredHours, differenceHours };

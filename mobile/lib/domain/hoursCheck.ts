@@ -45,18 +45,30 @@ export function createEmptyComparison(
   return { ...hours, period, employer, employerKey, isSettled: false };
 }
 
+function groupByPeriod<Row extends PeriodHours>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.period);
+    if (group) group.push(row);
+    else groups.set(row.period, [row]);
+  }
+  return groups;
+}
+
 /** One row per period and employer, in the order of `periods`. */
 export function comparePeriods(
   periods: string[],
   logged: PeriodHours[],
   declarations: DeclarationRecord[],
 ): PeriodComparison[] {
+  const loggedByPeriod = groupByPeriod(logged);
+  const declaredByPeriod = groupByPeriod(declarations);
   return periods.flatMap((period) => {
-    const periodLogged = logged.filter((row) => row.period === period);
-    const periodDeclared = declarations.filter((row) => row.period === period);
-    return compareHours(periodLogged, periodDeclared).map((comparison) => {
+    const periodDeclared = declaredByPeriod.get(period) ?? [];
+    const declaredByKey = new Map(periodDeclared.map((row) => [row.employerKey, row]));
+    return compareHours(loggedByPeriod.get(period) ?? [], periodDeclared).map((comparison) => {
       const { statementEmployer, settledDifferenceHours } =
-        periodDeclared.find((row) => row.employerKey === comparison.employerKey) ?? {};
+        declaredByKey.get(comparison.employerKey) ?? {};
       const isSettled =
         hasDifference(comparison) && settledDifferenceHours === comparison.differenceHours;
       return { ...comparison, period, statementEmployer, isSettled };
