@@ -22,7 +22,7 @@ interface ConfirmOptions {
 
 interface ConfirmRequest extends ConfirmOptions {
   isOpen: boolean;
-  answer: (isConfirmed: boolean) => void;
+  resolveRequest: (isConfirmed: boolean) => void;
 }
 
 const RequestContext = createContext<ConfirmRequest | null>(null);
@@ -33,11 +33,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const confirm = useCallback(
     (options: ConfirmOptions) =>
       new Promise<boolean>((resolve) => {
-        function answer(isConfirmed: boolean) {
+        function resolveRequest(isConfirmed: boolean) {
           setRequest((current) => current && { ...current, isOpen: false });
           resolve(isConfirmed);
         }
-        setRequest({ ...options, isOpen: true, answer });
+        setRequest({ ...options, isOpen: true, resolveRequest });
       }),
     [],
   );
@@ -58,7 +58,7 @@ export function useConfirm() {
 function DialogPanel({ request }: { request: ConfirmRequest }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isOpen, isDestructive, answer } = request;
+  const { isOpen, isDestructive, resolveRequest } = request;
   const progress = useOpenProgress(isOpen);
   const transitionStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -83,12 +83,12 @@ function DialogPanel({ request }: { request: ConfirmRequest }) {
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={request.confirmLabel}
-          onPress={() => answer(true)}
+          onPress={() => resolveRequest(true)}
         />
         <Button
           variant="muted"
           label={request.cancelLabel ?? t('common.cancel')}
-          onPress={() => answer(false)}
+          onPress={() => resolveRequest(false)}
         />
       </ScrollView>
     </Animated.View>
@@ -100,7 +100,11 @@ export function ConfirmOutlet() {
   const request = useContext(RequestContext);
   if (!request) return null;
   return (
-    <ModalLayer isOpen={request.isOpen} label={request.title} onClose={() => request.answer(false)}>
+    <ModalLayer
+      isOpen={request.isOpen}
+      label={request.title}
+      onClose={() => request.resolveRequest(false)}
+    >
       <DialogPanel request={request} />
     </ModalLayer>
   );

@@ -27,7 +27,7 @@ export function createDevControls(runtime: Runtime, services: DevServices) {
     navigationRef,
     getState: useDevState.getState,
     setPosition: services.geofencing.setPosition,
-    tapNotification: services.notifications.respond,
+    tapNotification: services.notifications.tapNotification,
     emitPushMessages: () => services.pushChannel.emitMessages(),
     setFontScale,
     synchronize,
@@ -44,7 +44,7 @@ export function createDevControls(runtime: Runtime, services: DevServices) {
     async setClock(timeMs: number, isFrozen: boolean) {
       const frozenTimeMs = isFrozen ? timeMs : null;
       useDevState.setState({ clockOffsetMs: timeMs - Date.now(), frozenTimeMs });
-      await services.notifications.deliverDue();
+      await services.notifications.deliverDueNotifications();
       emulateReturnToForeground();
     },
 

@@ -32,7 +32,7 @@ export interface DevState {
   /** Null is the device's own position, and `unavailable` is a receiver without a fix. */
   position: Position | 'unavailable' | null;
   clockOffsetMs: number;
-  /** When set, the clock stands still at this time. */
+  /** When set, the clock is frozen at this time. */
   frozenTimeMs: number | null;
   monitoredRegions: GeofenceRegion[];
   scheduledNotifications: RecordedNotification[];

@@ -49,7 +49,7 @@ async function listReviewedEntries(db: Db): Promise<ReviewedEntry[]> {
   return reviewedEntries;
 }
 
-/** The state as of `now`, without what has not become due. */
+/** The state at `now`. A prompt that is not due yet is omitted. */
 async function readAutomaticHours(db: Db, now: Date) {
   const { state, context } = await readGeofenceSnapshot(db, now);
   const prompt = findPrompt(state, context);
@@ -62,7 +62,7 @@ async function readAutomaticHours(db: Db, now: Date) {
   };
 }
 
-/** What Home shows. While the app is open, it also takes the decisions that fall due. */
+/** The prompt, questions and entries to review. Also dispatches a `tick` event every minute. */
 export function useAutomaticHoursReview() {
   const account = useAccount();
   const { clock, crashReporter } = account.services;

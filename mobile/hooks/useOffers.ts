@@ -1,31 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { Db } from '@/lib/db/database';
 import { countUnreadOffers, findOffers } from '@/lib/db/offerRepository';
-import { findPendingChanges, findSubscription } from '@/lib/db/subscriptionRepository';
-import type { SubscriptionChanges } from '@/lib/domain/jobAlerts';
 import { getJobAlertClient } from '@/lib/jobAlerts/JobAlertClient';
-import { saveProfilePhone } from '@/lib/jobAlerts/subscriptionRequests';
 
 import { useAccount } from './useAccount';
-import { useCachedQuery } from './useCachedQuery';
 import { useLocalQuery } from './useLocalQuery';
-
-async function readJobAlerts(db: Db) {
-  const subscription = await findSubscription(db);
-  return subscription && { subscription, offers: await findOffers(db) };
-}
 
 export function useUnreadOfferCount(): number {
   return useLocalQuery(['unreadOfferCount'], countUnreadOffers).data ?? 0;
-}
-
-export function useHasUnsentSubscription(): boolean {
-  return !!useLocalQuery(['pendingSubscription'], findPendingChanges).data;
-}
-
-export function useJobAlerts() {
-  return useCachedQuery('jobAlerts', readJobAlerts, (account) => getJobAlertClient(account).sync());
 }
 
 /** The data is null if the offer is not in the list. */
@@ -39,26 +21,4 @@ export function useOffer(offerId: string) {
 export function useMarkOfferRead() {
   const client = getJobAlertClient(useAccount());
   return useMutation({ mutationFn: (offerId: string) => client.markOfferRead(offerId) });
-}
-
-export function useChangeSubscription() {
-  const client = getJobAlertClient(useAccount());
-  return useMutation({
-    mutationFn: (changes: SubscriptionChanges) => client.changeSubscription(changes),
-  });
-}
-
-export function useSetAvailability() {
-  const client = getJobAlertClient(useAccount());
-  const { refetch } = useLocalQuery(['jobAlerts'], readJobAlerts);
-  return useMutation({
-    mutationFn: (isAvailable: boolean) => client.setAvailability(isAvailable),
-    // The switch shows the requested value until the stored one has been read again.
-    onSuccess: () => refetch(),
-  });
-}
-
-export function useSaveProfilePhone() {
-  const account = useAccount();
-  return useMutation({ mutationFn: (phone: string) => saveProfilePhone(account, phone) });
 }

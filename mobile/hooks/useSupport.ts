@@ -52,7 +52,7 @@ export function useTicketActions(log: string, onSaveError: (error: unknown) => v
     autosaveTimer.current = setTimeout(() => saveDraft(draft), AUTOSAVE_DELAY_MS);
   }
 
-  const send = useMutation({
+  const sendMutation = useMutation({
     mutationFn(draft: TicketDraft) {
       clearTimeout(autosaveTimer.current);
       return sendTicket(account, draft, log);
@@ -61,5 +61,5 @@ export function useTicketActions(log: string, onSaveError: (error: unknown) => v
     onSuccess: () => clearTimeout(autosaveTimer.current),
   });
 
-  return { scheduleSave, discardDraft: () => saveDraft(EMPTY_TICKET_DRAFT), send };
+  return { scheduleSave, discardDraft: () => saveDraft(EMPTY_TICKET_DRAFT), sendMutation };
 }

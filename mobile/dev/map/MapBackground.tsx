@@ -26,15 +26,15 @@ const AVENUES = 'M-700-74H700M-700 106H700M-176-500V500M114-500V500';
 const HIGHWAY = 'M-520-10C-260-20-150-120-60-150S160-170 260-420';
 const RIVER = 'M-620 330C-330 250-150 190-10 140S190 10 260-40 480-150 680-170';
 
-function drawBlocks(isPark: boolean): string {
+function buildBlocksPath(isPark: boolean): string {
   return GRID_INDEXES.flatMap((row) =>
     GRID_INDEXES.filter((column) => (Math.abs(row * 7 + column * 3 + 4) % 17 === 0) === isPark).map(
       (column) => `M${column * BLOCK_WIDTH} ${row * BLOCK_HEIGHT}h54v32h-54z`,
     ),
   ).join('');
 }
-const BLOCKS = drawBlocks(false);
-const PARKS = drawBlocks(true);
+const BLOCKS = buildBlocksPath(false);
+const PARKS = buildBlocksPath(true);
 
 /** An imaginary town, centred on the origin. */
 export function MapBackground({ isDark }: { isDark: boolean }) {

@@ -15,7 +15,8 @@ async function startMonitoringAtSecondSite() {
   geofencing.setEventHandler(handler);
   await geofencing.setRegions([firstSite, secondSite]);
   await jest.runAllTimersAsync();
-  const consumeEvents = () => handler.mock.calls.splice(0).map(([e]) => `${e.type} ${e.siteId}`);
+  const consumeEvents = () =>
+    handler.mock.calls.splice(0).map(([{ type, siteId }]) => `${type} ${siteId}`);
   return { geofencing, initialEvents: consumeEvents(), consumeEvents };
 }
 

@@ -62,10 +62,12 @@ export function overrideGeofencing(geofencing: Geofencing): SimulatedGeofencing 
         ({ type }, index) => type !== previousStates[index]?.type,
       );
       // A phone with a fix is still next to a region when it reports the exit.
-      const promptExits = events.filter(({ type }) => type === 'exit' && previousStates.length > 0);
-      await deliverEvents(promptExits);
+      const immediateExits = events.filter(
+        ({ type }) => type === 'exit' && previousStates.length > 0,
+      );
+      await deliverEvents(immediateExits);
       useDevState.setState({ position });
-      await deliverEvents(events.filter((event) => !promptExits.includes(event)));
+      await deliverEvents(events.filter((event) => !immediateExits.includes(event)));
     },
   };
 }

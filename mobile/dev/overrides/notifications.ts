@@ -7,9 +7,9 @@ const DELIVERY_INTERVAL_MS = 1000;
 
 export interface SimulatedNotifications extends Notifications {
   /** Shows the scheduled notifications whose time has come by the dev clock. */
-  deliverDue(): Promise<void>;
+  deliverDueNotifications(): Promise<void>;
   /** Taps the shown notification `id`, or its action button. */
-  respond(id: string, target: 'body' | 'action'): Promise<void>;
+  tapNotification(id: string, target: 'body' | 'action'): Promise<void>;
 }
 
 function omitIds(notifications: RecordedNotification[], ids: string[]) {
@@ -34,22 +34,26 @@ export function overrideNotifications(notifications: Notifications): SimulatedNo
   const systemNotifications = isBrowser ? null : notifications;
   let handleResponse: (response: NotificationResponse) => Promise<void> = async () => undefined;
 
-  async function deliverDue() {
+  async function deliverDueNotifications() {
     const isGranted = (await permission.getStatus()) === 'granted';
     const { scheduledNotifications, shownNotifications } = useDevState.getState();
     const nowMs = getDevTime().getTime();
-    const due = scheduledNotifications.filter(({ triggerAtMs = nowMs }) => triggerAtMs <= nowMs);
-    if (due.length === 0) return;
-    const dueIds = due.map(({ id }) => id);
+    const dueNotifications = scheduledNotifications.filter(
+      ({ triggerAtMs = nowMs }) => triggerAtMs <= nowMs,
+    );
+    if (dueNotifications.length === 0) return;
+    const dueIds = dueNotifications.map(({ id }) => id);
     unscheduleNotifications(dueIds);
     if (!isGranted) return;
-    useDevState.setState({ shownNotifications: [...omitIds(shownNotifications, dueIds), ...due] });
+    useDevState.setState({
+      shownNotifications: [...omitIds(shownNotifications, dueIds), ...dueNotifications],
+    });
   }
-  setInterval(deliverDue, DELIVERY_INTERVAL_MS);
+  setInterval(deliverDueNotifications, DELIVERY_INTERVAL_MS);
 
   return {
     permission,
-    deliverDue,
+    deliverDueNotifications,
 
     async post(notification) {
       const { triggerAt, ...content } = notification;
@@ -60,7 +64,7 @@ export function overrideNotifications(notifications: Notifications): SimulatedNo
           { ...content, triggerAtMs: triggerAt?.getTime() },
         ],
       }));
-      await deliverDue();
+      await deliverDueNotifications();
       await systemNotifications?.post(notification);
     },
 
@@ -80,7 +84,7 @@ export function overrideNotifications(notifications: Notifications): SimulatedNo
       systemNotifications?.setResponseHandler(handler);
     },
 
-    async respond(id, target) {
+    async tapNotification(id, target) {
       const notification = useDevState.getState().shownNotifications.find((item) => item.id === id);
       if (!notification) throw new Error(`No notification with id "${id}" is shown`);
       const actionId = target === 'action' ? notification.action?.id : null;

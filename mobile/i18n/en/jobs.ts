@@ -33,7 +33,6 @@ export const jobs = {
     smsRefused: 'Texts are off because your profile has no valid mobile number.',
     openProfile: 'Open my profile',
     notificationsOff: 'Notifications are off, so this phone can’t alert you to a new offer.',
-    allowNotifications: 'Allow notifications',
   },
   phone: {
     title: 'Get offers by text',

@@ -30,6 +30,8 @@ export const settings = {
   signOutTitle: 'Sign out of this phone?',
   signOutMessage:
     'Everything is backed up. Reminders and automatic hours stop until you sign in again.',
+  signOutBackupUnknown:
+    'Anything that isn’t backed up yet stays only on this phone until you sign in here again.',
   signOutUnsent_one:
     '{{count}} change isn’t backed up yet. It stays only on this phone until you sign in here again.',
   signOutUnsent_other:

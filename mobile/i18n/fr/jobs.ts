@@ -30,7 +30,7 @@ export const jobs: typeof english = {
     on: 'Désactivez pour ne plus rien recevoir',
     off: 'Activez pour recevoir les offres de votre métier',
     pending: 'En attente · enregistré sur ce téléphone',
-    pendingStop: 'En attente · les messages cesseront après l’envoi',
+    pendingStop: 'En attente · les alertes cesseront au retour du réseau',
     channels: 'Comment recevoir les offres',
     channel: { email: 'Courriel', sms: 'Texto', push: 'Appli' },
     noChannel: 'Si rien n’est coché, les offres s’affichent dans cette liste, sans alerte.',
@@ -40,7 +40,6 @@ export const jobs: typeof english = {
     openProfile: 'Ouvrir mon profil',
     notificationsOff:
       'Les notifications sont désactivées\u00A0: ce téléphone ne peut pas vous avertir d’une offre.',
-    allowNotifications: 'Autoriser les notifications',
   },
   phone: {
     title: 'Recevoir les offres par texto',

@@ -7,10 +7,15 @@ export const offices: typeof english = {
   nearestToYou: '{{town}} · le plus près de vous',
   nearestToHome: '{{town}} · le plus près de chez vous',
   callFirst: 'Appelez avant de vous déplacer',
-  phoneHours: 'Par téléphone du lundi au vendredi, {{hours}}',
+  phoneHours: 'Par téléphone du lundi au vendredi\n{{hours}}',
   call: 'Appeler le {{number}}',
   usingHome:
-    'Les distances partent de votre domicile. Autorisez la localisation pour partir d’où vous êtes.',
+    'Les distances sont calculées à partir de chez vous. Autorisez la localisation pour utiliser votre position.',
+  locationOff: 'Autorisez la localisation pour trouver le bureau le plus près de vous.',
+  noOriginTitle: 'Où êtes-vous?',
+  noOriginMessage:
+    'Il faut votre position ou l’adresse de votre domicile pour trouver le bureau le plus proche.',
+  addHome: 'Ajouter mon domicile',
   otherOffices: 'Autres bureaux',
   disclaimer:
     'Distances estimées jusqu’au centre de chaque ville. Demandez l’adresse et les heures d’ouverture en appelant.',

@@ -32,6 +32,8 @@ export const settings: typeof english = {
   signOutTitle: 'Vous déconnecter de ce téléphone?',
   signOutMessage:
     'Tout est sauvegardé. Les rappels et les heures automatiques s’arrêtent jusqu’à ce que vous vous reconnectiez.',
+  signOutBackupUnknown:
+    'Ce qui n’est pas encore sauvegardé restera seulement sur ce téléphone jusqu’à ce que vous vous y reconnectiez.',
   signOutUnsent_one:
     '{{count}} modification n’est pas encore sauvegardée. Elle restera seulement sur ce téléphone jusqu’à ce que vous vous y reconnectiez.',
   signOutUnsent_other:
@@ -48,7 +50,7 @@ export const settings: typeof english = {
     screenTitle: 'Supprimer le compte',
     warning: 'C’est définitif',
     scope:
-      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur. Ses sauvegardes sont détruites après 30 jours.',
+      'Vos heures, chantiers, photos, dépenses, rapports et messages sont effacés de ce téléphone tout de suite, puis de notre serveur. Les copies de sauvegarde sont détruites après 30 jours.',
     advice:
       'Votre carnet est votre preuve si on vous doit du salaire. Téléchargez-en d’abord une copie.',
     offline: 'Vous êtes hors ligne. Il faut une connexion Internet pour supprimer votre compte.',
@@ -62,7 +64,7 @@ export const settings: typeof english = {
     subtitle: 'En mots simples',
     employer: {
       title: 'Votre employeur ne voit rien',
-      text: 'Votre carnet vous appartient. Rien ne va à un employeur, à un syndicat ou à la CCQ, sauf si vous l’envoyez vous-même à leur adresse.',
+      text: 'Votre carnet vous appartient. Rien n’est transmis à un employeur, à un syndicat ou à la CCQ, sauf ce que vous leur envoyez vous-même.',
     },
     stored: {
       title: 'Ce qui est conservé',

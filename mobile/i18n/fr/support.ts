@@ -4,11 +4,11 @@ export const support: typeof english = {
   subtitle: 'De l’aide pour utiliser l’appli',
   write: 'Écrire au soutien',
   offline: 'Vous êtes hors ligne. Les nouvelles réponses s’afficheront au retour du réseau.',
-  emptyTitle: 'Comment vous aider?',
+  emptyTitle: 'Besoin d’aide?',
   emptyMessage:
     'Posez une question ou signalez un problème. La réponse arrive ici et par courriel.',
   history: 'Vos messages',
-  status: { open: 'Envoyé', answered: 'Répondu', closed: 'Fermé' },
+  status: { open: 'Envoyé', answered: 'Réponse reçue', closed: 'Fermé' },
   draft: {
     untitled: 'Sans objet',
     notSent: 'Brouillon · pas encore envoyé',
@@ -28,7 +28,7 @@ export const support: typeof english = {
       'Vous êtes hors ligne. Écrivez votre message maintenant et envoyez-le au retour du réseau.',
     send: 'Envoyer',
     sent: 'Message envoyé',
-    failed: 'Non envoyé. Votre message est enregistré sur ce téléphone.',
+    failed: 'L’envoi a échoué. Votre message est enregistré sur ce téléphone.',
   },
   log: {
     attach: 'Joindre un journal de diagnostic',
@@ -42,7 +42,7 @@ export const support: typeof english = {
     title: 'Votre message',
     you: 'Vous',
     agent: 'Soutien Aplomb',
-    waiting: 'Nous avons votre message. La réponse arrivera ici et par courriel.',
+    waiting: 'Nous avons bien reçu votre message. La réponse arrivera ici et par courriel.',
     closed: 'Cette demande est fermée. Écrivez-nous de nouveau au besoin.',
     writeAgain: 'Écrire de nouveau',
     missingTitle: 'Ce message n’est plus dans la liste',

@@ -27,7 +27,7 @@ export function CodeCard({ email, onChangeEmail, onSignedIn }: CodeCardProps) {
     if (verification.isPending) return;
     verification.mutate(enteredCode, {
       onSuccess: onSignedIn,
-      // A code that never reached the server stays, ready for the retry.
+      // After any other failure the code is kept for the retry.
       onError: (error) => getFailureCode(error) === 'invalid_code' && setCode(''),
     });
   }
@@ -58,7 +58,7 @@ export function CodeCard({ email, onChangeEmail, onSignedIn }: CodeCardProps) {
         isDisabled={code.length < CODE_LENGTH}
         onPress={() => verifyCode(code)}
       />
-      <Row justifyContent="space-between" flexWrap="wrap" columnGap="md" minHeight={48}>
+      <Row justifyContent="space-between" flexWrap="wrap" columnGap="md" minHeight="touchTarget">
         {onChangeEmail && (
           <Button variant="text" label={t('auth.changeEmail')} onPress={onChangeEmail} />
         )}

@@ -28,7 +28,7 @@ export function EmailCard({ initialEmail, isEmailFixed = false, onCodeSent }: Em
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
-  const submit = handleSubmit(({ email }) =>
+  const submitEmail = handleSubmit(({ email }) =>
     codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) }),
   );
 
@@ -45,7 +45,7 @@ export function EmailCard({ initialEmail, isEmailFixed = false, onCodeSent }: Em
         keypad="email"
         enterKeyHint="send"
         isReadOnly={isEmailFixed}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitEmail()}
       />
       {codeRequest.isError && (
         <Banner tone="danger" message={getErrorMessage(t, codeRequest.error)} />
@@ -53,7 +53,7 @@ export function EmailCard({ initialEmail, isEmailFixed = false, onCodeSent }: Em
       <Button
         label={t(codeRequest.isError ? 'common.retry' : 'auth.sendCode')}
         isLoading={codeRequest.isPending}
-        onPress={submit}
+        onPress={submitEmail}
       />
     </Card>
   );

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { useToast } from '@/components/Toast';
 import { useRuntime } from '@/hooks/useRuntime';
 
-/** The way back to sign-in before the account has any log on this phone. */
+/** Signs out without a confirmation, for the stages in which the phone holds no unsent record. */
 export function OtherAccountButton() {
   const { t } = useTranslation();
   const toast = useToast();

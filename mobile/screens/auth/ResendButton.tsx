@@ -12,22 +12,22 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
   const { t } = useTranslation();
   const toast = useToast();
   const codeRequest = useCodeRequest();
-  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
+  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
 
   useEffect(() => {
-    if (secondsLeft === 0) return;
-    const timer = setTimeout(() => setSecondsLeft(secondsLeft - 1), 1000);
+    if (remainingSeconds === 0) return;
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
     return () => clearTimeout(timer);
-  }, [secondsLeft]);
+  }, [remainingSeconds]);
 
-  function handleSent() {
-    setSecondsLeft(RESEND_DELAY_SECONDS);
+  function handleCodeSent() {
+    setRemainingSeconds(RESEND_DELAY_SECONDS);
     toast.showSuccess(t('auth.codeSentAgain'));
     onSent();
   }
 
-  if (secondsLeft > 0) {
-    const time = `0:${String(secondsLeft).padStart(2, '0')}`;
+  if (remainingSeconds > 0) {
+    const time = `0:${String(remainingSeconds).padStart(2, '0')}`;
     return <Text variant="caption">{t('auth.resendIn', { time })}</Text>;
   }
   return (
@@ -37,7 +37,7 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
       isLoading={codeRequest.isPending}
       onPress={() =>
         codeRequest.mutate(email, {
-          onSuccess: handleSent,
+          onSuccess: handleCodeSent,
           onError: (error) => toast.showError(error),
         })
       }

@@ -16,7 +16,7 @@ export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
-  function askForCode(codeRecipient: string) {
+  function showCodeCard(codeRecipient: string) {
     setEmail(codeRecipient);
     setIsCodeSent(true);
   }
@@ -26,7 +26,7 @@ export function SignInScreen() {
       {isCodeSent ? (
         <CodeCard email={email} onChangeEmail={() => setIsCodeSent(false)} />
       ) : (
-        <EmailCard initialEmail={email} onCodeSent={askForCode} />
+        <EmailCard initialEmail={email} onCodeSent={showCodeCard} />
       )}
       <Button
         variant="text"

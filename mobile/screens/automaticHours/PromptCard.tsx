@@ -24,7 +24,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
   const time = formatInstantTime(new Date(atMs));
   const acceptLabel = t(`automaticHours.prompt.${type}.accept`, { time });
 
-  function accept(siteId: string) {
+  function punchAtSite(siteId: string) {
     acceptPrompt({ type, atMs, siteId }).then((hasPunched) => {
       if (hasPunched) toast.showSuccess(t('automaticHours.prompt.punched', { time }));
     }, toast.showError);
@@ -53,7 +53,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }) {
               variant="tinted"
               label={acceptLabel}
               accessibilityLabel={`${acceptLabel}, ${getSiteNames([siteId])}`}
-              onPress={() => accept(siteId)}
+              onPress={() => punchAtSite(siteId)}
             />
           </Column>
         ))}

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { AnimatedCard } from '@/components/Card';
 import { useConfirm } from '@/components/ConfirmDialog';
-import { ListRow } from '@/components/ListRow';
+import { SuggestionCard } from '@/components/SuggestionCard';
 import { Text } from '@/components/Text';
-import { TileRow } from '@/components/TileRow';
 import { useToast } from '@/components/Toast';
 import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
 import { useFormat } from '@/hooks/useFormat';
@@ -30,7 +27,7 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
     return isDepartureKnown ? t('automaticHours.question.until', { time: formatTime(end) }) : null;
   }
 
-  async function dismiss() {
+  async function confirmDismissal() {
     const isConfirmed = await confirm({
       title: t('automaticHours.question.dismissTitle'),
       message: t('automaticHours.question.dismissMessage'),
@@ -41,28 +38,25 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
     if (isConfirmed) dismissQuestion(getQuestionId(question)).catch(toast.showError);
   }
 
+  const details = [
+    capitalizeText(formatWeekday(date)),
+    getSiteNames(question.siteIds),
+    describeKnownTimes(question),
+  ];
   return (
-    <AnimatedCard>
-      <ListRow
-        isCompact
-        icon="help-circle"
-        tone="warning"
-        title={t('automaticHours.question.title', { date: formatDate(date) })}
-        subtitle={[
-          capitalizeText(formatWeekday(date)),
-          getSiteNames(question.siteIds),
-          describeKnownTimes(question),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      />
+    <SuggestionCard
+      icon="help-circle"
+      tone="warning"
+      title={t('automaticHours.question.title', { date: formatDate(date) })}
+      message={details.filter(Boolean).join(' · ')}
+      acceptLabel={t('automaticHours.question.accept')}
+      declineLabel={t('automaticHours.question.decline')}
+      onAccept={onAccept}
+      onDecline={confirmDismissal}
+    >
       <Text variant="note" color="mutedText">
         {t(`automaticHours.question.reason.${question.reason}`)}
       </Text>
-      <TileRow minTileWidth={130}>
-        <Button variant="muted" label={t('automaticHours.question.decline')} onPress={dismiss} />
-        <Button variant="tinted" label={t('automaticHours.question.accept')} onPress={onAccept} />
-      </TileRow>
-    </AnimatedCard>
+    </SuggestionCard>
   );
 }

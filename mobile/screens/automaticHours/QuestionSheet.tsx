@@ -41,7 +41,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
   const hours = input && preview?.entry ? getEntryHours(preview.entry) : 0;
   const hoursText = formatHours(hours);
 
-  async function save() {
+  async function saveAnswer() {
     if (!question || !shift) return;
     await answerQuestion({ ...shift, questionId: getQuestionId(question) });
     onClose();
@@ -58,7 +58,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
         <Button
           label={hours > 0 ? t('punch.saveHours', { hours: hoursText }) : t('common.save')}
           isDisabled={hours === 0}
-          onPress={() => save().catch((error) => toast.showError(describeError(error)))}
+          onPress={() => saveAnswer().catch((error) => toast.showError(describeError(error)))}
         />
       }
     >

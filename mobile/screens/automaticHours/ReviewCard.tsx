@@ -50,7 +50,7 @@ export function ReviewCard({ reviewedEntries }: { reviewedEntries: ReviewedEntry
   const { confirmEntries } = useAutomaticHoursActions();
   const shownEntries = reviewedEntries.slice(0, MAX_ROW_COUNT);
 
-  function confirm() {
+  function confirmShownEntries() {
     confirmEntries(shownEntries.map(({ entry }) => entry.id)).then(
       () => toast.showSuccess(t('automaticHours.review.confirmed')),
       toast.showError,
@@ -77,7 +77,7 @@ export function ReviewCard({ reviewedEntries }: { reviewedEntries: ReviewedEntry
         variant="tinted"
         icon="check"
         label={t('automaticHours.review.confirm', { count: shownEntries.length })}
-        onPress={confirm}
+        onPress={confirmShownEntries}
       />
     </AnimatedCard>
   );

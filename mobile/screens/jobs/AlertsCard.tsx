@@ -7,18 +7,18 @@ import { Card } from '@/components/Card';
 import { CheckboxChips } from '@/components/Chips';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { usePermission } from '@/hooks/usePermission';
 import { useProfile } from '@/hooks/useProfile';
 import type { AlertChannel } from '@/lib/api/generated';
 import type { LocalSubscription } from '@/lib/db/subscriptionRepository';
 import { isPushEnabled } from '@/lib/domain/jobAlerts';
+import { NotificationsBanner } from '@/screens/reminders/NotificationsBanner';
 
 import { PhoneSheet } from './PhoneSheet';
 import { useAlertSettings } from './useAlertSettings';
 
 const CHANNELS = ['email', 'sms', 'push'] as const;
 
-function getStatus({ subscribed, isPending }: LocalSubscription) {
+function getAlertStatus({ subscribed, isPending }: LocalSubscription) {
   if (isPending) return subscribed ? 'pending' : 'pendingStop';
   return subscribed ? 'on' : 'off';
 }
@@ -26,10 +26,6 @@ function getStatus({ subscribed, isPending }: LocalSubscription) {
 function ChannelNotices({ subscription }: { subscription: LocalSubscription }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status = 'granted', requestOrOpenSettings } = usePermission('notifications');
-  const permissionLabel = t(
-    status === 'blocked' ? 'common.openSettings' : 'jobs.alerts.allowNotifications',
-  );
   return (
     <>
       {!subscription.isSmsAvailable && (
@@ -47,12 +43,8 @@ function ChannelNotices({ subscription }: { subscription: LocalSubscription }) {
           }}
         />
       )}
-      {isPushEnabled(subscription) && status !== 'granted' && (
-        <Banner
-          icon="bell-off"
-          message={t('jobs.alerts.notificationsOff')}
-          action={{ label: permissionLabel, onPress: requestOrOpenSettings }}
-        />
+      {isPushEnabled(subscription) && (
+        <NotificationsBanner message={t('jobs.alerts.notificationsOff')} />
       )}
     </>
   );
@@ -62,16 +54,16 @@ export function AlertsCard({ subscription }: { subscription: LocalSubscription }
   const { t } = useTranslation();
   const profile = useProfile();
   const changeSettings = useAlertSettings(subscription);
-  const [isAskingForPhone, setIsAskingForPhone] = useState(false);
+  const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
 
   function changeChannels(channels: AlertChannel[]) {
     const isAddingSms = channels.includes('sms') && !subscription.channels.includes('sms');
-    if (isAddingSms && !profile?.phone) setIsAskingForPhone(true);
+    if (isAddingSms && !profile?.phone) setIsPhoneSheetOpen(true);
     else void changeSettings({ channels });
   }
 
   function enableSms() {
-    setIsAskingForPhone(false);
+    setIsPhoneSheetOpen(false);
     void changeSettings({ channels: [...new Set([...subscription.channels, 'sms' as const])] });
   }
 
@@ -80,7 +72,7 @@ export function AlertsCard({ subscription }: { subscription: LocalSubscription }
       <SwitchRow
         isCompact
         label={t('jobs.alerts.label')}
-        description={t(`jobs.alerts.${getStatus(subscription)}`)}
+        description={t(`jobs.alerts.${getAlertStatus(subscription)}`)}
         value={subscription.subscribed}
         onChange={(subscribed) => changeSettings({ subscribed })}
       />
@@ -98,8 +90,8 @@ export function AlertsCard({ subscription }: { subscription: LocalSubscription }
       />
       <ChannelNotices subscription={subscription} />
       <PhoneSheet
-        isOpen={isAskingForPhone}
-        onClose={() => setIsAskingForPhone(false)}
+        isOpen={isPhoneSheetOpen}
+        onClose={() => setIsPhoneSheetOpen(false)}
         onSaved={enableSms}
       />
     </Card>

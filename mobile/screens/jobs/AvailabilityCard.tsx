@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useToast } from '@/components/Toast';
-import { useSetAvailability } from '@/hooks/useOffers';
+import { useSetAvailability } from '@/hooks/useJobAlerts';
 import { useToday } from '@/hooks/useToday';
 import { getFailureCode } from '@/lib/api/ApiError';
 import type { LocalSubscription } from '@/lib/db/subscriptionRepository';

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
-import { useJobAlerts } from '@/hooks/useOffers';
+import { useJobAlerts } from '@/hooks/useJobAlerts';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';

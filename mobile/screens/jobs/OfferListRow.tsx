@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -12,9 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
 import { getYear, shiftDate } from '@/lib/domain/dates';
 import { classifyStartDate, type OfferListItem, type ReceivedOffer } from '@/lib/domain/jobAlerts';
-
-// At 100% text size. On a narrower screen the icon and the pill would break the employer's name.
-const MINIMUM_WIDTH_FOR_ICON = 330;
 
 function DayHeader({ date, today }: { date: string; today: string }) {
   const { t } = useTranslation();
@@ -29,7 +25,6 @@ function OfferRow({ offer, today }: { offer: ReceivedOffer; today: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatWeekday } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
   const startText = t(`jobs.list.start.${classifyStartDate(offer.startDate, today)}`, {
     date: formatDate(offer.startDate),
     weekday: formatWeekday(offer.startDate),
@@ -37,7 +32,7 @@ function OfferRow({ offer, today }: { offer: ReceivedOffer; today: string }) {
   const summary = `${getRegionName(offer.region)} · ${startText}`;
   return (
     <ListRow
-      icon={width / fontScale >= MINIMUM_WIDTH_FOR_ICON ? 'briefcase' : undefined}
+      icon="briefcase"
       tone={offer.read ? 'neutral' : 'primary'}
       title={offer.employer}
       subtitle={offer.isReadPending ? `${summary}\n${t('jobs.list.readPending')}` : summary}

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
-import { useSaveProfilePhone } from '@/hooks/useOffers';
+import { useSaveProfilePhone } from '@/hooks/useJobAlerts';
 import { getFailureCode } from '@/lib/api/ApiError';
 import { phoneFormSchema } from '@/lib/domain/jobAlerts';
 
@@ -25,7 +25,7 @@ function PhoneForm({ onSaved }: Pick<PhoneSheetProps, 'onSaved'>) {
     defaultValues: { phone: '' },
   });
 
-  const submit = handleSubmit(({ phone }) =>
+  const submitPhone = handleSubmit(({ phone }) =>
     savePhone.mutate(phone, {
       onSuccess() {
         onSaved();
@@ -44,9 +44,13 @@ function PhoneForm({ onSaved }: Pick<PhoneSheetProps, 'onSaved'>) {
         keypad="phone"
         label={t('jobs.phone.label')}
         hint={t('jobs.phone.hint')}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitPhone()}
       />
-      <Button label={t('jobs.phone.submit')} isLoading={savePhone.isPending} onPress={submit} />
+      <Button
+        label={t('jobs.phone.submit')}
+        isLoading={savePhone.isPending}
+        onPress={submitPhone}
+      />
     </>
   );
 }

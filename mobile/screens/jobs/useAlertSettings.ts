@@ -1,5 +1,5 @@
 import { useToast } from '@/components/Toast';
-import { useChangeSubscription } from '@/hooks/useOffers';
+import { useChangeSubscription } from '@/hooks/useJobAlerts';
 import { usePermission } from '@/hooks/usePermission';
 import type { SubscriptionWrite } from '@/lib/api/generated';
 import { isPushEnabled, type SubscriptionChanges } from '@/lib/domain/jobAlerts';

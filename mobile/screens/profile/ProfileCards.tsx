@@ -71,8 +71,8 @@ export function HomeCard({ control }: { control: ProfileControl }) {
 export function RegionsCard({ control }: { control: ProfileControl }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'regions' });
-  const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
 
   function toggleRegion(regionId: string) {
     const otherIds = field.value.filter((id) => id !== regionId);
@@ -92,17 +92,17 @@ export function RegionsCard({ control }: { control: ProfileControl }) {
         placeholder={t('profile.chooseRegions')}
         icon="chevron-down"
         value={field.value.map(getRegionName).join(', ')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
         error={fieldState.error && getValidationMessage(t, fieldState.error.message)}
       />
       <OptionSheet
-        isOpen={isOpen}
-        onClose={close}
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
         title={t('profile.regions')}
         options={REGIONS.map(({ id, name }) => ({ value: id, label: name }))}
         selected={field.value}
         onSelect={toggleRegion}
-        footer={<Button label={t('common.done')} onPress={close} />}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
       />
     </Card>
   );

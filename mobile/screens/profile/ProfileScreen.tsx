@@ -26,14 +26,14 @@ function ProfileForm({ profile }: { profile: Profile }) {
   const { control, handleSubmit } = useProfileForm(profile);
   const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
-  function leaveSaved() {
+  function handleProfileSaved() {
     toast.showSuccess(t('profile.saved'));
     allowLeaving();
     navigation.goBack();
   }
 
-  const submit = handleSubmit(
-    (fields) => updateProfile.mutateAsync(fields).then(leaveSaved, toast.showError),
+  const submitProfile = handleSubmit(
+    (fields) => updateProfile.mutateAsync(fields).then(handleProfileSaved, toast.showError),
     showInvalidToast,
   );
 
@@ -42,7 +42,11 @@ function ProfileForm({ profile }: { profile: Profile }) {
       title={t('profile.title')}
       subtitle={profile.email}
       footer={
-        <Button label={t('common.save')} isLoading={updateProfile.isPending} onPress={submit} />
+        <Button
+          label={t('common.save')}
+          isLoading={updateProfile.isPending}
+          onPress={submitProfile}
+        />
       }
     >
       <Card>

@@ -20,7 +20,7 @@ export function ProfileSetupScreen() {
   const { email } = useAccount();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit } = useProfileForm();
-  const submit = handleSubmit(
+  const submitProfile = handleSubmit(
     (fields) => updateProfile.mutateAsync({ ...fields, locale }).catch(toast.showError),
     showInvalidToast,
   );
@@ -32,7 +32,11 @@ export function ProfileSetupScreen() {
       title={t('profile.setupTitle')}
       subtitle={email}
       footer={
-        <Button label={t('profile.start')} isLoading={updateProfile.isPending} onPress={submit} />
+        <Button
+          label={t('profile.start')}
+          isLoading={updateProfile.isPending}
+          onPress={submitProfile}
+        />
       }
     >
       <TradeCard control={control} />

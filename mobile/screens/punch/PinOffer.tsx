@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { AnimatedCard } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { TileRow } from '@/components/TileRow';
+import { SuggestionCard } from '@/components/SuggestionCard';
 import { useToast } from '@/components/Toast';
 import { usePinOffer } from '@/hooks/usePinOffer';
 import type { RunningPunch } from '@/hooks/usePunchState';
@@ -14,27 +11,16 @@ export function PinOffer({ runningPunch }: { runningPunch: RunningPunch }) {
   const offer = usePinOffer(runningPunch);
   if (!offer) return null;
   return (
-    <AnimatedCard>
-      <ListRow
-        isCompact
-        icon="map-pin"
-        title={t('punch.pin.title')}
-        subtitle={t('punch.pin.message')}
-      />
-      <TileRow minTileWidth={120}>
-        <Button
-          variant="muted"
-          label={t('punch.pin.decline')}
-          onPress={() => offer.decline().catch(toast.showError)}
-        />
-        <Button
-          variant="tinted"
-          label={t('punch.pin.accept')}
-          onPress={() =>
-            offer.accept().then(() => toast.showSuccess(t('punch.pin.moved')), toast.showError)
-          }
-        />
-      </TileRow>
-    </AnimatedCard>
+    <SuggestionCard
+      icon="map-pin"
+      title={t('punch.pin.title')}
+      message={t('punch.pin.message')}
+      acceptLabel={t('punch.pin.accept')}
+      declineLabel={t('punch.pin.decline')}
+      onAccept={() =>
+        offer.accept().then(() => toast.showSuccess(t('punch.pin.moved')), toast.showError)
+      }
+      onDecline={() => offer.decline().catch(toast.showError)}
+    />
   );
 }

@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
-import { useToast } from '@/components/Toast';
+import { PermissionBanner } from '@/components/PermissionBanner';
 import { useBackgroundPermission } from '@/hooks/useBackgroundPermission';
 
-/** Renders nothing while notifications are allowed. */
-export function NotificationsBanner() {
+/** Renders nothing while notifications are allowed. `message` defaults to the reminders' one. */
+export function NotificationsBanner({ message }: { message?: string }) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const { status, isMissing, requestOrOpenSettings } = useBackgroundPermission('notifications');
-  if (!isMissing) return null;
+  const permission = useBackgroundPermission('notifications');
   return (
-    <Banner
+    <PermissionBanner
+      permission={permission}
       icon="bell-off"
-      message={t('reminders.notificationsOff')}
-      action={{
-        label: t(status === 'blocked' ? 'common.openSettings' : 'reminders.allowNotifications'),
-        onPress: () => requestOrOpenSettings().catch(toast.showError),
-      }}
+      message={message ?? t('reminders.notificationsOff')}
+      requestLabel={t('reminders.allowNotifications')}
     />
   );
 }

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { AnimatedCard } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { TileRow } from '@/components/TileRow';
+import { SuggestionCard } from '@/components/SuggestionCard';
 import { useToast } from '@/components/Toast';
 import { useReminderOffer } from '@/hooks/useReminders';
 
@@ -13,25 +10,14 @@ export function ReminderOfferCard() {
   const offer = useReminderOffer();
   if (!offer) return null;
   return (
-    <AnimatedCard>
-      <ListRow
-        isCompact
-        icon="bell"
-        title={t('reminders.offer.title')}
-        subtitle={t('reminders.offer.message')}
-      />
-      <TileRow minTileWidth={120}>
-        <Button
-          variant="muted"
-          label={t('reminders.offer.decline')}
-          onPress={() => offer.decline().catch(toast.showError)}
-        />
-        <Button
-          variant="tinted"
-          label={t('reminders.offer.accept')}
-          onPress={() => offer.accept().catch(toast.showError)}
-        />
-      </TileRow>
-    </AnimatedCard>
+    <SuggestionCard
+      icon="bell"
+      title={t('reminders.offer.title')}
+      message={t('reminders.offer.message')}
+      acceptLabel={t('reminders.offer.accept')}
+      declineLabel={t('reminders.offer.decline')}
+      onAccept={() => offer.accept().catch(toast.showError)}
+      onDecline={() => offer.decline().catch(toast.showError)}
+    />
   );
 }

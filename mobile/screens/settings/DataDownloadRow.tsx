@@ -8,13 +8,18 @@ export function DataDownloadRow() {
   const { t } = useTranslation();
   const toast = useToast();
   const download = useDataDownload();
+
+  function startDownload() {
+    if (!download.isPending) download.mutateAsync().catch(toast.showError);
+  }
+
   return (
     <ListRow
       icon="download"
       tone="neutral"
       title={t('settings.download')}
       subtitle={t(download.isPending ? 'settings.downloading' : 'settings.downloadHint')}
-      onPress={() => download.isPending || download.mutateAsync().catch(toast.showError)}
+      onPress={startDownload}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useConfirm } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
 import { useToast } from '@/components/Toast';
 import { useRevokeOtherSessions } from '@/hooks/useAccountActions';
-import { useHasUnsentSubscription } from '@/hooks/useOffers';
+import { useHasUnsentSubscription } from '@/hooks/useJobAlerts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useBackupState } from '@/hooks/useSyncStatus';
 
@@ -18,23 +18,27 @@ export function SessionCard() {
   const { session } = useRuntime();
   const revocation = useRevokeOtherSessions();
   const hasUnsentSubscription = useHasUnsentSubscription();
-  const unsentCount = (useBackupState()?.unsentCount ?? 0) + (hasUnsentSubscription ? 1 : 0);
+  const backupState = useBackupState();
+  const unsentCount = (backupState?.unsentCount ?? 0) + (hasUnsentSubscription ? 1 : 0);
+  const hasUnsentChanges = unsentCount > 0;
+
+  function describeSignOut(): string {
+    if (hasUnsentChanges) return t('settings.signOutUnsent', { count: unsentCount });
+    return t(backupState ? 'settings.signOutMessage' : 'settings.signOutBackupUnknown');
+  }
 
   async function signOut() {
-    const hasUnsentChanges = unsentCount > 0;
     const isConfirmed = await confirm({
       icon: hasUnsentChanges ? 'alert-triangle' : 'log-out',
       isDestructive: hasUnsentChanges,
       title: t('settings.signOutTitle'),
-      message: hasUnsentChanges
-        ? t('settings.signOutUnsent', { count: unsentCount })
-        : t('settings.signOutMessage'),
+      message: describeSignOut(),
       confirmLabel: t('settings.signOut'),
     });
     if (isConfirmed) session.signOut().catch(toast.showError);
   }
 
-  async function signOutOthers() {
+  async function signOutOtherPhones() {
     const isConfirmed = await confirm({
       icon: 'smartphone',
       title: t('settings.signOutOthersTitle'),
@@ -55,7 +59,7 @@ export function SessionCard() {
         tone="neutral"
         title={t('settings.signOutOthers')}
         subtitle={t('settings.signOutOthersHint')}
-        onPress={signOutOthers}
+        onPress={signOutOtherPhones}
       />
       <ListRow
         icon="trash-2"
