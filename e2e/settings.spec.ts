@@ -20,7 +20,7 @@ test.beforeEach(async ({ account, phone, page }) => {
   await openDrawerScreen(page, 'Settings');
 });
 
-test('acceptance check 12: deleting the account signs out, empties the phone and starts over', async ({
+test('acceptance check 12: deleting the account signs out, clears local data and restarts at profile setup', async ({
   account,
   phone,
   page,
@@ -43,7 +43,7 @@ test('deleting the account needs a connection', async ({ phone, page }) => {
   await expect(page.getByRole('button', { name: 'Delete my account and data' })).toBeDisabled();
 });
 
-test('the threshold and unit follow the account to a new phone', async ({
+test('the threshold and unit sync to a new phone', async ({
   account,
   phone,
   page,
@@ -92,11 +92,7 @@ test('signing out warns about unsent changes', async ({ phone, page }) => {
 
 test('signing out returns to sign-in', async ({ page }) => {
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await page
-    .getByRole('alertdialog')
-    .or(page.getByRole('dialog'))
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText('Sign in or sign up')).toBeVisible();
 });

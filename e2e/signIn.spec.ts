@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { completeProfile, requestCode, signInWithCode } from './support/signIn';
+import { completeProfile, enterCode, requestCode, signInWithCode } from './support/signIn';
 import { createEmailAddress } from './support/TestServer';
 
 test('acceptance check 1: a new account starts at 0 h and 0 km with no site', async ({
@@ -24,7 +24,7 @@ test('a returning user goes to Home, with the email and code as pasted', async (
 }) => {
   await requestCode(page, ` ${account.email.toUpperCase()} `);
   const code = await server.waitForSignInCode(account.email);
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(code.replace(/.../, '$& '));
+  await enterCode(page, code.replace(/.../, '$& '));
 
   await expect(page.getByText('Not punched in')).toBeVisible();
 });
@@ -33,7 +33,7 @@ test('a wrong code is refused', async ({ account, page, server }) => {
   await requestCode(page, account.email);
   const code = await server.waitForSignInCode(account.email);
   const wrongCode = code === '000000' ? '111111' : '000000';
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(wrongCode);
+  await enterCode(page, wrongCode);
 
   await expect(page.getByText('That’s not the right code')).toBeVisible();
 });
@@ -70,7 +70,7 @@ test('a revoked session asks for a new code, then syncs', async ({
   await page.getByRole('button', { name: 'Get a new code' }).click();
   await page.getByRole('button', { name: 'Send me a code' }).click();
   const code = await server.waitForSignInCode(account.email);
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+  await enterCode(page, code);
   await page.getByRole('tab', { name: 'Sites' }).click();
 
   await expect(page.getByRole('button', { name: /Tour Horizon/ })).toBeVisible();

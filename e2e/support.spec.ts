@@ -11,7 +11,7 @@ test.beforeEach(async ({ account, page, phone }) => {
   await page.getByRole('button', { name: 'Write to support' }).click();
 });
 
-test('a ticket reaches the back office and its answer comes back', async ({
+test('a ticket reaches the back office and its answer is readable offline', async ({
   account,
   context,
   page,

@@ -7,6 +7,7 @@ import {
 } from '../support/automaticHours';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { failReads } from '../support/readFaults';
 
 test.beforeEach(({ phone }) => phone.setClock('2026-06-07T18:00'));
 
@@ -29,9 +30,16 @@ test('automatic hours settings', async ({ account, phone, page }) => {
   await account.seedSite();
   await account.seedSite({ name: 'Duplex des Érables', lat: 45.571, lng: -73.692 });
   await account.seedSite({ name: 'École du Parc', positionPrecision: 'town' });
-  await phone.setPermissions({ backgroundLocation: 'granted', notifications: 'granted' });
+  await phone.setPermissions({ backgroundLocation: 'granted', notifications: 'blocked' });
+  await account.request('PATCH', '/profile', { homePrecision: 'town' });
   await phone.synchronize();
   await page.getByRole('button', { name: 'Tour Horizon' }).waitFor();
+  await captureScreen(phone, 'automaticHours/no-notifications-or-home', { height: 1000 });
+
+  await phone.setPermissions({ notifications: 'granted' });
+  await account.request('PATCH', '/profile', { homePrecision: 'exact' });
+  await phone.synchronize();
+  await page.getByRole('button', { name: 'Open phone settings' }).waitFor({ state: 'hidden' });
   await captureScreen(phone, 'automaticHours/on', { variants: true, height: 1200 });
 });
 
@@ -60,6 +68,11 @@ test('automatic hours on Home', async ({ account, phone, page }) => {
   await page.getByRole('button', { name: 'Add my hours' }).click();
   await page.getByRole('button', { name: 'Save 8 h' }).waitFor();
   await captureScreen(phone, 'automaticHours/question', { variants: true });
+
+  await failReads(page);
+  await page.getByRole('radio', { name: /^30/ }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).waitFor();
+  await captureScreen(phone, 'automaticHours/question-error');
 });
 
 test('overlapping sites with a long name', async ({ account, phone, page }) => {

@@ -1,6 +1,12 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { confirmAvailability, publishOffer, subscribe } from '../support/offers';
+import {
+  confirmAvailability,
+  publishOffer,
+  subscribeAndConfirm,
+  subscribeToAlerts,
+} from '../support/offers';
+import { fulfillJson, fulfillServerError, holdRequests } from '../support/requestFaults';
 
 const LONG_NAME = 'Les Entreprises générales de construction et de rénovation '.repeat(4);
 
@@ -8,8 +14,7 @@ test('job offers', async ({ page, phone, server }) => {
   await phone.setClock('2026-03-11T07:00');
   const regions = ['grand_montreal', 'estrie'];
   const account = await server.createAccount({ regions, phone: '514 555-0142' });
-  await subscribe(account, ['sms', 'push']);
-  await confirmAvailability(account);
+  await subscribeAndConfirm(account, ['sms', 'push']);
   const { id } = await publishOffer(server);
   await account.request('PUT', `/offers/${id}/read`);
   await publishOffer(server, { employer: 'Bâtiments Solstice', startDate: '2026-03-12' });
@@ -56,7 +61,7 @@ test('job alert setup', async ({ account, page, phone }) => {
 
   await page.getByRole('button', { name: 'Confirm availability' }).click();
   await page.getByText('Turn on job alerts?').waitFor();
-  await captureScreen(phone, 'jobs/turn-on-alerts');
+  await captureScreen(phone, 'jobs/turn-on-alerts', { variants: true });
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('switch', { name: 'Job alerts' }).click();
@@ -68,12 +73,17 @@ test('job alert setup', async ({ account, page, phone }) => {
   await page.getByRole('button', { name: 'Text me offers' }).click();
   await page.getByText('Enter a Canadian number').waitFor();
   await captureScreen(phone, 'jobs/phone', { variants: true });
+
+  await phone.setOffline(true);
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill('514 555-0142');
+  await page.getByRole('button', { name: 'Text me offers' }).click();
+  await page.getByRole('dialog').getByText('can’t be reached').waitFor();
+  await captureScreen(phone, 'jobs/phone-offline');
 });
 
 test('job alert banners', async ({ page, phone, server }) => {
   const account = await server.createAccount({ regions: [] });
-  await subscribe(account, []);
-  await confirmAvailability(account);
+  await subscribeAndConfirm(account, []);
   await phone.signIn(account);
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await page.getByText('appear in this list but').waitFor();
@@ -87,14 +97,51 @@ test('job alert banners', async ({ page, phone, server }) => {
   await captureScreen(phone, 'jobs/session-expired');
 });
 
+test('texts unavailable', async ({ account, page, phone }) => {
+  const subscription = { subscribed: true, channels: ['email'], isSmsAvailable: false };
+  await page.route('**/subscription', (route) => fulfillJson(route, subscription));
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByText('Texts aren’t available').waitFor();
+  await captureScreen(phone, 'jobs/texts-unavailable');
+});
+
+test('texts refused', async ({ page, phone, server }) => {
+  const account = await server.createAccount({ phone: '514 555-0143' });
+  await subscribeToAlerts(account, ['email']);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByText('No offers yet').waitFor();
+  // The phone keeps its stale copy of the number, so it does not ask for one.
+  await page.route('**/changes*', fulfillServerError);
+  await account.request('PATCH', '/profile', { phone: '' });
+  await page.getByRole('checkbox', { name: 'Text' }).click();
+  await page.getByText('Texts are off because').waitFor();
+  await captureScreen(phone, 'jobs/texts-refused');
+});
+
+test('alerts off while available', async ({ account, page, phone }) => {
+  await confirmAvailability(account);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByText('Job alerts are off').waitFor();
+  await captureScreen(phone, 'jobs/alerts-off');
+});
+
+test('a failed refresh', async ({ account, page, phone }) => {
+  await subscribeToAlerts(account, ['email']);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByText('No offers yet').waitFor();
+  await page.route('**/subscription', fulfillServerError);
+  await phone.launch();
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('status').getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(phone, 'jobs/refresh-error');
+});
+
 test('job offers before the first download', async ({ account, page, phone }) => {
-  let failRequests = () => {};
-  const failureSignal = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route('**/subscription', async (route) => {
-    await failureSignal;
-    const json = { code: 'internal_error', message: 'failed' };
-    await route.fulfill({ status: 500, json, headers: { 'Access-Control-Allow-Origin': '*' } });
-  });
+  const failRequests = await holdRequests(page, '**/subscription', fulfillServerError);
   await phone.signIn(account);
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();

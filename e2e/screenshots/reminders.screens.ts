@@ -9,7 +9,7 @@ test('reminders', async ({ account, phone, page }) => {
   await phone.signIn(account);
   await punchIn(page);
   await page.getByRole('button', { name: 'Remind me' }).waitFor();
-  await captureScreen(phone, 'reminders/offer');
+  await captureScreen(phone, 'reminders/offer', { variants: true, height: 1000 });
 
   await openSetting(page, 'Reminders');
   await page.getByRole('button', { name: 'Allow notifications' }).waitFor();

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { openDrawerScreen } from '../support/drawer';
 import { test } from '../support/fixtures';
 
 test('drawer and settings', async ({ phone, page, server }) => {
@@ -22,10 +23,36 @@ test('drawer and settings', async ({ phone, page, server }) => {
   }
 
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await captureScreen(phone, 'settings/sign-out');
+  await captureScreen(phone, 'settings/sign-out', { variants: true });
+});
+
+test('account actions', async ({ account, phone, page }) => {
+  await phone.signIn(account);
+  await openDrawerScreen(page, 'Settings');
+  await page.getByRole('button', { name: /^Sign out my other phones/ }).click();
+  await captureScreen(phone, 'settings/sign-out-others');
   await page.getByRole('button', { name: 'Cancel' }).click();
+
   await phone.setOffline(true);
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await page.getByRole('radio', { name: 'Miles', checked: true }).waitFor();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByText('1 change isn’t backed up').waitFor();
+  await captureScreen(phone, 'settings/sign-out-unsent');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await page.getByRole('button', { name: /^Delete my account/ }).click();
   await page.getByText('needs a connection').waitFor();
   await captureScreen(phone, 'settings/deletion-offline');
+
+  await phone.setOffline(false);
+  await page.getByRole('button', { name: /^Delete my account/ }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).waitFor();
+  await captureScreen(phone, 'settings/deletion-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await phone.setOffline(true);
+  await page.getByRole('button', { name: /^Download my data/ }).click();
+  await page.getByRole('status').getByText('can’t be reached').waitFor();
+  await captureScreen(phone, 'settings/download-error');
 });

@@ -4,6 +4,7 @@ import type { DevControls } from '@/dev/controls';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/requestFaults';
 
 declare const aplombDev: DevControls;
 
@@ -44,6 +45,19 @@ const ROUTES = {
   'automatic-hours': { name: 'AutomaticHours' },
   reminders: { name: 'Reminders' },
 } satisfies Record<string, Route>;
+
+const OFFLINE_ROUTE_NAMES = [
+  'sites',
+  'reports',
+  'year',
+  'archive',
+  'settings',
+  'profile',
+  'entry',
+  'automatic-hours',
+  'reminders',
+  'new-ticket',
+] as const;
 
 /** Replaces the navigation state, which unmounts the previous screen. */
 function openRoute(page: Page, route: Route): Promise<void> {
@@ -99,15 +113,7 @@ test('screens with no offline capture in their feature', async ({ page, phone, s
   await phone.signIn(await server.getDemoAccount());
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   await phone.setOffline(true);
-  for (const name of [
-    'sites',
-    'reports',
-    'year',
-    'archive',
-    'settings',
-    'profile',
-    'entry',
-  ] as const) {
+  for (const name of OFFLINE_ROUTE_NAMES) {
     await openRoute(page, ROUTES[name]);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     await captureScreen(phone, `states/offline-${name}`);
@@ -121,14 +127,12 @@ test('crash recovery', async ({ account, page, phone }) => {
 });
 
 test('first sync in progress', async ({ account, page, phone }) => {
-  let releaseRequests = () => {};
-  const releaseSignal = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route('**/changes*', (route) => releaseSignal.then(() => route.continue()));
-  const signedIn = phone.signIn(account);
+  const releaseRequests = await holdRequests(page, '**/changes*');
+  const signInPromise = phone.signIn(account);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(phone, 'states/first-sync', { variants: true });
   releaseRequests();
-  await signedIn;
+  await signInPromise;
 });
 
 test('a missing offer and a missing ticket', async ({ account, page, phone }) => {

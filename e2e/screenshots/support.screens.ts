@@ -1,7 +1,13 @@
 import { captureScreen } from '../support/captureScreen';
 import { openDrawerScreen } from '../support/drawer';
 import { test } from '../support/fixtures';
-import { answerTicket, fillTicket, openBackOfficeTicket } from '../support/tickets';
+import {
+  answerTicket,
+  closeTicket,
+  fillTicket,
+  openBackOfficeTicket,
+  seedTicket,
+} from '../support/tickets';
 
 test('writing to support', async ({ account, page, phone }) => {
   await phone.signIn(account);
@@ -10,6 +16,10 @@ test('writing to support', async ({ account, page, phone }) => {
   await captureScreen(phone, 'support/empty');
 
   await page.getByRole('button', { name: 'Write to support' }).click();
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByText('Fill this in.').first().waitFor();
+  await captureScreen(phone, 'support/form-errors');
+
   await fillTicket(page, 'A photo is missing', 'I added two photos on Monday and only see one.');
   await page.getByRole('switch', { name: 'Attach a diagnostic log' }).click();
   await captureScreen(phone, 'support/form', { variants: true });
@@ -32,7 +42,7 @@ test('writing to support', async ({ account, page, phone }) => {
 test('support history', async ({ account, context, page, phone, server }) => {
   const body = 'My employer’s report for February has 152 hours. Which dates does it cover?';
   for (const subject of ['Dates of the February report', 'Changing my email address']) {
-    await account.request('POST', '/support/tickets', { id: crypto.randomUUID(), subject, body });
+    await seedTicket(account, subject, body);
   }
   const agentPage = await context.newPage();
   await openBackOfficeTicket(agentPage, server, 'Dates of the February report');
@@ -55,11 +65,10 @@ test('support history', async ({ account, context, page, phone, server }) => {
 test('a closed ticket', async ({ account, context, page, phone, server }) => {
   const subject = 'A photo is missing';
   const body = 'I added two photos on Monday and only see one.';
-  await account.request('POST', '/support/tickets', { id: crypto.randomUUID(), subject, body });
+  await seedTicket(account, subject, body);
   const agentPage = await context.newPage();
   await openBackOfficeTicket(agentPage, server, subject);
-  await agentPage.getByRole('button', { name: 'Close ticket' }).click();
-  await agentPage.getByText('Ticket closed.').waitFor();
+  await closeTicket(agentPage);
   await phone.signIn(account);
   await openDrawerScreen(page, 'Support');
   await page.getByRole('button', { name: subject }).click();

@@ -21,10 +21,16 @@ export function publishOffer(server: TestServer, fields: Partial<OfferIntake> = 
   });
 }
 
-export async function subscribe(account: Account, channels: AlertChannel[]): Promise<void> {
+export async function subscribeToAlerts(account: Account, channels: AlertChannel[]): Promise<void> {
   await account.request('PUT', '/subscription', { subscribed: true, channels });
 }
 
 export async function confirmAvailability(account: Account): Promise<void> {
   await account.request('PUT', '/availability', { available: true, timeZone: 'America/Toronto' });
+}
+
+/** After this call, the account receives today's matching offers on `channels`. */
+export async function subscribeAndConfirm(account: Account, channels: AlertChannel[]) {
+  await subscribeToAlerts(account, channels);
+  await confirmAvailability(account);
 }

@@ -7,12 +7,15 @@ export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Send me a code' }).click();
 }
 
+export function enterCode(page: Page, code: string): Promise<void> {
+  return page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+}
+
 /** Signs in through the screens, with the code from the dev inbox. */
 export async function signInWithCode(page: Page, server: TestServer, email: string): Promise<void> {
   await requestCode(page, email);
   await page.getByRole('heading', { name: 'Check your email' }).waitFor();
-  const code = await server.waitForSignInCode(email);
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+  await enterCode(page, await server.waitForSignInCode(email));
 }
 
 export async function completeProfile(page: Page): Promise<void> {
