@@ -5,6 +5,8 @@ info:
   description: >-
     Accounts, sync, documents, job offers and support for the Aplomb phone app.
     JSON bodies are limited to 1 MB. Every failure is an ApiFailure object.
+    An account's synced records, with their history, are limited to 250 MB. A write past that
+    gets 413 record_quota_exceeded, and a deletion never does.
 security:
   - sessionToken: []
 
@@ -339,7 +341,7 @@ paths:
   /support/tickets:
     post:
       operationId: createTicket
-      summary: Open a support ticket. A repeated id opens nothing.
+      summary: Open a support ticket. A repeated id opens nothing. Past 500 tickets, 413 ticket_quota_exceeded.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/TicketRequest' } } } }
       responses:
         '201': { description: Opened., content: { application/json: { schema: { $ref: '#/components/schemas/SupportTicket' } } } }
@@ -428,6 +430,8 @@ components:
         - mail_unavailable
         - invalid_image
         - photo_quota_exceeded
+        - record_quota_exceeded
+        - ticket_quota_exceeded
         - unsupported_file
         - missing_header
         - ambiguous_header
@@ -445,7 +449,7 @@ components:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string, description: Technical English. The app shows a translation of code. }
         field: { type: string }
-        retryAfterSeconds: { type: integer, description: Set with rate_limited and email_locked. }
+        retryAfterSeconds: { type: integer, description: 'Set with rate_limited, email_locked and record_quota_exceeded.' }
     Health:
       type: object
       required: [status]

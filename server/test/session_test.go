@@ -112,3 +112,18 @@ func TestMaintenanceRemovesExpiredSessionsAndCodes(t *testing.T) {
 	require.NoError(t, row.Scan(&rowCount))
 	assert.Zero(t, rowCount)
 }
+
+func TestSessionPastTheHundredthEndsTheOneThatExpiresFirst(t *testing.T) {
+	t.Parallel()
+	server, refreshed := startSignedIn(t)
+	unused := server.SignIn(workerEmail)
+	server.Clock.Advance(time.Hour)
+	refreshed.Post("/auth/refresh", nil).RequireStatus(http.StatusOK)
+
+	for range 99 {
+		server.SignIn(workerEmail)
+	}
+
+	unused.Get("/changes").RequireFailure(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	refreshed.Get("/changes").RequireStatus(http.StatusOK)
+}

@@ -17,6 +17,9 @@ export const errors = {
   mail_unavailable: 'The email couldn’t be sent. Try again in a few minutes.',
   invalid_image: 'This photo can’t be read. Remove it and take another.',
   photo_quota_exceeded: 'Your online photo space is full. Remove some photos or write to Support.',
+  record_quota_exceeded:
+    'Your online space is full, so this change is only on your phone. Write to Support.',
+  ticket_quota_exceeded: 'This account has reached its limit of support requests.',
   unsupported_file: 'This file can’t be read. Choose a CSV, TSV or Excel (.xlsx) file.',
   missing_header:
     'The file needs columns named Period, Employer and Hours. Add them or use the template.',

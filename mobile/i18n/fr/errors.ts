@@ -22,6 +22,9 @@ export const errors: typeof english = {
   invalid_image: 'Cette photo est illisible. Retirez-la et prenez-en une autre.',
   photo_quota_exceeded:
     'Votre espace photo en ligne est plein. Retirez des photos ou écrivez au soutien.',
+  record_quota_exceeded:
+    'Votre espace en ligne est plein. Ce changement est seulement sur votre téléphone. Écrivez au soutien.',
+  ticket_quota_exceeded: 'Ce compte a atteint sa limite de demandes de soutien.',
   unsupported_file: 'Ce fichier est illisible. Choisissez un fichier CSV, TSV ou Excel (.xlsx).',
   missing_header:
     'Le fichier doit avoir les colonnes Période, Employeur et Heures. Ajoutez-les ou utilisez le modèle.',

@@ -21,6 +21,7 @@ import (
 	"aplomb/server/internal/mail"
 	"aplomb/server/internal/photo"
 	"aplomb/server/internal/ratelimit"
+	"aplomb/server/internal/report"
 	"aplomb/server/internal/sms"
 	"aplomb/server/internal/timesheet"
 	"aplomb/server/internal/userfiles"
@@ -60,6 +61,7 @@ type Core struct {
 	Accounts  *account.Service
 	Timesheet *timesheet.Service
 	Photos    *photo.Service
+	Reports   *report.Service
 }
 
 // App is a started application, without its listener.
@@ -123,14 +125,11 @@ func wireCore(options Options, db *database.DB) (*Core, error) {
 		Accounts:  account.NewService(db, options.Clock, settings.DataDirectory, queue),
 		Timesheet: timesheet.NewService(db, options.Clock),
 		Photos:    photo.NewService(db, options.Clock, files),
+		Reports:   report.NewService(report.Options{Database: db, Clock: options.Clock, Files: files, Queue: queue, Mailer: mailer}),
 	}, nil
 }
 
 func wireRouter(options Options, core *Core) (http.Handler, error) {
-	documentHandlers, err := wireDocuments(core)
-	if err != nil {
-		return nil, err
-	}
 	offerHandlers, err := wireOffers(core, options.SmsSender)
 	if err != nil {
 		return nil, err
@@ -145,7 +144,7 @@ func wireRouter(options Options, core *Core) (http.Handler, error) {
 		AccountHandlers:  &httpapi.AccountHandlers{Accounts: core.Accounts},
 		SyncHandlers:     &httpapi.SyncHandlers{Timesheet: core.Timesheet, Database: core.Database},
 		PhotoHandlers:    &httpapi.PhotoHandlers{Photos: core.Photos},
-		DocumentHandlers: documentHandlers,
+		DocumentHandlers: &httpapi.DocumentHandlers{Database: core.Database, Reports: core.Reports},
 		OfferHandlers:    offerHandlers,
 	})
 }

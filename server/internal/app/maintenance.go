@@ -15,11 +15,12 @@ const (
 	maintenanceInterval   = 24 * time.Hour
 )
 
-// RunMaintenance removes expired sessions and codes, unreferenced photos and what remains of deleted accounts.
+// RunMaintenance removes expired sessions and codes, unreferenced photos, unlisted reports and what remains of deleted accounts.
 func (c *Core) RunMaintenance(ctx context.Context) error {
 	return errors.Join(
 		c.Auth.RemoveExpired(ctx),
 		c.Photos.RemoveUnreferenced(ctx),
+		c.Reports.RemoveUnlisted(ctx),
 		account.NewRemover(c.Database, c.Config.DataDirectory).RemoveRemainingFiles(ctx),
 		backup.RemoveExpiredReplacements(c.Config.DataDirectory, c.Clock.Now()),
 		c.Database.TruncateLog(ctx),

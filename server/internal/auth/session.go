@@ -24,7 +24,14 @@ import (
 	"aplomb/server/internal/ratelimit"
 )
 
-const tokenLifetime = 90 * 24 * time.Hour
+const (
+	tokenLifetime   = 90 * 24 * time.Hour
+	maxSessionCount = 100
+)
+
+// The sessions that expire first are those that were refreshed least recently.
+const trimSessionsSQL = `
+	DELETE FROM sessions WHERE id IN (SELECT id FROM sessions WHERE user_id = ? ORDER BY expires_at DESC LIMIT -1 OFFSET ?)`
 
 // Expiry is checked separately, because an expired token still proves which account it was issued to.
 var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithoutClaimsValidation())
@@ -69,6 +76,9 @@ func (s *Service) CreateSession(tx *gorm.DB, registration account.Registration) 
 	now := s.clock.Now()
 	userID, err := account.FindOrCreate(tx, registration, now)
 	if err != nil {
+		return api.Session{}, err
+	}
+	if err := tx.Exec(trimSessionsSQL, userID, maxSessionCount-1).Error; err != nil {
 		return api.Session{}, err
 	}
 	identity := Identity{UserID: userID, SessionID: rand.Text(), EmailHash: s.hashEmail(registration.Email)}

@@ -27,11 +27,12 @@ type Head struct {
 	// Revision is 0 if the record was never written.
 	Revision int64
 	// Content is nil if the record is deleted or was never written.
-	Content         []byte
-	FirstReceivedAt int64
-	rowKey          int64
-	lastRowKey      int64
-	revisionOffset  int64
+	Content          []byte
+	FirstReceivedAt  int64
+	rowKey           int64
+	lastRowKey       int64
+	revisionOffset   int64
+	accountByteCount int64
 }
 
 // Covers reports whether the record already has the version that lostRevision names, or a later one.
@@ -73,17 +74,19 @@ const lastRowKeySQL = `
 // The unary plus hides each parameter from SQLite's planner, which otherwise recompiles
 // the statement whenever it is bound. That doubles the writer's cost per write.
 const headSQL = `
-	SELECT (` + lastRowKeySQL + `), s.revision_offset,
+	SELECT coalesce(newest.row_key, u.user_number << 32), coalesce(newest.account_byte_count, 0), s.revision_offset,
 		coalesce(r.row_key, 0), coalesce(r.revision, 0), coalesce(r.first_received_at, 0), r.content
-	FROM users u, database_state s LEFT JOIN record_revisions r ON r.row_key = (
+	FROM users u, database_state s
+	LEFT JOIN record_revisions newest ON newest.row_key = (` + lastRowKeySQL + `)
+	LEFT JOIN record_revisions r ON r.row_key = (
 		SELECT row_key FROM record_revisions WHERE user_id = u.id AND record_type = +? AND record_id = +?
 		ORDER BY revision DESC LIMIT 1)
 	WHERE u.id = +?`
 
 const insertSQL = `
 	INSERT INTO record_revisions (row_key, user_id, revision, record_type, record_id, mutation_id, received_at, is_current,
-		content, entry_date, employer_key, worked_hours, first_received_at)
-	VALUES (?, ?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?)`
+		content, account_byte_count, entry_date, employer_key, worked_hours, first_received_at)
+	VALUES (?, ?, ?, ?, ?, ?, ?, 1, CAST(? AS TEXT), ?, ?, ?, ?, ?)`
 
 // Only entries are evidence, so only their past content is kept.
 const supersedeSQL = `
@@ -108,7 +111,7 @@ func GetLatestSequence(tx *gorm.DB, userID string) (int64, error) {
 func GetHead(tx *gorm.DB, key Key) (Head, error) {
 	head := Head{Key: key}
 	err := queryRow(tx, headSQL, string(key.Type), key.RecordID, key.UserID).
-		Scan(&head.lastRowKey, &head.revisionOffset, &head.rowKey, &head.Revision, &head.FirstReceivedAt, &head.Content)
+		Scan(&head.lastRowKey, &head.accountByteCount, &head.revisionOffset, &head.rowKey, &head.Revision, &head.FirstReceivedAt, &head.Content)
 	return head, err
 }
 
@@ -124,8 +127,17 @@ func FindMutation(tx *gorm.DB, key Key, mutationID string) (revision int64, err 
 }
 
 // Append stores revision under the user's next revision number, which it returns.
+// Past QuotaBytes it returns record_quota_exceeded, except for a deletion.
 // head must be the last one read for this user in tx, and must not cover revision.LostRevision.
 func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
+	byteCount := head.computeByteCount(revision)
+	if byteCount > QuotaBytes && revision.Content != nil {
+		return 0, newQuotaError()
+	}
+	// With nothing to delete, tombstones could be added without limit.
+	if byteCount > QuotaBytes && head.Content == nil {
+		return head.Revision, nil
+	}
 	if head.Revision != 0 {
 		if err := execute(tx, supersedeSQL, head.rowKey); err != nil {
 			return 0, err
@@ -142,7 +154,7 @@ func Append(tx *gorm.DB, head Head, revision Revision) (int64, error) {
 	if head.isFromEarlierEpoch(revision.LostRevision) {
 		number = revision.LostRevision
 	}
-	values := []any{rowKey, head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content}
+	values := []any{rowKey, head.UserID, number, string(head.Type), head.RecordID, revision.MutationID, revision.ReceivedAt, revision.Content, byteCount}
 	if entry := revision.EntryColumns; entry != nil {
 		values = append(values, entry.Date, entry.EmployerKey, entry.WorkedHours, entry.FirstReceivedAt)
 	} else {

@@ -14,14 +14,27 @@ import (
 	"aplomb/server/internal/database"
 )
 
-// runInWriter passes write a transaction in which the user "user" exists.
-func runInWriter(t *testing.T, write func(tx *gorm.DB)) {
+func openDatabase(t *testing.T, dataDirectory string) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), t.TempDir())
+	db, err := database.Open(t.Context(), dataDirectory)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, db.Close()) })
+	return db
+}
+
+// openDatabaseWithUser returns a new database in which the user "user" exists.
+func openDatabaseWithUser(t *testing.T) *database.DB {
+	t.Helper()
+	db := openDatabase(t, t.TempDir())
 	require.NoError(t, db.Write(t.Context(), func(tx *gorm.DB) error {
-		assert.NoError(t, tx.Exec("INSERT INTO users (id, profile, created_at) VALUES ('user', '{}', 0)").Error)
+		return tx.Exec("INSERT INTO users (id, profile, created_at) VALUES ('user', '{}', 0)").Error
+	}))
+	return db
+}
+
+func runInWriter(t *testing.T, write func(tx *gorm.DB)) {
+	t.Helper()
+	require.NoError(t, openDatabaseWithUser(t).Write(t.Context(), func(tx *gorm.DB) error {
 		write(tx)
 		return nil
 	}))

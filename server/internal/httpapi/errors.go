@@ -24,6 +24,8 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeConflict:            http.StatusConflict,
 	api.ErrorCodePayloadTooLarge:     http.StatusRequestEntityTooLarge,
 	api.ErrorCodePhotoQuotaExceeded:  http.StatusRequestEntityTooLarge,
+	api.ErrorCodeRecordQuotaExceeded: http.StatusRequestEntityTooLarge,
+	api.ErrorCodeTicketQuotaExceeded: http.StatusRequestEntityTooLarge,
 	api.ErrorCodeTooManyRows:         http.StatusRequestEntityTooLarge,
 	api.ErrorCodeRateLimited:         http.StatusTooManyRequests,
 	api.ErrorCodeEmailLocked:         http.StatusTooManyRequests,

@@ -16,6 +16,8 @@ import (
 	"aplomb/server/internal/mail"
 )
 
+const maxTicketCount = 500
+
 // Options holds a Service's dependencies and settings.
 type Options struct {
 	Database *database.DB
@@ -82,12 +84,23 @@ func (s *Service) CreateTicket(ctx context.Context, userID string, request api.T
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
+		if err := checkQuota(tx, userID); err != nil {
+			return err
+		}
 		if err := tx.Create(&ticket).Error; err != nil || s.options.SupportEmail == "" {
 			return err
 		}
 		return s.options.Queue.Enqueue(tx, jobqueue.Job{Kind: ticketEmailJobKind, UserID: userID, Payload: ticket.Number})
 	})
 	return convertTicket(ticket), err
+}
+
+func checkQuota(tx *gorm.DB, userID string) error {
+	var ticketCount int64
+	if err := tx.Model(&Ticket{}).Where("user_id = ?", userID).Count(&ticketCount).Error; err != nil || ticketCount < maxTicketCount {
+		return err
+	}
+	return apperror.New(api.ErrorCodeTicketQuotaExceeded, "the account has reached %d tickets", maxTicketCount)
 }
 
 // ListUserTickets returns the user's tickets with their replies, newest first.

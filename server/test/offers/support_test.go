@@ -33,6 +33,17 @@ func TestTicketsAreListedNewestFirst(t *testing.T) {
 	assert.Equal(t, []api.SupportTicket{second, first}, listTickets(worker))
 }
 
+func TestAccountIsLimitedToFiveHundredTickets(t *testing.T) {
+	f := startFixture(t)
+	worker := f.SignIn(workerEmail)
+	executeSQL(t, f.Server, `
+		WITH RECURSIVE numbers (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM numbers LIMIT 499)
+		INSERT INTO support_tickets (user_id, id, subject, body, status, created_at, diagnostic_log)
+		SELECT users.id, number, '', '', 'closed', 0, '' FROM users, numbers`)
+	createTicket(worker, newTicketRequest())
+	worker.Post("/support/tickets", newTicketRequest()).RequireFailure(http.StatusRequestEntityTooLarge, api.ErrorCodeTicketQuotaExceeded)
+}
+
 func TestRepeatedTicketIsEmailedToSupportOnce(t *testing.T) {
 	f := startFixture(t)
 	worker, request := f.SignIn(workerEmail), newTicketRequest()
