@@ -34,6 +34,19 @@ test('prepares a repeated statement once', async () => {
   expect(database.prepareAsync).toHaveBeenCalledTimes(1);
 });
 
+test('concurrent executions of one statement each get their own rows', async () => {
+  const { statement, connection } = await openConnection();
+  let boundParameters;
+  statement.executeForRawResultAsync.mockImplementation(async (parameters) => {
+    boundParameters = parameters;
+    return { getAllAsync: async () => [boundParameters] };
+  });
+
+  const results = await Promise.all([1, 2].map((value) => connection.query('SELECT ?', [value])));
+
+  expect(results).toEqual([[[1]], [[2]]]);
+});
+
 test('prepares a failed statement again', async () => {
   const { database, statement, connection } = await openConnection();
   statement.executeForRawResultAsync.mockRejectedValueOnce(new Error('database or disk is full'));

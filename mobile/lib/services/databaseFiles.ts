@@ -5,6 +5,7 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 
+import { createTaskQueue } from '../taskQueue';
 import type { DatabaseFiles, SqlConnection, SqlValue } from './types';
 
 // Statements with a list of ids differ by its length, so their number has no bound of its own.
@@ -14,7 +15,7 @@ export function getDatabaseName(userId: string): string {
   return `${userId}.db`;
 }
 
-/** Reuses prepared statements, which saves two native calls per query. Queries must not overlap. */
+/** Reuses prepared statements, which saves two native calls per query. */
 function createConnection(database: SQLiteDatabase): SqlConnection {
   const statements = new Map<string, SQLiteStatement>();
 
@@ -25,20 +26,23 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
     await Promise.allSettled(cachedStatements.map((statement) => statement.finalizeAsync()));
   }
 
+  async function runQuery(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+    if (statements.size >= MAXIMUM_STATEMENT_COUNT) await finalizeStatements();
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.set(sql, statement);
+    try {
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+      return await result.getAllAsync();
+    } catch (error) {
+      await finalizeStatements();
+      throw error;
+    }
+  }
+
+  // A statement has one cursor, which a concurrent execution would take over.
+  const enqueue = createTaskQueue();
   return {
-    async query(sql, parameters) {
-      if (statements.size >= MAXIMUM_STATEMENT_COUNT) await finalizeStatements();
-      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-      statements.set(sql, statement);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } catch (error) {
-        await finalizeStatements();
-        throw error;
-      }
-    },
+    query: (sql, parameters) => enqueue(() => runQuery(sql, parameters)),
     async close() {
       await finalizeStatements();
       await database.closeAsync();
