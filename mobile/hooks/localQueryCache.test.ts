@@ -5,6 +5,7 @@ import { listSites } from '@/lib/db/siteRepository';
 import { registerCleanup } from '@/test/cleanup';
 import { addEntry, addSite, TODAY } from '@/test/fixtures';
 import { createOfflinePhone } from '@/test/phone';
+import { waitUntil } from '@/test/waitUntil';
 
 import { LOCAL_QUERY_KEY, readLocalResult, refreshOnChange } from './localQueryCache';
 
@@ -46,4 +47,28 @@ test('a query is not read again after a write to other tables', async () => {
   await getSettledValue();
 
   expect(read).not.toHaveBeenCalled();
+});
+
+test('queries are read again in order of priority', async () => {
+  const phone = await createOfflinePhone();
+  const { database } = phone.account;
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  refreshOnChange(database, queryClient);
+  let readPriorities = [];
+  for (const priority of ['low', 'normal', 'high']) {
+    const read = (db) => listSites(db).finally(() => readPriorities.push(priority));
+    const observer = new QueryObserver(queryClient, {
+      queryKey: [LOCAL_QUERY_KEY, priority],
+      queryFn: () => readLocalResult(database, read),
+      meta: { priority },
+    });
+    registerCleanup(observer.subscribe(() => undefined));
+    await observer.refetch();
+  }
+  readPriorities = [];
+
+  await addSite(phone);
+  await waitUntil(() => readPriorities.length >= 3);
+
+  expect(readPriorities.slice(0, 3)).toEqual(['high', 'normal', 'low']);
 });

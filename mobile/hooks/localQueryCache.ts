@@ -5,6 +5,11 @@ import type { Database, Db } from '@/lib/db/database';
 /** The first element of the key of every query whose data is a LocalResult. */
 export const LOCAL_QUERY_KEY = 'local';
 
+const REFRESH_PRIORITIES = ['high', 'normal', 'low'] as const;
+
+/** Reads share one connection, so their order after a write decides what is shown first. */
+export type RefreshPriority = (typeof REFRESH_PRIORITIES)[number];
+
 export interface LocalResult<Data> {
   value: Data;
   /** The value can change only when one of these tables is written. */
@@ -16,6 +21,10 @@ export function readLocalResult<Data>(database: Database, read: (db: Db) => Prom
     const value = await read(db);
     return { value, tables: database.listUsedTables() };
   });
+}
+
+function getPriority(query: Query) {
+  return query.meta?.priority ?? 'normal';
 }
 
 function isAffected({ state }: Query, writtenTables: Set<string>): boolean {
@@ -37,7 +46,13 @@ export function refreshOnChange(database: Database, queryClient: QueryClient) {
     const filters = { predicate: (query: Query) => queries.includes(query) };
     // A query's first read is not restarted by an invalidation, and may predate the write.
     if (queryClient.isFetching(filters) > 0) await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
+    await Promise.all(
+      REFRESH_PRIORITIES.map((priority) =>
+        queryClient.invalidateQueries({
+          predicate: (query) => queries.includes(query) && getPriority(query) === priority,
+        }),
+      ),
+    );
   }
 
   async function refreshUntilCurrent(): Promise<void> {

@@ -1,8 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { type ContextType, use, useCallback, useSyncExternalStore } from 'react';
 
-/** False on a screen that is mounted behind another. True outside any screen. */
-export function useIsVisible(): boolean {
+type Navigation = NonNullable<ContextType<typeof NavigationContext>>;
+
+/** Evaluates `predicate` at each change of focus. True outside any screen. */
+function useFocusPredicate(predicate: (navigation: Navigation) => boolean): boolean {
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (listener: () => void) => {
@@ -14,5 +16,16 @@ export function useIsVisible(): boolean {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => !navigation || predicate(navigation));
+}
+
+/** False on a screen that is mounted behind another. */
+export function useIsVisible(): boolean {
+  return useFocusPredicate((navigation) => navigation.isFocused());
+}
+
+export function useIsTabOrVisible(): boolean {
+  return useFocusPredicate(
+    (navigation) => navigation.getState().type === 'tab' || navigation.isFocused(),
+  );
 }

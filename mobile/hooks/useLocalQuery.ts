@@ -3,9 +3,14 @@ import { useId } from 'react';
 
 import type { Db } from '@/lib/db/database';
 
-import { LOCAL_QUERY_KEY, type LocalResult, readLocalResult } from './localQueryCache';
+import {
+  LOCAL_QUERY_KEY,
+  type LocalResult,
+  readLocalResult,
+  type RefreshPriority,
+} from './localQueryCache';
 import { useAccount } from './useAccount';
-import { useIsVisible } from './useIsVisible';
+import { useIsTabOrVisible } from './useIsVisible';
 
 function selectValue<Data>(result: LocalResult<Data>): Data {
   return result.value;
@@ -15,13 +20,14 @@ interface LocalQueryOptions {
   enabled?: boolean;
   /** Shows the previous key's result while the next one loads, for steppers and searches. */
   keepsPreviousData?: boolean;
+  priority?: RefreshPriority;
 }
 
 /** Reads the account's database. `key` must hold every value that `read` depends on. */
 export function useLocalQuery<Data>(
   key: readonly unknown[],
   read: (db: Db) => Promise<Data>,
-  { enabled = true, keepsPreviousData = false }: LocalQueryOptions = {},
+  { enabled = true, keepsPreviousData = false, priority }: LocalQueryOptions = {},
 ) {
   const { database } = useAccount();
   return useQuery({
@@ -29,10 +35,12 @@ export function useLocalQuery<Data>(
     queryFn: () => readLocalResult(database, read),
     select: selectValue,
     enabled,
-    subscribed: useIsVisible(),
+    meta: { priority },
+    // A hidden tab stays current, so that switching to it waits for no read.
+    subscribed: useIsTabOrVisible(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,
-    // A hidden screen is not subscribed, and must still have its data when it is shown again.
+    // Any other hidden screen is not subscribed, and must still have its data when it is shown again.
     gcTime: Infinity,
     retry: false,
   });

@@ -12,6 +12,8 @@ export interface OpenDifference {
 
 /** Flagged differences that the user has not marked as settled, latest period first. */
 export function useOpenDifferences(): OpenDifference[] {
-  const { data = [] } = useLocalQuery(['openDifferences'], listOpenDifferences);
+  const { data = [] } = useLocalQuery(['openDifferences'], listOpenDifferences, {
+    priority: 'low',
+  });
   return data.map((row) => ({ ...row, differenceHours: row.differenceHours ?? 0 }));
 }

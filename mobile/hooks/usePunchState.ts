@@ -52,5 +52,6 @@ export function usePunchState() {
   const today = useToday();
   return useLocalQuery(['punchState', today], (db) => readPunchState(db, today), {
     keepsPreviousData: true,
+    priority: 'high',
   });
 }

@@ -16,10 +16,15 @@ beforeEach(() => {
 const openTestDatabase = async () => openDatabase(await files.open('user'));
 const readPragma = (database, name) => database.read((db) => db.values(sql.raw(`pragma ${name}`)));
 
-test('a fresh file gets every migration and durable commits', async () => {
+test('a fresh file gets every migration', async () => {
   const database = await openTestDatabase();
 
   expect(await readPragma(database, 'user_version')).toEqual([[migrations.length]]);
+});
+
+test('commits are durable', async () => {
+  const database = await openTestDatabase();
+
   expect(await readPragma(database, 'synchronous')).toEqual([[2]]);
 });
 
@@ -51,10 +56,13 @@ test('an interrupted migration runs again from its start', async () => {
 
 test('a rollback loses no concurrent write', async () => {
   const database = await openTestDatabase();
-  const increment = async (db) => counter.set(db, (await counter.get(db)) + 1);
-  const incrementAndFail = (db) => increment(db).then(() => Promise.reject(new Error('refused')));
+  const incrementCounter = async (db) => counter.set(db, (await counter.get(db)) + 1);
+  const incrementAndFail = (db) =>
+    incrementCounter(db).then(() => Promise.reject(new Error('refused')));
 
-  await Promise.allSettled([increment, incrementAndFail, increment].map(database.transaction));
+  await Promise.allSettled(
+    [incrementCounter, incrementAndFail, incrementCounter].map(database.transaction),
+  );
 
   expect(await database.read(counter.get)).toBe(2);
 });
@@ -68,4 +76,36 @@ test('listeners are called only for a transaction that changed a row', async () 
   await database.transaction(counter.get);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a select repeated in one callback reaches SQLite once', async () => {
+  const database = await openTestDatabase();
+  files.onStatement = jest.fn();
+
+  await database.read(async (db) => [await counter.get(db), await counter.get(db)]);
+
+  expect(files.onStatement).toHaveBeenCalledTimes(1);
+});
+
+test('a select repeated after a write sees that write', async () => {
+  const database = await openTestDatabase();
+
+  const values = await database.transaction(async (db) => {
+    const before = await counter.get(db);
+    await counter.set(db, 1);
+    return [before, await counter.get(db)];
+  });
+
+  expect(values).toEqual([0, 1]);
+});
+
+test('a value selected in a failed transaction is not returned afterwards', async () => {
+  const database = await openTestDatabase();
+  const failure = database.transaction(async (db) => {
+    await counter.set(db, 1);
+    throw new Error(`refused ${await counter.get(db)}`);
+  });
+  await expect(failure).rejects.toThrow('refused 1');
+
+  expect(await database.read(counter.get)).toBe(0);
 });

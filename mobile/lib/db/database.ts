@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue, Unsubscribe } from '../services/types';
 import { createTaskQueue } from '../taskQueue';
 import migrations from './migrations/statements.json';
+import { cacheSelects } from './selectCache';
 import { TableUsage } from './tableUsage';
 
 /** Valid only inside the `read` or `transaction` callback that received it. */
@@ -71,9 +72,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   }
 
   let usage = new TableUsage();
+  let query = cacheSelects(connection);
   const db = drizzle(async (statement, parameters: SqlValue[], method) => {
     usage.addStatement(statement);
-    const rows = await connection.query(statement, parameters);
+    const rows = await query(statement, parameters);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
   const listeners = new Set<ChangeListener>();
@@ -82,6 +84,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   function runCallback<Result>(callback: (db: Db) => Promise<Result>): Promise<Result> {
     usage = new TableUsage();
+    query = cacheSelects(connection);
     return callback(db);
   }
 

@@ -5,16 +5,20 @@ import * as schema from './schema';
 const TABLE_NAMES = Object.values(schema).map(getTableName);
 const TABLE_NAME_PATTERN = new RegExp(`\\b(?:${TABLE_NAMES.join('|')})\\b`, 'g');
 
+export function isSelect(statement: string): boolean {
+  return /^\s*select\b/i.test(statement);
+}
+
 /** The tables that a callback's statements named. It may list too many, and never too few. */
 export class TableUsage {
   readonly usedNames = new Set<string>();
   readonly writtenNames = new Set<string>();
 
   addStatement(statement: string): void {
-    const isQuery = /^\s*select\b/i.test(statement);
+    const isWrite = !isSelect(statement);
     for (const name of statement.match(TABLE_NAME_PATTERN) ?? []) {
       this.usedNames.add(name);
-      if (!isQuery) this.writtenNames.add(name);
+      if (isWrite) this.writtenNames.add(name);
     }
   }
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { PunchState } from '@/hooks/usePunchState';
@@ -11,7 +10,6 @@ import { exceedsShiftLimit } from '@/lib/domain/punch';
  * Each is prompted once per launch, and stays listed until it is corrected.
  */
 export function useCorrections({ runningPunches, corrections }: PunchState) {
-  const isFocused = useIsFocused();
   const [postponedIds, setPostponedIds] = useState<string[]>([]);
   const openPunches = runningPunches.map(({ punch }) => punch);
   // Open punches are oldest first, so the forgotten ones lead the list.
@@ -29,7 +27,7 @@ export function useCorrections({ runningPunches, corrections }: PunchState) {
   return {
     allCorrections,
     activePunches: runningPunches.slice(forgottenCount),
-    promptedCorrection: isFocused && prompted ? prompted : null,
+    promptedCorrection: prompted ?? null,
     postponeAll: () => setPostponedIds(allCorrections.map(({ punch }) => punch.id)),
     promptFor: (punchId: string) => setPostponedIds(postponedIds.filter((id) => id !== punchId)),
   };
