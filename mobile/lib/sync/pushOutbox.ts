@@ -15,6 +15,14 @@ import type { SyncContext } from './types';
 import { acceptRemoteVersion, reconcileEntry } from './versions';
 
 const CONCURRENT_REQUEST_COUNT = 6;
+/** The server read the mutation, and an automatic retry would get the same answer. */
+const REFUSAL_CODES = [
+  'conflict',
+  'invalid_request',
+  'invalid_phone',
+  'payload_too_large',
+  'record_quota_exceeded',
+];
 
 /** Entries and punches have their own rules for two versions, which do not go by revision. */
 function getLostRevision({ type, revisionBeforeRestore }: OutboxItem): number | undefined {
@@ -72,10 +80,8 @@ async function applyRefusal(db: Db, item: OutboxItem, { code, failure }: ApiErro
   });
 }
 
-/** True if the server read the mutation and will never accept it as it is. */
 function isRefusal(error: unknown): error is ApiError {
-  const refusalCodes = ['conflict', 'invalid_request', 'invalid_phone', 'payload_too_large'];
-  return error instanceof ApiError && refusalCodes.includes(error.code);
+  return error instanceof ApiError && REFUSAL_CODES.includes(error.code);
 }
 
 /** Sends one batch and returns the errors of the mutations that are still unanswered. */

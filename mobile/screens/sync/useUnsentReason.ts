@@ -56,8 +56,8 @@ export function useUnsentReason() {
   function describeRejection(item: Failure): string {
     const { type, failureCode, failureField } = item;
     if (type === 'photo' && failureCode === 'not_found') return t('sync.reason.photoMissing');
-    if (!hasEditor(item)) return t('sync.reason.rejectedWithoutEditor');
     if (failureCode && failureCode !== 'invalid_request') return describeCode(failureCode);
+    if (!hasEditor(item)) return t('sync.reason.rejectedWithoutEditor');
     const field = EDITABLE_FIELDS[failureField?.match(/\w+/)?.[0] ?? ''];
     if (!field) return t('sync.reason.rejected');
     return t('sync.reason.rejectedField', { field: t(`sync.field.${field}`) });
