@@ -3,6 +3,7 @@ package documenttest
 import (
 	"bytes"
 	"compress/zlib"
+	"encoding/hex"
 	"io"
 	"regexp"
 	"strconv"
@@ -17,7 +18,10 @@ import (
 var (
 	pageStreamPattern = regexp.MustCompile(`/Contents \d+ 0 R>>\nendobj\n\d+ 0 obj\n<<[^>]*>>\nstream\n`)
 	textPattern       = regexp.MustCompile(`(?s)BT (\S+) (\S+) Td \(((?:[^\\)]|\\.)*)\) Tj`)
-	stringUnescaper   = strings.NewReplacer(`\\`, `\`, `\(`, `(`, `\)`, `)`, `\r`, "\r")
+	// emojiPattern matches the text operators of an emoji, and captures its ActualText.
+	emojiPattern    = regexp.MustCompile(`(?s)/Span <</ActualText <FEFF(\w+)>>> BDC.*?(BT \S+ \S+ Td) .*?\nEMC`)
+	stringEscaper   = strings.NewReplacer(`\`, `\\`, `)`, `\)`)
+	stringUnescaper = strings.NewReplacer(`\\`, `\`, `\(`, `(`, `\)`, `)`, `\r`, "\r")
 )
 
 // ReadPDFPages returns the text of each page of a gofpdf file in drawing order, joined by plain spaces.
@@ -33,7 +37,7 @@ func ReadPDFPages(t testing.TB, content []byte) []string {
 		stream, err := io.ReadAll(reader)
 		require.NoError(t, err)
 		var lines []string
-		for _, match := range textPattern.FindAllStringSubmatch(string(stream), -1) {
+		for _, match := range textPattern.FindAllStringSubmatch(inlineActualText(t, string(stream)), -1) {
 			line, err := decoder.String(stringUnescaper.Replace(match[3]))
 			require.NoError(t, err)
 			requirePrintable(t, match[1], 612, line)
@@ -44,6 +48,17 @@ func ReadPDFPages(t testing.TB, content []byte) []string {
 	}
 	require.NotEmpty(t, pages)
 	return pages
+}
+
+// inlineActualText replaces each emoji's glyph by the characters that a PDF reader copies.
+func inlineActualText(t testing.TB, stream string) string {
+	t.Helper()
+	return emojiPattern.ReplaceAllStringFunc(stream, func(span string) string {
+		match := emojiPattern.FindStringSubmatch(span)
+		text, err := hex.DecodeString(match[1])
+		require.NoError(t, err)
+		return match[2] + " (" + stringEscaper.Replace(string(text)) + ") Tj"
+	})
 }
 
 func requirePrintable(t testing.TB, coordinate string, pageLength float64, line string) {

@@ -104,7 +104,10 @@ func (r renderer) drawPageMargins() {
 			drawLine(headerTop, 14, r.texts.title, worker, boldCaptionStyle.withColor(textColor))
 			r.drawRule(pageMargin, contentWidth, headerTop+19, borderColor)
 		}
-		r.drawRule(pageMargin, contentWidth, footerTop-6, borderColor)
+		if r.hasUnsupportedText {
+			r.drawBlock(r.layoutLine(pageMargin, contentWidth, r.texts.unsupportedTextNote, captionStyle), contentBottom)
+		}
+		r.drawRule(pageMargin, contentWidth, footerTop-4, borderColor)
 		drawLine(footerTop, 0, productName+" · "+prepared, r.formatRange()+" · "+fmt.Sprintf(r.texts.pageFormat, pageNumber, pageCount), captionStyle)
 	}
 }

@@ -11,7 +11,7 @@ type texts struct {
 	// dateFormat takes the day, month and year.
 	dateFormat, rangeFormat string
 
-	title, subtitle, preparedFormat, pageFormat, notice string
+	title, subtitle, preparedFormat, pageFormat, notice, unsupportedTextNote string
 
 	worker, employer, employers, moreFormat, certificateFormat, missingName string
 

@@ -50,6 +50,8 @@ var englishTexts = texts{
 	noFigure:            "No figure entered",
 	notDeclared:         "Not declared",
 
+	unsupportedTextNote: "[U+…] is the Unicode number of a character that this document cannot print. □ marks a character left out.",
+
 	methodHeading: "How to read this record",
 	hoursMethod: "Hours worked are the elapsed time minus the break, rounded to the nearest quarter hour for each entry. " +
 		"A shift that crosses midnight belongs to its start date. Declared hours are the figures that the worker typed or imported from their statements.",

@@ -50,6 +50,8 @@ var frenchTexts = texts{
 	noFigure:            "Aucun chiffre saisi",
 	notDeclared:         "Non déclaré",
 
+	unsupportedTextNote: "[U+…] est le numéro Unicode d’un caractère que ce document ne peut pas imprimer. □ indique un caractère omis.",
+
 	methodHeading: "Comment lire ce relevé",
 	hoursMethod: "Les heures travaillées sont le temps écoulé moins la pause, arrondi au quart d’heure le plus proche pour chaque quart de travail. " +
 		"Un quart qui se termine après minuit compte à sa date de début. Les heures déclarées sont celles que la personne salariée a saisies ou importées à partir de ses relevés de la CCQ.",
