@@ -2,8 +2,11 @@
 package workbook
 
 import (
+	"archive/zip"
 	"cmp"
+	"compress/flate"
 	"fmt"
+	"io"
 	"maps"
 	"math"
 	"slices"
@@ -19,6 +22,7 @@ import (
 func Build(content document.Content) ([]byte, error) {
 	file := excelize.NewFile()
 	defer func() { _ = file.Close() }()
+	file.SetZipWriter(newFastZipWriter)
 	if err := writeSheets(file, content); err != nil {
 		return nil, fmt.Errorf("write sheets: %w", err)
 	}
@@ -27,6 +31,13 @@ func Build(content document.Content) ([]byte, error) {
 		return nil, fmt.Errorf("write workbook: %w", err)
 	}
 	return buffer.Bytes(), nil
+}
+
+// newFastZipWriter trades a somewhat larger file for less than half the compression time.
+func newFastZipWriter(output io.Writer) excelize.ZipWriter {
+	archive := zip.NewWriter(output)
+	archive.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) { return flate.NewWriter(output, flate.BestSpeed) })
+	return archive
 }
 
 func writeSheets(file *excelize.File, content document.Content) error {
