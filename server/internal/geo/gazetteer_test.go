@@ -65,6 +65,15 @@ func TestSpellingVariantsFindTheTown(t *testing.T) {
 	})
 }
 
+func TestBoroughsAndFormerTownsAreFound(t *testing.T) {
+	assertFirstTowns(t, map[string]string{
+		"100 rue Victoria, Lachine": "Lachine, Montréal, QC",
+		"La Salle":                  "LaSalle, Montréal, QC",
+		"Anjou QC H1K":              "Anjou, Montréal, QC",
+		"St-Lambert":                "Saint-Lambert, Montérégie, QC",
+	})
+}
+
 func TestPrefixSuggestsMajorTownsFirst(t *testing.T) {
 	assertFirstTowns(t, map[string]string{
 		"mont":                        "Montréal",
