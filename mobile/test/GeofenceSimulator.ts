@@ -96,6 +96,11 @@ export class GeofenceSimulator {
       .reverse();
   }
 
+  /** The shifts, then the questions, once the week is over. */
+  getOutcome(): string[] {
+    return [...this.run('Sat 12:00 tick').listShifts(), ...this.listQuestions()];
+  }
+
   findPrompt() {
     return findPrompt(this.state, this.context);
   }

@@ -1,12 +1,21 @@
 import { startAutomaticHours } from '@/lib/automaticHours/startAutomaticHours';
+import { geofenceState } from '@/lib/db/automaticHoursRepository';
 import type { AutomaticHoursMode } from '@/lib/domain/automaticHoursMode';
 import { setAutomaticHoursMode } from '@/lib/operations/automaticHours';
 import { startReminders } from '@/lib/reminders/startReminders';
 import { createRuntime } from '@/lib/runtime';
 import type { GeofenceEvent } from '@/lib/services/types';
 
-import { listAllEntries, setTime } from './fixtures';
-import type { Phone } from './phone';
+import { addSite, listAllEntries, setTime } from './fixtures';
+import { createOfflinePhone, type Phone } from './phone';
+
+export const PINNED_SITE = {
+  lat: 45.5,
+  lng: -73.57,
+  positionPrecision: 'exact',
+  isOdometerKm: true,
+  oneWayKm: 15,
+} as const;
 
 /** Test services answer in microtasks, so background work has ended by the next macrotask. */
 export function waitUntilIdle(): Promise<void> {
@@ -41,6 +50,29 @@ export async function emitAt(
 ) {
   setTime(phone, time);
   await phone.services.geofencing.emitEvent({ type, siteId });
+}
+
+export async function visitSite(phone: Phone, siteId: string, enterTime: string, exitTime: string) {
+  await emitAt(phone, enterTime, 'enter', siteId);
+  await emitAt(phone, exitTime, 'exit', siteId);
+}
+
+/** A phone with a known home and two pinned sites, each 15 km away, on the Sunday before TODAY. */
+export async function createPhoneWithSites() {
+  const phone = await createOfflinePhone({
+    homeLat: 45.57,
+    homeLng: -73.69,
+    homePrecision: 'exact',
+  });
+  setTime(phone, '2026-06-14T18:00');
+  const tower = await addSite(phone, PINNED_SITE);
+  const bridge = await addSite(phone, { ...PINNED_SITE, name: 'Pont des Îles', lat: 45.6 });
+  await relaunch(phone);
+  return { phone, tower, bridge };
+}
+
+export async function listStoredQuestions(phone: Phone) {
+  return (await phone.read(geofenceState.get)).questions;
 }
 
 /** Also reports each region's initial state as outside, as the system does at registration. */

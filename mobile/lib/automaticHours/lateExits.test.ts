@@ -2,13 +2,13 @@ import {
   emitAt,
   enableAutomaticHours,
   listEntrySummaries,
+  listStoredQuestions,
   relaunch,
   resumeAt,
 } from '@/test/backgroundPhone';
 import { addSite, setTime } from '@/test/fixtures';
 import { createOfflinePhone } from '@/test/phone';
 
-import { geofenceState } from '../db/automaticHoursRepository';
 import { listOpenPunches } from '../db/punchRepository';
 import { suggestAnswer } from '../domain/geofence/questions';
 import { updateProfile } from '../operations/profile';
@@ -45,7 +45,7 @@ function reportExit(time, distanceKm) {
 /** The entries, then each question's reason and suggested end, once the visit is final. */
 async function getOutcome() {
   await resumeAt(phone, '23:00');
-  const { questions } = await phone.read(geofenceState.get);
+  const questions = await listStoredQuestions(phone);
   return [
     ...(await listEntrySummaries(phone)),
     ...questions.map((question) => `${question.reason} ${suggestAnswer(question).end}`),

@@ -10,11 +10,19 @@ test.each(vectors)('$name is $oneWayKm km', ({ from, to, oneWayKm }) => {
   expect(estimateDrivingKm(from, to)).toBe(oneWayKm);
 });
 
-test('any estimate is symmetric and within the range that the API accepts', () => {
-  const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
-  const position = fc.record({ lat: degrees(90), lng: degrees(180) });
-  const property = fc.property(position, position, (from, to) => {
+const generateDegrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+const positionArbitrary = fc.record({ lat: generateDegrees(90), lng: generateDegrees(180) });
+
+test('any estimate is symmetric', () => {
+  const property = fc.property(positionArbitrary, positionArbitrary, (from, to) => {
     expect(estimateDrivingKm(from, to)).toBe(estimateDrivingKm(to, from));
+  });
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('any estimate is within the range that the API accepts', () => {
+  const property = fc.property(positionArbitrary, positionArbitrary, (from, to) => {
     expect(estimateDrivingKm(from, to)).toBeLessThanOrEqual(25_000);
   });
 

@@ -44,7 +44,7 @@ test('rows under an alias and under the name in the log add up, with no statemen
   ]);
 });
 
-test('each declaration is new, replaces a figure or is unchanged, latest period first', () => {
+test('each declaration is new, replaces a figure or is unchanged', () => {
   const declarations = [
     { ...EMPLOYER, period: '2026-03', hours: 8 },
     { ...EMPLOYER, period: '2026-04', hours: 0 },
@@ -58,19 +58,33 @@ test('each declaration is new, replaces a figure or is unchanged, latest period 
   ]);
 });
 
-test('a sum over 744 h is a problem that names its lines, in line order with the others', () => {
+test('declarations are listed latest period first', () => {
+  const rows = ['2026-03', '2026-05'].map((period) => [period, EMPLOYER.employer, 8]);
+
+  expect(planRows(rows).declarations).toMatchObject([{ period: '2026-05' }, { period: '2026-03' }]);
+});
+
+test('problems are listed in line order', () => {
+  const errors = [{ lineNumber: 3, code: 'invalid_hours', value: 'x' }];
+
+  expect(planRows([['2026-05', 'A', 745]], {}, errors).problems).toMatchObject([
+    { code: 'sum_out_of_range', lineNumbers: [2] },
+    { code: 'invalid_hours', lineNumbers: [3] },
+  ]);
+});
+
+test('a sum over 744 h is a problem that names its lines', () => {
   const rows = [
     ['2026-05', 'A', 700],
     ['2026-06', 'A', 744],
     ['2026-05', 'A', 44.25],
   ];
 
-  const plan = planRows(rows, {}, [{ lineNumber: 5, code: 'invalid_hours', value: 'x' }]);
+  const plan = planRows(rows);
 
   expect(plan.declarations).toMatchObject([{ period: '2026-06', hours: 744 }]);
   expect(plan.problems).toMatchObject([
     { code: 'sum_out_of_range', hours: 744.25, lineNumbers: [2, 4] },
-    { code: 'invalid_hours', lineNumbers: [5] },
   ]);
 });
 

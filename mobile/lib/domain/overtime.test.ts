@@ -5,16 +5,18 @@ import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import { splitOvertime } from './overtime';
 import { getEntryHours, sumEntries } from './totals';
 
-const quarterHours = fc.integer({ min: 0, max: 32 }).map((quarterCount) => quarterCount / 4);
+const quarterHoursArbitrary = fc
+  .integer({ min: 0, max: 32 })
+  .map((quarterCount) => quarterCount / 4);
 
-function createEntryList(fields = {}) {
+function generateEntries(fields = {}) {
   const entry = fc.record({
     id: fc.uuid(),
     date: fc.constantFrom('2026-06-16', '2026-06-17'),
     start: fc.constantFrom('06:00', '12:00', '18:00'),
     employerKey: fc.constantFrom('a', 'b'),
-    regularHours: quarterHours,
-    overtimeHours: quarterHours,
+    regularHours: quarterHoursArbitrary,
+    overtimeHours: quarterHoursArbitrary,
     isManualOvertime: fc.boolean(),
     overtimeThresholdHours: fc.double({ min: 6, max: 12, noNaN: true }),
     km: fc.constant(0),
@@ -25,7 +27,7 @@ function createEntryList(fields = {}) {
 }
 
 test('each entry keeps its total, in two parts that are quarter hours', () => {
-  const property = fc.property(createEntryList(), (entries) => {
+  const property = fc.property(generateEntries(), (entries) => {
     for (const split of splitOvertime(entries)) {
       expect(getEntryHours(split)).toBe(getEntryHours(entries.find(({ id }) => id === split.id)));
       expect([split.regularHours % 0.25, split.overtimeHours % 0.25]).toEqual([0, 0]);
@@ -35,11 +37,18 @@ test('each entry keeps its total, in two parts that are quarter hours', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('the split depends neither on the input order nor on the previous split', () => {
-  const property = fc.property(createEntryList(), (entries) => {
+test('the split does not depend on the input order', () => {
+  const property = fc.property(generateEntries(), (entries) => {
+    expect(splitOvertime([...entries].reverse())).toEqual(splitOvertime(entries));
+  });
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('splitting again changes nothing', () => {
+  const property = fc.property(generateEntries(), (entries) => {
     const split = splitOvertime(entries);
 
-    expect(splitOvertime([...entries].reverse())).toEqual(split);
     expect(splitOvertime(split)).toEqual(split);
   });
 
@@ -47,7 +56,7 @@ test('the split depends neither on the input order nor on the previous split', (
 });
 
 test("one employer's day has regular hours up to the threshold and no more", () => {
-  const entryList = createEntryList({
+  const entryList = generateEntries({
     date: fc.constant('2026-06-17'),
     employerKey: fc.constant('a'),
     isManualOvertime: fc.constant(false),

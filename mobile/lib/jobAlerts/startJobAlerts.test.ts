@@ -10,11 +10,11 @@ import { countUnreadOffers } from '../db/offerRepository';
 
 const server = setUpDevServer();
 let phone;
-let post;
+let postSpy;
 
 beforeEach(async () => {
   phone = await JobAlertPhone.create(server);
-  post = jest.spyOn(phone.services.notifications, 'post');
+  postSpy = jest.spyOn(phone.services.notifications, 'post');
   await phone.subscribeAndConfirm();
   await waitForRegistration(true);
 });
@@ -69,11 +69,16 @@ describe('a matched offer', () => {
     offerId = await phone.publishOffer();
   });
 
-  test('is listed as unread and notified in the chosen language', async () => {
-    await phone.runtime.preferences.update({ locale: 'fr' });
+  test('is listed as unread', async () => {
     await emitMessages();
 
     expect(await phone.read(countUnreadOffers)).toBe(1);
+  });
+
+  test('is notified in the chosen language', async () => {
+    await phone.runtime.preferences.update({ locale: 'fr' });
+    await emitMessages();
+
     expect([...phone.services.notifications.posted.values()]).toMatchObject([
       { body: 'Structures Nordet · Estrie · débute le 1er septembre' },
     ]);
@@ -84,17 +89,17 @@ describe('a matched offer', () => {
     await phone.launch();
     await emitMessages();
 
-    expect(post).toHaveBeenCalledTimes(1);
+    expect(postSpy).toHaveBeenCalledTimes(1);
     expect(await phone.read(countUnreadOffers)).toBe(1);
   });
 
   test('notifies at the next poll when a reply is lost', async () => {
     phone.services.network.injectFault('GET /push-messages', loseReply);
     await emitMessages();
-    expect(post).not.toHaveBeenCalled();
+    expect(postSpy).not.toHaveBeenCalled();
 
     await emitMessages();
-    expect(post).toHaveBeenCalledTimes(1);
+    expect(postSpy).toHaveBeenCalledTimes(1);
   });
 
   test('does not notify once it has been read', async () => {
@@ -102,7 +107,7 @@ describe('a matched offer', () => {
     await phone.client.markOfferRead(offerId);
     await emitMessages();
 
-    expect(post).not.toHaveBeenCalled();
+    expect(postSpy).not.toHaveBeenCalled();
   });
 
   test('does not notify if the user unsubscribes during the poll', async () => {
@@ -110,14 +115,14 @@ describe('a matched offer', () => {
     phone.services.network.injectFault('GET /push-messages', runBeforeReply(unsubscribe));
     await emitMessages();
 
-    expect(post).not.toHaveBeenCalled();
+    expect(postSpy).not.toHaveBeenCalled();
   });
 
   test('opens when its notification is tapped', async () => {
     await emitMessages();
     await phone.services.notifications.emitResponse({
       actionId: null,
-      data: post.mock.lastCall[0].data,
+      data: postSpy.mock.lastCall[0].data,
     });
 
     const { target } = phone.runtime.notificationRouter.pendingTarget.getState();

@@ -25,7 +25,7 @@ test('a copy is a manual entry with the times and km, and no evidence', async ()
   });
 });
 
-test('dates that are taken or read-only are skipped and returned', async () => {
+test('dates that overlap or are read-only are skipped and returned', async () => {
   const phone = await createOfflinePhone();
   const siteId = await addSite(phone);
   const source = await addEntry(phone, siteId);

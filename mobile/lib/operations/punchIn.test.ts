@@ -15,16 +15,21 @@ beforeEach(async () => {
   siteId = await addSite(phone, { ...SITE_POSITION, positionPrecision: 'exact' });
 });
 
-test('the punch has the time of the first tap and survives a relaunch', async () => {
+test('the punch has the time of the first tap', async () => {
   const at = setTime(phone, '07:00:05');
   setTime(phone, '07:01:30');
 
   await phone.edit(punchIn, { siteId, at, source: 'punch' });
+
+  expect(await phone.read(listOpenPunches)).toMatchObject([{ inAt: '2026-06-17T07:00:05-04:00' }]);
+});
+
+test('an open punch survives a relaunch', async () => {
+  const id = await punchInAt(phone, siteId, '07:00');
+
   await phone.launch();
 
-  expect(await phone.read(listOpenPunches)).toMatchObject([
-    { inAt: '2026-06-17T07:00:05-04:00', isFromThisPhone: true },
-  ]);
+  expect(await phone.read(listOpenPunches)).toMatchObject([{ id, isFromThisPhone: true }]);
 });
 
 test('a double tap opens one punch', async () => {

@@ -28,7 +28,7 @@ async function listPostedIds() {
   return [...notifications.posted.keys()].sort();
 }
 
-async function findPosted(id) {
+async function findNotification(id) {
   await waitUntilIdle();
   return notifications.posted.get(id);
 }
@@ -42,7 +42,7 @@ describe('during a punch', () => {
   });
 
   test('the ongoing notification has the site, the start time and Punch out', async () => {
-    expect(await findPosted('punchedIn')).toMatchObject({
+    expect(await findNotification('punchedIn')).toMatchObject({
       title: 'Tour du Havre',
       body: 'Punched in since 07:00',
       action: { title: 'Punch out' },
@@ -53,13 +53,13 @@ describe('during a punch', () => {
   test('the long punch reminder is due two worked hours past the threshold', async () => {
     await phone.edit(startBreak, punchId, setTime(phone, '12:00'));
     await phone.edit(endBreak, punchId, setTime(phone, '12:30'));
-    expect((await findPosted('longPunch')).triggerAt).toEqual(new Date('2026-06-17T17:30'));
+    expect((await findNotification('longPunch')).triggerAt).toEqual(new Date('2026-06-17T17:30'));
   });
 
   test('a running break does not postpone the long punch reminder', async () => {
     await phone.edit(startBreak, punchId, setTime(phone, '12:00'));
     await resumeAt(phone, '16:00');
-    expect((await findPosted('longPunch')).triggerAt).toEqual(new Date('2026-06-17T17:00'));
+    expect((await findNotification('longPunch')).triggerAt).toEqual(new Date('2026-06-17T17:00'));
   });
 
   test('punching out in the app removes both', async () => {
@@ -77,7 +77,7 @@ describe('during a punch', () => {
 
   test('the text follows the language', async () => {
     await phone.runtime.preferences.update({ locale: 'fr' });
-    expect((await findPosted('punchedIn')).body).toMatch(/^Quart en cours depuis 7\sh$/);
+    expect((await findNotification('punchedIn')).body).toMatch(/^Quart en cours depuis 7\sh$/);
   });
 
   test('a delivered reminder is not posted again after a language change', async () => {
@@ -93,7 +93,7 @@ describe('during a punch', () => {
     expect(await listPostedIds()).toContain('punchedIn');
   });
 
-  test('the reminders go at sign-out and return at the next sign-in', async () => {
+  test('the reminders are cancelled at sign-out and posted at the next sign-in', async () => {
     const { userId, email } = phone.account;
     await phone.runtime.session.signOut();
     expect(await listPostedIds()).toEqual([]);
@@ -150,7 +150,7 @@ describe('the monthly check', () => {
 
   test('is due the evening after the employer’s report', async () => {
     await addEntry(phone, siteId);
-    expect(await findPosted('monthlyCheck-2026-06')).toMatchObject({
+    expect(await findNotification('monthlyCheck-2026-06')).toMatchObject({
       title: 'Check your hours for June 2026',
       triggerAt: new Date('2026-07-16T18:00'),
     });
@@ -167,7 +167,7 @@ describe('the monthly check', () => {
     expect(await listPostedIds()).toEqual([]);
   });
 
-  test('goes once every employer’s declared hours are entered', async () => {
+  test('is cancelled once every employer’s declared hours are entered', async () => {
     await addEntry(phone, siteId);
     await waitUntilIdle();
     const declaration = { period: '2026-06', employer: 'Coffrages Boréal', hours: 8 };

@@ -29,8 +29,12 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('registers the defined background task and returns a token', async () => {
+test('registering returns a token', async () => {
   expect(await channel.register()).toBe('poll:uuid');
+});
+
+test('registers the defined background task', async () => {
+  await channel.register();
 
   const [taskName] = TaskManager.defineTask.mock.lastCall;
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });

@@ -60,18 +60,27 @@ test('an expired token deletes nothing: edits continue, and sync after a new cod
   expect(session.store.getState().needsReauthentication).toBe(false);
 });
 
-test('a token renews in use, and the old one stays valid', async () => {
-  const oldToken = phone.account.api.getToken();
-  await server.client.setClockOffset(2 * DAY_MS);
-  registerCleanup(() => server.client.setClockOffset(0));
-  services.clock.advance(2 * DAY_MS);
+describe('a token in use', () => {
+  let oldToken;
 
-  session.resume();
-  await waitUntil(() => phone.account.api.getToken() !== oldToken);
-  await phone.launch();
+  beforeEach(async () => {
+    oldToken = phone.account.api.getToken();
+    await server.client.setClockOffset(2 * DAY_MS);
+    registerCleanup(() => server.client.setClockOffset(0));
+    services.clock.advance(2 * DAY_MS);
+    session.resume();
+    await waitUntil(() => phone.account.api.getToken() !== oldToken);
+  });
 
-  expect(phone.account.api.getToken()).not.toBe(oldToken);
-  expect(await getTokenStatus(oldToken)).toBe(200);
+  test('is replaced by a stored new one', async () => {
+    await phone.launch();
+
+    expect(phone.account.api.getToken()).not.toBe(oldToken);
+  });
+
+  test('stays valid after its renewal', async () => {
+    expect(await getTokenStatus(oldToken)).toBe(200);
+  });
 });
 
 test('a pasted code with spaces signs in', async () => {
@@ -152,9 +161,14 @@ describe('signing out offline with an unsent entry', () => {
 });
 
 describe('deleting the account', () => {
-  test('erases this phone, and signing in again gives a new user without a trade', async () => {
+  test('erases this phone', async () => {
     await session.deleteAccount();
+
     expectErased(phone);
+  });
+
+  test('makes the next sign-in a new user without a trade', async () => {
+    await session.deleteAccount();
 
     await phone.signInWithCode(server, email);
 

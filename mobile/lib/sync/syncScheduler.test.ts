@@ -91,7 +91,7 @@ test('a request from a status listener starts no parallel sync', async () => {
 });
 
 test('a request that never gets a reply times out as offline', async () => {
-  const timeOut = jest.spyOn(network, 'fetch').mockImplementationOnce(
+  const fetchSpy = jest.spyOn(network, 'fetch').mockImplementationOnce(
     (_url, { signal }) =>
       new Promise((_resolve, reject) => {
         signal.addEventListener('abort', () => reject(new Error('aborted')));
@@ -100,7 +100,7 @@ test('a request that never gets a reply times out as offline', async () => {
   );
 
   await expect(phone.sync()).rejects.toMatchObject({ code: 'offline' });
-  expect(timeOut).toHaveBeenCalledTimes(1);
+  expect(fetchSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a refused token is not retried', async () => {

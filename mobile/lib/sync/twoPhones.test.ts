@@ -136,17 +136,23 @@ describe('an entry on both phones', () => {
   });
 });
 
-test('5 h logged on each phone on one day is split 8 + 2 with one more write', async () => {
-  await addEntry(phoneA, siteId, AFTERNOON);
-  await addEntry(phoneB, siteId, MORNING);
+describe('5 h logged on each phone on one day', () => {
+  beforeEach(async () => {
+    await addEntry(phoneA, siteId, AFTERNOON);
+    await addEntry(phoneB, siteId, MORNING);
+    await expectFullySynced(phoneA, phoneB);
+  });
 
-  await expectFullySynced(phoneA, phoneB);
+  test('is split 8 + 2', async () => {
+    expect(await listSplits(phoneA)).toEqual(['5 + 0', '3 + 2']);
+  });
 
-  expect(await listSplits(phoneA)).toEqual(['5 + 0', '3 + 2']);
-  const writes = [phoneA, phoneB].flatMap(({ services }) =>
-    services.network.listRequests('PUT /entries'),
-  );
-  expect(writes).toHaveLength(3);
+  test('takes one more write', () => {
+    const writes = [phoneA, phoneB].flatMap(({ services }) =>
+      services.network.listRequests('PUT /entries'),
+    );
+    expect(writes).toHaveLength(3);
+  });
 });
 
 test('a new phone rewrites no history, whatever the current threshold', async () => {

@@ -32,7 +32,7 @@ const listPhotos = () => phone.read((db) => db.select().from(photos));
 const getContent = ({ services, account }, id) =>
   services.photoFiles.findContent(account.userId, id);
 
-async function saveAndWait(fields = {}) {
+async function saveEntryAndWait(fields = {}) {
   const entry = await addEntry(phone, siteId, { id: entryId, photoIds: [photoId], ...fields });
   await phone.account.sync.waitUntilIdle();
   return entry;
@@ -46,7 +46,7 @@ test("a draft's photo is not uploaded", async () => {
 
 test('a photo saved offline gets its remoteKey on reconnection', async () => {
   await phone.goOffline();
-  await saveAndWait();
+  await saveEntryAndWait();
 
   await phone.goOnline();
 
@@ -56,16 +56,23 @@ test('a photo saved offline gets its remoteKey on reconnection', async () => {
 test('a lost reply to a stored upload still gives one uploaded photo', async () => {
   network.injectFault('POST /photos', loseReply);
 
-  await saveAndWait();
+  await saveEntryAndWait();
 
   expect(await listPhotos()).toMatchObject([UPLOADED]);
 });
 
-test('after three retries a photo stays queued with its cause, and resumes after a relaunch', async () => {
+test('after three retries a photo stays queued with its cause', async () => {
   network.injectFault('POST /photos', loseRequest, 4);
-  await saveAndWait();
+
+  await saveEntryAndWait();
+
   expect(network.listRequests('POST /photos')).toHaveLength(4);
   expect(await listPhotos()).toMatchObject([{ status: 'queued', failureCode: 'offline' }]);
+});
+
+test('a failed upload resumes after a relaunch', async () => {
+  network.injectFault('POST /photos', loseRequest, 4);
+  await saveEntryAndWait();
 
   await phone.launch();
   await phone.account.sync.waitUntilIdle();
@@ -79,7 +86,7 @@ test('a photo that always fails blocks no other', async () => {
     request.body.get('id') === photoId ? loseRequest() : forward();
   network.injectFault('POST /photos', loseFirstPhoto, Infinity);
 
-  await saveAndWait({ photoIds: [photoId, secondPhotoId] });
+  await saveEntryAndWait({ photoIds: [photoId, secondPhotoId] });
   await phone.sync();
 
   expect(await listPhotos()).toMatchObject([{ status: 'queued' }, UPLOADED]);
@@ -110,7 +117,7 @@ describe('a file that the server refuses', () => {
       photoId,
       Buffer.from('not an image'),
     );
-    entry = await saveAndWait();
+    entry = await saveEntryAndWait();
   });
 
   test("stays queued with its cause until the user's retry", async () => {
@@ -133,30 +140,38 @@ describe('a file that the server refuses', () => {
   });
 });
 
-test('a second phone receives every site, entry and expense, and each photo on demand', async () => {
-  const receiptId = await addDraftPhoto(phone.account, entryId, 'camera://receipt');
-  const expense = {
-    id: randomUUID(),
-    category: 'meal',
-    amountCents: 1250,
-    note: 'Dîner "<&>" 🥪',
-    photoId: receiptId,
-  };
-  await saveAndWait({ expenses: [expense] });
+describe('a second phone', () => {
+  let expense;
+  let secondPhone;
 
-  const secondPhone = await createPhone(server, phone.account.email);
+  beforeEach(async () => {
+    expense = {
+      id: randomUUID(),
+      category: 'meal',
+      amountCents: 1250,
+      note: 'Dîner "<&>" 🥪',
+      photoId: await addDraftPhoto(phone.account, entryId, 'camera://receipt'),
+    };
+    await saveEntryAndWait({ expenses: [expense] });
+    secondPhone = await createPhone(server, phone.account.email);
+  });
 
-  await expectCopiesToMatch(phone, secondPhone);
-  expect(await listAllEntries(secondPhone)).toMatchObject([{ expenses: [expense] }]);
-  for (const id of [photoId, receiptId]) {
-    expect(getContent(secondPhone, id)).toBeNull();
-    await loadPhotoUri(secondPhone.account, entryId, id);
-    expect(getContent(secondPhone, id)).toEqual(getContent(phone, id));
-  }
+  test('receives every site, entry and expense', async () => {
+    await expectCopiesToMatch(phone, secondPhone);
+    expect(await listAllEntries(secondPhone)).toMatchObject([{ expenses: [expense] }]);
+  });
+
+  test('downloads each photo and receipt on demand', async () => {
+    for (const id of [photoId, expense.photoId]) {
+      expect(getContent(secondPhone, id)).toBeNull();
+      await loadPhotoUri(secondPhone.account, entryId, id);
+      expect(getContent(secondPhone, id)).toEqual(getContent(phone, id));
+    }
+  });
 });
 
 test("a captive portal's answer is not stored as a photo", async () => {
-  await saveAndWait();
+  await saveEntryAndWait();
   const secondPhone = await createPhone(server, phone.account.email);
   secondPhone.services.network.injectFault('GET /photos', answerJson(200, { status: 'login' }));
 

@@ -5,12 +5,12 @@ import { getQuestionId } from './questions';
 
 const MANUAL_MORNING = ['Mon 07:00 enter tower', 'Mon 07:02 punchIn tower'];
 
-function runReminding(...steps) {
+function runInRemindMode(...steps) {
   return new GeofenceSimulator('remind').run(...steps);
 }
 
 test('an arrival is offered five minutes later, with its own time', () => {
-  expect(runReminding('Mon 07:00 enter tower').findPrompt()).toMatchObject({
+  expect(runInRemindMode('Mon 07:00 enter tower').findPrompt()).toMatchObject({
     type: 'arrival',
     atMs: parseWeekTime('Mon 07:00'),
     dueMs: parseWeekTime('Mon 07:05'),
@@ -19,7 +19,7 @@ test('an arrival is offered five minutes later, with its own time', () => {
 });
 
 test('driving past withdraws the arrival', () => {
-  expect(runReminding('Mon 07:00 enter tower', 'Mon 07:02 exit tower').findPrompt()).toBeNull();
+  expect(runInRemindMode('Mon 07:00 enter tower', 'Mon 07:02 exit tower').findPrompt()).toBeNull();
 });
 
 test('an initial enter offers no arrival time', () => {
@@ -27,11 +27,11 @@ test('an initial enter offers no arrival time', () => {
 });
 
 test('coming home next to a site offers nothing', () => {
-  expect(runReminding('Mon 17:00 enter duplex').findPrompt()).toBeNull();
+  expect(runInRemindMode('Mon 17:00 enter duplex').findPrompt()).toBeNull();
 });
 
 test('a departure is offered once jitter is ruled out', () => {
-  expect(runReminding(...MANUAL_MORNING, 'Mon 15:30 exit tower').findPrompt()).toMatchObject({
+  expect(runInRemindMode(...MANUAL_MORNING, 'Mon 15:30 exit tower').findPrompt()).toMatchObject({
     type: 'departure',
     atMs: parseWeekTime('Mon 15:30'),
     dueMs: parseWeekTime('Mon 15:40'),
@@ -39,7 +39,7 @@ test('a departure is offered once jitter is ruled out', () => {
 });
 
 test('a return from lunch withdraws the departure', () => {
-  const simulator = runReminding(
+  const simulator = runInRemindMode(
     ...MANUAL_MORNING,
     'Mon 12:00 exit tower',
     'Mon 12:30 enter tower',
@@ -48,17 +48,23 @@ test('a return from lunch withdraws the departure', () => {
 });
 
 test('a forgotten punch keeps its own departure on the next day', () => {
-  const simulator = runReminding(...MANUAL_MORNING, 'Mon 15:30 exit tower');
+  const simulator = runInRemindMode(...MANUAL_MORNING, 'Mon 15:30 exit tower');
   simulator.run('Tue 07:00 enter tower', 'Tue 16:00 exit tower');
   expect(simulator.findPrompt().atMs).toBe(parseWeekTime('Mon 15:30'));
 });
 
 test('an exit with no stay offers no departure', () => {
-  expect(runReminding('Mon 07:00 punchIn tower', 'Mon 09:00 exit tower').findPrompt()).toBeNull();
+  expect(
+    runInRemindMode('Mon 07:00 punchIn tower', 'Mon 09:00 exit tower').findPrompt(),
+  ).toBeNull();
 });
 
 test('an ignored arrival becomes a question and never hours', () => {
-  const simulator = runReminding('Mon 07:00 enter tower', 'Mon 15:30 exit tower', 'Tue 12:00 tick');
+  const simulator = runInRemindMode(
+    'Mon 07:00 enter tower',
+    'Mon 15:30 exit tower',
+    'Tue 12:00 tick',
+  );
   expect(simulator.punches).toEqual([]);
   expect(simulator.listQuestions()).toEqual(['notPunched Mon 07:00-15:30 tower']);
 });
@@ -78,14 +84,22 @@ test('a declined departure leaves the automatic punch open', () => {
 });
 
 test('a question removed before its visit is final does not return', () => {
-  const simulator = runReminding('Mon 07:00 enter tower', 'Mon 15:30 exit tower', 'Mon 15:45 tick');
+  const simulator = runInRemindMode(
+    'Mon 07:00 enter tower',
+    'Mon 15:30 exit tower',
+    'Mon 15:45 tick',
+  );
   const [question] = listQuestions(simulator.state, simulator.context);
   simulator.state = removeQuestion(simulator.state, getQuestionId(question), simulator.context);
   expect(simulator.run('Tue 12:00 tick').listQuestions()).toEqual([]);
 });
 
 test('a question disappears once the user logs its hours elsewhere', () => {
-  const simulator = runReminding('Mon 07:00 enter tower', 'Mon 15:30 exit tower', 'Tue 12:00 tick');
+  const simulator = runInRemindMode(
+    'Mon 07:00 enter tower',
+    'Mon 15:30 exit tower',
+    'Tue 12:00 tick',
+  );
   simulator.punches.push({ inAt: '2026-06-15T07:15', outAt: '2026-06-15T15:00', breaks: [] });
   expect(simulator.run('Tue 12:01 tick').listQuestions()).toEqual([]);
 });
