@@ -12,8 +12,6 @@ import { test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
 const HOME_POSITION = { lat: 45.56995, lng: -73.692 };
-/** 4.8 km from the default seeded site. */
-const ACROSS_TOWN_POSITION = { lat: 45.54, lng: -73.63 };
 
 async function listSyncedEntries(phone: Phone, account: Account): Promise<string[]> {
   await phone.synchronize();
@@ -137,7 +135,8 @@ test('an exit reported from across town is logged only once the worker confirms 
 }) => {
   await enableAutomaticHours(phone, 'Punch for me');
   await arriveAt(phone, '2026-06-08T07:00');
-  await arriveAt(phone, '2026-06-08T17:00', ACROSS_TOWN_POSITION);
+  await phone.setPosition('unavailable');
+  await leaveAt(phone, '2026-06-08T17:00');
   await phone.setClock('2026-06-08T20:00');
   await expect(page.getByText('Your phone may have noticed late that you left.')).toBeVisible();
   expect(await listSyncedEntries(phone, account)).toEqual([]);

@@ -3,9 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { openDrawerScreen, selectDrawerItem } from './drawer';
 import type { Phone } from './Phone';
 
-/** The default seeded site's position, and one on the road 700 m from it. */
+/** The default seeded site's position, and one 4.8 km from it and far from the default home. */
 const SITE_POSITION = { lat: 45.50884, lng: -73.58781 };
-export const ROAD_POSITION = { lat: 45.515, lng: -73.59 };
+export const ROAD_POSITION = { lat: 45.54, lng: -73.63 };
 
 export async function openSetting(page: Page, name: 'Automatic hours' | 'Reminders') {
   await openDrawerScreen(page, 'Settings');
