@@ -36,20 +36,37 @@ func signInWithPreviousToken(server *apptest.Server, email, previousToken string
 	return decodeSession(server.NewClient("").Post("/auth/verify", request))
 }
 
-func TestRestoreReturnsRecordsAndPhotosUnderANewEpoch(t *testing.T) {
+func TestRestoreReturnsTheRecordsOfTheBackup(t *testing.T) {
 	t.Parallel()
 	server, user := startSignedIn(t)
 	user.CreateEntry(apptest.NewEntry())
-	photoID, before := storePhoto(t, user), pullChanges(user, "")
+	expected := pullChanges(user, "").Changes
 	directory := createBackup(t, server, t.TempDir())
 	user.CreateEntry(apptest.NewEntry())
 
 	restoreBackup(t, server, directory)
 
-	after := pullChanges(user, "")
-	assert.Equal(t, before.Changes, after.Changes)
-	assert.NotEqual(t, before.DatabaseEpoch, after.DatabaseEpoch)
+	assert.Equal(t, expected, pullChanges(user, "").Changes)
+}
+
+func TestRestoreReturnsPhotos(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	photoID := storePhoto(t, user)
+
+	restoreBackup(t, server, createBackup(t, server, t.TempDir()))
+
 	assert.Equal(t, encodeJPEG(t, 8), user.Get("/photos/"+photoID).Body)
+}
+
+func TestRestoreStartsANewEpoch(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	previousEpoch := pullChanges(user, "").DatabaseEpoch
+
+	restoreBackup(t, server, createBackup(t, server, t.TempDir()))
+
+	assert.NotEqual(t, previousEpoch, pullChanges(user, "").DatabaseEpoch)
 }
 
 func TestAccountDeletedAfterBackupStaysDeleted(t *testing.T) {
@@ -142,10 +159,9 @@ func TestBackupOfMissingDatabaseFails(t *testing.T) {
 	assert.Error(t, err)
 }
 
-func TestPruningRemovesOnlyBackupsOverThirtyDaysAndKeepsSharedPhotos(t *testing.T) {
+func TestPruningRemovesOnlyBackupsOverThirtyDays(t *testing.T) {
 	t.Parallel()
-	server, user := startSignedIn(t)
-	photoID, backupRoot := storePhoto(t, user), t.TempDir()
+	server, backupRoot := apptest.Start(t), t.TempDir()
 	unrelated := filepath.Join(backupRoot, "aplomb-notes")
 	require.NoError(t, os.Mkdir(unrelated, 0o700))
 	expired := createBackup(t, server, backupRoot)
@@ -156,8 +172,21 @@ func TestPruningRemovesOnlyBackupsOverThirtyDaysAndKeepsSharedPhotos(t *testing.
 	createBackup(t, server, backupRoot)
 
 	assert.NoDirExists(t, expired)
+	assert.DirExists(t, kept)
 	assert.DirExists(t, unrelated)
+}
+
+func TestPhotoOutlivesThePrunedBackupThatItWasLinkedFrom(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	photoID, backupRoot := storePhoto(t, user), t.TempDir()
+	expired := createBackup(t, server, backupRoot)
+	server.Clock.Advance(31 * day)
+	kept := createBackup(t, server, backupRoot)
+	require.NoDirExists(t, expired)
+
 	restoreBackup(t, server, kept)
+
 	user.Get("/photos/" + photoID).RequireStatus(http.StatusOK)
 }
 

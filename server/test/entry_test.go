@@ -29,17 +29,27 @@ func TestEntryIsReturnedAsSent(t *testing.T) {
 	assert.Equal(t, &write.Entry, pullRecord[api.Entry](t, user, user.CreateEntry(write)))
 }
 
-func TestEditCanClearValuesWithAnEarlierPhoneClock(t *testing.T) {
+func TestEditCanClearValues(t *testing.T) {
 	t.Parallel()
 	_, user := startSignedIn(t)
 	first := newEntryEdit(0, "first")
 	first.Km, first.IsManualOvertime = 40, true
 	entry := storeEntry(user, first)
 	edit := newEntryEdit(entry.revision, "")
+
+	user.Put(entry.path, edit).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, &edit.Entry, pullRecord[api.Entry](t, user, entry.id))
+}
+
+func TestEditWithAnEarlierPhoneClockTakesTheNextRevision(t *testing.T) {
+	t.Parallel()
+	_, user := startSignedIn(t)
+	entry := storeEntry(user, apptest.NewEntry())
+	edit := newEntryEdit(entry.revision, "edited")
 	edit.UpdatedAt = "2025-06-15T19:00:00Z"
 
 	assert.Equal(t, entry.revision+1, decodeRevision(user.Put(entry.path, edit)))
-	assert.Equal(t, &edit.Entry, pullRecord[api.Entry](t, user, entry.id))
 }
 
 func TestStaleEditConflictsWithStoredVersion(t *testing.T) {

@@ -35,9 +35,15 @@ func TestSignInIgnoresEmailCaseAndWhitespace(t *testing.T) {
 	server, user := startSignedIn(t)
 	code := requestCode(server, " Worker@Example.COM ")
 
-	session := decodeSession(verifyCode(server, "WORKER@example.com", code[:3]+" "+code[3:]+"\u00a0"))
+	assert.Equal(t, user.UserID, decodeSession(verifyCode(server, "WORKER@example.com", code)).UserId)
+}
 
-	assert.Equal(t, user.UserID, session.UserId)
+func TestWhitespaceInACodeIsIgnored(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	code := requestCode(server, workerEmail)
+
+	verifyCode(server, workerEmail, code[:3]+" "+code[3:]+"\u00a0").RequireStatus(http.StatusOK)
 }
 
 func TestCodeEmailUsesRequestedLocale(t *testing.T) {
@@ -118,13 +124,27 @@ func TestNewCodeKeepsWrongCodeCount(t *testing.T) {
 	verifyCode(server, workerEmail, wrongCode).RequireFailure(http.StatusTooManyRequests, api.ErrorCodeEmailLocked)
 }
 
-func TestLockSurvivesRestartAndEndsAfterFifteenMinutes(t *testing.T) {
-	t.Parallel()
+func startWithLockedEmail(t *testing.T) *apptest.Server {
+	t.Helper()
 	server := apptest.Start(t)
 	requestCode(server, workerEmail)
 	failVerifications(server, 4)
-	verifyCode(server, workerEmail, wrongCode)
+	verifyCode(server, workerEmail, wrongCode).RequireStatus(http.StatusTooManyRequests)
+	return server
+}
+
+func TestLockSurvivesRestart(t *testing.T) {
+	t.Parallel()
+	server := startWithLockedEmail(t)
+
 	server.Restart()
+
+	postCodeRequest(server, workerEmail).RequireFailure(http.StatusTooManyRequests, api.ErrorCodeEmailLocked)
+}
+
+func TestLockEndsAfterFifteenMinutes(t *testing.T) {
+	t.Parallel()
+	server := startWithLockedEmail(t)
 
 	server.Clock.Advance(15*time.Minute - time.Second)
 	postCodeRequest(server, workerEmail).RequireFailure(http.StatusTooManyRequests, api.ErrorCodeEmailLocked)

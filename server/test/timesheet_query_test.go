@@ -28,18 +28,29 @@ func newEntryFor(date, employer, employerKey string) api.EntryWrite {
 	return write
 }
 
-func TestEntriesAreListedByDateWithinRangeAndEmployer(t *testing.T) {
+func TestEntriesOfARangeAreListedByDate(t *testing.T) {
 	t.Parallel()
 	server, user := startSignedIn(t)
 	for _, date := range []string{"2026-06-30", "2026-07-01", "2026-06-01", "2026-05-31"} {
 		user.CreateEntry(newEntryFor(date, "A", "a"))
 	}
-	user.CreateEntry(newEntryFor("2026-06-10", "B", "b"))
 
-	entries := listJuneEntries(t, server, user.UserID, "a")
+	entries := listJuneEntries(t, server, user.UserID, "")
 
 	require.Len(t, entries, 2)
 	assert.Equal(t, []string{"2026-06-01", "2026-06-30"}, []string{entries[0].Date, entries[1].Date})
+}
+
+func TestEntriesAreFilteredByEmployer(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	id := user.CreateEntry(newEntryFor("2026-06-10", "A", "a"))
+	user.CreateEntry(newEntryFor("2026-06-11", "B", "b"))
+
+	entries := listJuneEntries(t, server, user.UserID, "a")
+
+	require.Len(t, entries, 1)
+	assert.Equal(t, id, entries[0].ID)
 }
 
 func TestEmptyUserIDMatchesNoEntry(t *testing.T) {
@@ -92,21 +103,33 @@ func TestDeletionBreaksTheRunOfRevisions(t *testing.T) {
 	assert.Equal(t, server.Clock.Now(), listJuneEntries(t, server, user.UserID, "")[0].FirstReceivedAt)
 }
 
-func TestHoursAreSummedFromCurrentRevisionsUnderTheLatestName(t *testing.T) {
+func sumJuneHours(t *testing.T, server *apptest.Server, userID string) []timesheet.EmployerHours {
+	t.Helper()
+	totals, err := timesheet.SumHoursByEmployer(server.Core.Database.Read(t.Context()), userID, "2026-06-01", "2026-06-30")
+	require.NoError(t, err)
+	return totals
+}
+
+func TestHoursAreSummedFromCurrentRevisions(t *testing.T) {
 	t.Parallel()
 	server, user := startSignedIn(t)
-	latest := newEntryFor("2026-06-20", "Boréal inc.", "boreal")
-	entry := storeEntry(user, latest)
-	latest.Mutation, latest.OvertimeHours = apptest.NewMutation(entry.revision), 1.25
-	user.Put(entry.path, latest).RequireStatus(http.StatusOK)
-	user.CreateEntry(newEntryFor("2026-06-02", "boreal", "boreal"))
-	deleted := storeEntry(user, newEntryFor("2026-06-03", "Deleted", "deleted"))
+	edited := newEntryFor("2026-06-20", "A", "a")
+	entry := storeEntry(user, edited)
+	edited.Mutation, edited.OvertimeHours = apptest.NewMutation(entry.revision), 1.25
+	user.Put(entry.path, edited).RequireStatus(http.StatusOK)
+	deleted := storeEntry(user, newEntryFor("2026-06-03", "B", "b"))
 	user.Delete(buildDeletePath(deleted.path, apptest.NewMutation(deleted.revision))).RequireStatus(http.StatusOK)
 
-	totals, err := timesheet.SumHoursByEmployer(server.Core.Database.Read(t.Context()), user.UserID, "2026-06-01", "2026-06-30")
+	assert.Equal(t, []timesheet.EmployerHours{{EmployerKey: "a", Employer: "A", Hours: 9.25}}, sumJuneHours(t, server, user.UserID))
+}
 
-	require.NoError(t, err)
-	assert.Equal(t, []timesheet.EmployerHours{{EmployerKey: "boreal", Employer: "Boréal inc.", Hours: 17.25}}, totals)
+func TestHoursAreSummedUnderTheLatestName(t *testing.T) {
+	t.Parallel()
+	server, user := startSignedIn(t)
+	user.CreateEntry(newEntryFor("2026-06-20", "Boréal inc.", "boreal"))
+	user.CreateEntry(newEntryFor("2026-06-02", "boreal", "boreal"))
+
+	assert.Equal(t, []timesheet.EmployerHours{{EmployerKey: "boreal", Employer: "Boréal inc.", Hours: 16}}, sumJuneHours(t, server, user.UserID))
 }
 
 func TestDeclarationsAreListedWithinPeriodRange(t *testing.T) {

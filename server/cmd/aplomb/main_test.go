@@ -113,6 +113,11 @@ func TestBackupPrintsADirectoryThatRestoreAccepts(t *testing.T) {
 	assert.FileExists(t, filepath.Join(newDataDirectory, database.FileName))
 }
 
+func TestServeRefusesAnInvalidConfiguration(t *testing.T) {
+	t.Parallel()
+	assert.ErrorContains(t, runCommand(t.Context(), []string{"serve"}, nil, io.Discard), "JWT_SECRET")
+}
+
 func TestUnknownCommandReturnsUsage(t *testing.T) {
 	t.Parallel()
 	for _, args := range [][]string{nil, {"start"}, {"backup"}, {"serve", "extra"}} {

@@ -11,8 +11,8 @@ import (
 	"gorm.io/gorm"
 )
 
-func insertPages(pageCount int) func(*gorm.DB) error {
-	return execute(fmt.Sprintf("INSERT INTO items VALUES (zeroblob(%d * 4096))", pageCount))
+func newPageInsert(pageCount int) func(*gorm.DB) error {
+	return newSQLWrite(fmt.Sprintf("INSERT INTO items VALUES (zeroblob(%d * 4096))", pageCount))
 }
 
 func waitUntilLogState(t *testing.T, db *DB, isExpected func(logState) bool) {
@@ -36,7 +36,7 @@ func TestPendingFramesAreCopiedInTheBackground(t *testing.T) {
 	t.Parallel()
 	db := openTestDatabase(t)
 
-	require.NoError(t, db.Write(t.Context(), insertPages(checkpointFrameCount)))
+	require.NoError(t, db.Write(t.Context(), newPageInsert(checkpointFrameCount)))
 
 	waitUntilLogState(t, db, func(state logState) bool { return state.copiedCount > checkpointFrameCount })
 }
@@ -45,10 +45,10 @@ func TestLongLogRestartsWhileWritesContinue(t *testing.T) {
 	t.Parallel()
 	db := openTestDatabase(t)
 
-	require.NoError(t, db.Write(t.Context(), insertPages(restartFrameCount)))
+	require.NoError(t, db.Write(t.Context(), newPageInsert(restartFrameCount)))
 
 	waitUntilLogState(t, db, func(state logState) bool {
-		return assert.NoError(t, db.Write(t.Context(), insertPages(1))) && state.frameCount < restartFrameCount
+		return assert.NoError(t, db.Write(t.Context(), newPageInsert(1))) && state.frameCount < restartFrameCount
 	})
 }
 
@@ -57,7 +57,7 @@ func TestTruncationWaitsForABackgroundCheckpoint(t *testing.T) {
 	db := openTestDatabase(t)
 
 	for range 5 {
-		require.NoError(t, db.Write(t.Context(), insertPages(checkpointFrameCount)))
+		require.NoError(t, db.Write(t.Context(), newPageInsert(checkpointFrameCount)))
 		require.NoError(t, db.TruncateLog(t.Context()))
 	}
 }

@@ -21,11 +21,11 @@ func openTestDatabase(t *testing.T) *DB {
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, db.Close()) })
 	require.FileExists(t, filepath.Join(directory, FileName))
-	require.NoError(t, db.Write(t.Context(), execute("CREATE TABLE items (value ANY) STRICT")))
+	require.NoError(t, db.Write(t.Context(), newSQLWrite("CREATE TABLE items (value ANY) STRICT")))
 	return db
 }
 
-func execute(statement string) func(*gorm.DB) error {
+func newSQLWrite(statement string) func(*gorm.DB) error {
 	return func(tx *gorm.DB) error { return tx.Exec(statement).Error }
 }
 
@@ -90,7 +90,7 @@ func TestSnapshotIgnoresLaterWrites(t *testing.T) {
 
 	require.NoError(t, db.ReadSnapshot(t.Context(), func(tx *gorm.DB) error {
 		return errors.Join(tx.Table("items").Count(&before).Error,
-			db.Write(t.Context(), execute("INSERT INTO items VALUES ('a')")),
+			db.Write(t.Context(), newSQLWrite("INSERT INTO items VALUES ('a')")),
 			tx.Table("items").Count(&after).Error)
 	}))
 
@@ -102,10 +102,10 @@ func TestErrorOrPanicRollsBackOnlyItsOwnWrite(t *testing.T) {
 	db := openTestDatabase(t)
 
 	errs := runAsOneBatch(db,
-		execute("INSERT INTO items VALUES ('first')"),
+		newSQLWrite("INSERT INTO items VALUES ('first')"),
 		func(tx *gorm.DB) error { tx.Exec("INSERT INTO items VALUES ('refused')"); return assert.AnError },
 		func(tx *gorm.DB) error { tx.Exec("INSERT INTO items VALUES ('panicked')"); panic("defect") },
-		execute("INSERT INTO items VALUES ('last')"))
+		newSQLWrite("INSERT INTO items VALUES ('last')"))
 
 	require.NoError(t, errors.Join(errs[0], errs[3]))
 	require.ErrorIs(t, errs[1], assert.AnError)
@@ -116,12 +116,12 @@ func TestErrorOrPanicRollsBackOnlyItsOwnWrite(t *testing.T) {
 func TestFullDiskFailsWholeBatchAndWriterRecovers(t *testing.T) {
 	t.Parallel()
 	db := openTestDatabase(t)
-	require.NoError(t, db.Write(t.Context(), execute("PRAGMA max_page_count = 200")))
+	require.NoError(t, db.Write(t.Context(), newSQLWrite("PRAGMA max_page_count = 200")))
 
-	errs := runAsOneBatch(db, execute("INSERT INTO items VALUES ('lost')"), execute("INSERT INTO items VALUES (zeroblob(2000000))"))
+	errs := runAsOneBatch(db, newSQLWrite("INSERT INTO items VALUES ('lost')"), newSQLWrite("INSERT INTO items VALUES (zeroblob(2000000))"))
 
 	assert.Equal(t, []bool{true, true}, []bool{IsStorageFailure(errs[0]), IsStorageFailure(errs[1])})
-	require.NoError(t, db.Write(t.Context(), execute("INSERT INTO items VALUES ('recovered')")))
+	require.NoError(t, db.Write(t.Context(), newSQLWrite("INSERT INTO items VALUES ('recovered')")))
 	assert.Equal(t, []string{"recovered"}, listItems(t, db))
 }
 
@@ -132,7 +132,7 @@ func TestConcurrentWritesAreAllCommitted(t *testing.T) {
 
 	var group sync.WaitGroup
 	for range writeCount {
-		group.Go(func() { assert.NoError(t, db.Write(t.Context(), execute("INSERT INTO items VALUES ('a')"))) })
+		group.Go(func() { assert.NoError(t, db.Write(t.Context(), newSQLWrite("INSERT INTO items VALUES ('a')"))) })
 	}
 	group.Wait()
 

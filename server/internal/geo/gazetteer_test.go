@@ -20,7 +20,7 @@ func getGazetteer(t *testing.T) *Gazetteer {
 	return gazetteer
 }
 
-func geocode(t *testing.T, address string) []api.GeocodeResult {
+func geocodeAddress(t *testing.T, address string) []api.GeocodeResult {
 	results, err := getGazetteer(t).Geocode(t.Context(), address, api.LocaleFr)
 	require.NoError(t, err)
 	return results
@@ -28,7 +28,7 @@ func geocode(t *testing.T, address string) []api.GeocodeResult {
 
 func listLabels(t *testing.T, address string) []string {
 	var labels []string
-	for _, result := range geocode(t, address) {
+	for _, result := range geocodeAddress(t, address) {
 		labels = append(labels, result.Label)
 	}
 	return labels
@@ -46,7 +46,7 @@ func assertFirstTowns(t *testing.T, expectedByAddress map[string]string) {
 
 func TestResultIsTheTownCentreWithItsRegion(t *testing.T) {
 	expected := api.GeocodeResult{Label: "Sherbrooke, Estrie, QC", Lat: 45.40008, Lng: -71.89908, Precision: api.PositionPrecisionTown}
-	assert.Equal(t, expected, geocode(t, "Sherbrooke")[0])
+	assert.Equal(t, expected, geocodeAddress(t, "Sherbrooke")[0])
 }
 
 func TestSpellingVariantsFindTheTown(t *testing.T) {
@@ -154,7 +154,7 @@ func TestAnyTownOutranksAStreetNamedAfterAnother(t *testing.T) {
 	for range 300 {
 		expected := pickName()
 		address := "12 rue " + pickName() + ", " + expected + " QC H2X 1Y4"
-		name, _, _ := strings.Cut(geocode(t, address)[0].Label, ",")
+		name, _, _ := strings.Cut(geocodeAddress(t, address)[0].Label, ",")
 		assert.Equal(t, normalizeName(expected), normalizeName(name), address)
 	}
 }
@@ -167,7 +167,7 @@ func TestArbitraryTextGivesABoundedNonNilList(t *testing.T) {
 		for range random.IntN(8) {
 			address.WriteString(fragments[random.IntN(len(fragments))])
 		}
-		results := geocode(t, address.String())
+		results := geocodeAddress(t, address.String())
 		assert.NotNil(t, results)
 		assert.LessOrEqual(t, len(results), maxResultCount)
 	}

@@ -60,7 +60,7 @@ func (s *Service) runJob(ctx context.Context, attempt jobqueue.Attempt) error {
 // updateReport outlives ctx: an accepted email that is not recorded would be sent again.
 func (s *Service) updateReport(ctx context.Context, current report, columns map[string]any) error {
 	return s.options.Database.Write(context.WithoutCancel(ctx), func(tx *gorm.DB) error {
-		return whereReport(tx, current.UserID, current.ID).Updates(columns).Error
+		return selectReport(tx, current.UserID, current.ID).Updates(columns).Error
 	})
 }
 

@@ -143,13 +143,13 @@ func (s *Service) readFile(stored report) ([]byte, error) {
 	return data, errors.Join(err, file.Close())
 }
 
-func whereReport(tx *gorm.DB, userID, id string) *gorm.DB {
+func selectReport(tx *gorm.DB, userID, id string) *gorm.DB {
 	return tx.Model(&report{}).Where("user_id = ? AND id = ?", userID, id)
 }
 
 func getReport(tx *gorm.DB, userID, id string) (report, error) {
 	var stored report
-	err := whereReport(tx, userID, id).Take(&stored).Error
+	err := selectReport(tx, userID, id).Take(&stored).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return report{}, apperror.New(api.ErrorCodeNotFound, "report %s does not exist", id)
 	}

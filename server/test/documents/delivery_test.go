@@ -43,11 +43,17 @@ func (f fixture) blockFileWrites() string {
 	return path
 }
 
-func TestRejectedRecipientFailsAtOnceAndKeepsTheFile(t *testing.T) {
+func TestRejectedRecipientFailsAtOnce(t *testing.T) {
 	f, request := startDeliveryFixture(t)
 	f.Inbox.SetRecipientStatus(550)
 	f.runReport(request)
 	f.assertFailed(api.ReportFailureCodeRecipientRejected)
+}
+
+func TestFileCanBeDownloadedAfterItsEmailFailed(t *testing.T) {
+	f, request := startDeliveryFixture(t)
+	f.Inbox.SetRecipientStatus(550)
+	f.runReport(request)
 	f.user.Get("/reports/" + request.Id + "/file").RequireStatus(http.StatusOK)
 }
 

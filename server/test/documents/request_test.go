@@ -68,13 +68,24 @@ func TestAnotherUserCannotSeeAReport(t *testing.T) {
 	other.Post("/reports", request).RequireFailure(http.StatusBadRequest, api.ErrorCodeEmptyReport)
 }
 
-func TestDailyQuotaSurvivesARestartAndThenExpires(t *testing.T) {
+func startWithDailyQuotaUsed(t *testing.T) fixture {
+	t.Helper()
 	f := startFixture(t)
 	f.logDays("2026-06-15")
 	for range 20 {
 		f.runReport(newRequest(api.ReportFormatXlsx))
 	}
+	return f
+}
+
+func TestDailyQuotaSurvivesARestart(t *testing.T) {
+	f := startWithDailyQuotaUsed(t)
 	f.Restart()
+	f.user.Post("/reports", newRequest(api.ReportFormatXlsx)).RequireFailure(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
+func TestDailyQuotaExpiresAfterItsRetryDelay(t *testing.T) {
+	f := startWithDailyQuotaUsed(t)
 	f.Clock.Advance(23 * time.Hour)
 	failure := f.user.Post("/reports", newRequest(api.ReportFormatXlsx)).RequireFailure(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 	assert.Equal(t, new(3600), failure.RetryAfterSeconds)

@@ -107,7 +107,7 @@ func putEntry(user serverprocess.Client, id string, write api.EntryWrite) (revis
 func requireUnavailable(t *testing.T, err error, expectedCode api.ErrorCode) {
 	t.Helper()
 	statusErr, ok := errors.AsType[*serverprocess.StatusError](err)
-	require.True(t, ok, "expected a failure response, got %v", err)
+	require.True(t, ok, "expected a failure response, actual error: %v", err)
 	var failure api.ApiFailure
 	require.NoError(t, json.Unmarshal([]byte(statusErr.Body), &failure))
 	require.Equal(t, expectedCode, failure.Code)

@@ -116,18 +116,25 @@ func TestWithdrawnConsentStopsQueuedAlerts(t *testing.T) {
 	}
 }
 
-func TestUnsentAlertsExpireAtMidnightAndTheOfferStaysListed(t *testing.T) {
-	f := startFixture(t)
+// expireUnsentAlerts returns a worker whose retries fell due only after the next day was confirmed.
+func (f *fixture) expireUnsentAlerts() *apptest.Client {
 	worker := f.createAvailableWorker(allChannels...)
-	// The retries fall due only after the next day has been confirmed.
 	f.setTorontoTime("2026-06-15 23:59")
 	f.Clock.Advance(59 * time.Second)
 	f.queueUnsentAlerts()
 	f.setTorontoTime("2026-06-16 00:00")
 	putAvailability(worker, true)
 	f.advanceAndRunJobs(retryDelay)
-	assert.Zero(t, f.countAlerts(worker))
-	assert.Len(t, listOffers(worker), 1)
+	return worker
+}
+
+func TestUnsentAlertsExpireAtMidnight(t *testing.T) {
+	f := startFixture(t)
+	assert.Zero(t, f.countAlerts(f.expireUnsentAlerts()))
+}
+
+func TestOfferStaysListedAfterItsAlertsExpire(t *testing.T) {
+	assert.Len(t, listOffers(startFixture(t).expireUnsentAlerts()), 1)
 }
 
 func TestRejectedSmsFailsWithoutARetry(t *testing.T) {

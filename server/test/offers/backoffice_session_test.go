@@ -95,8 +95,11 @@ func TestCrossSitePostChangesNothing(t *testing.T) {
 	assert.Equal(t, api.TicketStatusOpen, listTickets(worker)[0].Status)
 }
 
-func TestPagesForbidScriptsFramingAndCaching(t *testing.T) {
+func TestPagesHaveAStrictContentSecurityPolicy(t *testing.T) {
 	header := startFixture(t).signInAgent().getPage("/admin/tickets").header
 	assert.Regexp(t, `^default-src 'none';.*frame-ancestors 'none'`, header.Get("Content-Security-Policy"))
-	assert.Equal(t, "no-store", header.Get("Cache-Control"))
+}
+
+func TestPagesAreNotCached(t *testing.T) {
+	assert.Equal(t, "no-store", startFixture(t).signInAgent().getPage("/admin/tickets").header.Get("Cache-Control"))
 }

@@ -27,14 +27,19 @@ func TestEmailHasTheOneClickHeadersAndTheLink(t *testing.T) {
 	assert.Contains(t, message.HTML, `href="`+f.Core.Config.PublicURL+path+`"`)
 }
 
-func TestOpeningTheLinkOnlyAsksInTheUsersLanguage(t *testing.T) {
+func TestOpeningTheLinkUnsubscribesNobody(t *testing.T) {
 	f := startFixture(t)
 	worker := f.createAvailableWorker(api.AlertChannelEmail)
-	updateProfile(worker, api.ProfileFields{Locale: new(api.LocaleFr)})
+	assert.Equal(t, http.StatusOK, f.openBrowser().getPage(f.receiveUnsubscribePath()).status)
+	assert.True(t, getSubscription(worker).Subscribed)
+}
+
+func TestUnsubscribePageIsInTheUsersLanguage(t *testing.T) {
+	f := startFixture(t)
+	updateProfile(f.createAvailableWorker(api.AlertChannelEmail), api.ProfileFields{Locale: new(api.LocaleFr)})
 	html := f.openBrowser().getPage(f.receiveUnsubscribePath()).html
 	assert.Contains(t, html, `<html lang="fr">`)
 	assert.Contains(t, html, "Me désabonner")
-	assert.True(t, getSubscription(worker).Subscribed)
 }
 
 func TestOneClickPostStopsEveryChannel(t *testing.T) {
