@@ -1,6 +1,6 @@
-import Svg, { Path } from 'react-native-svg';
+import { Image } from 'react-native';
 
-import { MARK_HEIGHT, MARK_PATH, MARK_WIDTH } from '@/constants/mark';
+import markImage from '@/assets/mark.png';
 import type { ColorName } from '@/constants/themes';
 
 import { useColors } from './useColors';
@@ -12,10 +12,6 @@ interface MarkProps {
 
 export function Mark({ height, color = 'onBrand' }: MarkProps) {
   const colors = useColors();
-  const width = (height * MARK_WIDTH) / MARK_HEIGHT;
-  return (
-    <Svg width={width} height={height} viewBox={`0 0 ${MARK_WIDTH} ${MARK_HEIGHT}`} aria-hidden>
-      <Path d={MARK_PATH} fill={colors[color]} />
-    </Svg>
-  );
+  const style = { width: height / 2, height };
+  return <Image aria-hidden source={markImage} tintColor={colors[color]} style={style} />;
 }

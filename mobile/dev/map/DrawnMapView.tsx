@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { MapMarkerIcon, MARKER_SIZE } from '@/lib/services/MapMarkerIcon';
 import type { MapViewProps } from '@/lib/services/types';
@@ -30,13 +29,7 @@ export function DrawnMapView(props: MapViewProps) {
       onResponderRelease={handleRelease}
     >
       <View style={styles.content}>
-        <Svg
-          width={width}
-          height={height}
-          viewBox={[-width / 2, -height / 2, width, height].join(' ')}
-        >
-          <MapBackground isDark={isDark} />
-        </Svg>
+        <MapBackground isDark={isDark} width={width} height={height} />
         {markers.map((marker) => {
           const { x, y } = projectPosition(marker, zoomLevel);
           const left = x - origin.x - MARKER_SIZE / 2;

@@ -1,4 +1,5 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
 
 const lightColors = {
   land: '#F3F1EC',
@@ -36,24 +37,34 @@ function buildBlocksPath(isPark: boolean): string {
 const BLOCKS = buildBlocksPath(false);
 const PARKS = buildBlocksPath(true);
 
-/** An imaginary town, centred on the origin. */
-export function MapBackground({ isDark }: { isDark: boolean }) {
-  const colors = isDark ? darkColors : lightColors;
-  return (
-    <G fill="none">
-      <Rect x={-2000} y={-2000} width={4000} height={4000} fill={colors.land} />
-      <G transform="rotate(-24)">
-        <Path d={BLOCKS} fill={colors.block} />
-        <Path d={PARKS} fill={colors.park} />
-      </G>
-      <Path d={RIVER} stroke={colors.park} strokeWidth={72} />
-      <Path d={RIVER} stroke={colors.water} strokeWidth={54} />
-      <G transform="rotate(-24)">
-        <Path d={AVENUES} stroke={colors.casing} strokeWidth={9} />
-        <Path d={AVENUES} stroke={colors.road} strokeWidth={7} />
-      </G>
-      <Path d={HIGHWAY} stroke={colors.casing} strokeWidth={11} />
-      <Path d={HIGHWAY} stroke={colors.highway} strokeWidth={8} />
-    </G>
-  );
+function renderTown(colors: typeof lightColors, width: number, height: number): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" fill="none" width="${width}" height="${height}"
+      viewBox="${-width / 2} ${-height / 2} ${width} ${height}">
+    <rect x="-2000" y="-2000" width="4000" height="4000" fill="${colors.land}" />
+    <g transform="rotate(-24)">
+      <path d="${BLOCKS}" fill="${colors.block}" />
+      <path d="${PARKS}" fill="${colors.park}" />
+    </g>
+    <path d="${RIVER}" stroke="${colors.park}" stroke-width="72" />
+    <path d="${RIVER}" stroke="${colors.water}" stroke-width="54" />
+    <g transform="rotate(-24)">
+      <path d="${AVENUES}" stroke="${colors.casing}" stroke-width="9" />
+      <path d="${AVENUES}" stroke="${colors.road}" stroke-width="7" />
+    </g>
+    <path d="${HIGHWAY}" stroke="${colors.casing}" stroke-width="11" />
+    <path d="${HIGHWAY}" stroke="${colors.highway}" stroke-width="8" />
+  </svg>`;
+}
+
+interface MapBackgroundProps {
+  isDark: boolean;
+  width: number;
+  height: number;
+}
+
+/** An imaginary town that fills its parent. */
+export function MapBackground({ isDark, width, height }: MapBackgroundProps) {
+  const svg = renderTown(isDark ? darkColors : lightColors, width, height);
+  const uri = `data:image/svg+xml;base64,${btoa(svg)}`;
+  return <Image accessibilityLabel="" source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
