@@ -44,6 +44,13 @@ export class JobAlertPhone extends Phone {
     return launched;
   }
 
+  /** A retry timer would otherwise outlive the killed runtime and keep Jest running. */
+  override kill(): void {
+    const account = this.runtime?.session.store.getState().account;
+    if (account) getJobAlertClient(account).stop();
+    super.kill();
+  }
+
   override async sync(): Promise<void> {
     await super.sync();
     await this.client.sync();
