@@ -19,7 +19,7 @@ test('home and the punch flow', async ({ account, phone, page }) => {
 
   await page.getByRole('button', { name: 'Punch in' }).click();
   await page.getByText('Which site?').waitFor();
-  await captureScreen(phone, 'home/site-picker');
+  await captureScreen(phone, 'home/site-picker', { variants: true });
   await page.getByRole('radio', { name: 'Tour du Canal' }).click();
   await page.getByText('On site').waitFor();
   await phone.setClock('2027-03-11T13:42:18');
@@ -73,6 +73,7 @@ test('home when empty, offline, denied and forgotten', async ({ account, phone, 
   await punchIn(page, 'Complexe');
   await page.getByRole('button', { name: 'Break' }).click();
   await page.getByText('On break').waitFor();
+  await page.mouse.wheel(0, -1000);
   await captureScreen(phone, 'home/offline-denied');
 
   await phone.setClock('2027-03-12T06:30');

@@ -16,6 +16,7 @@ import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 import { useKeyboardScroll } from './useKeyboardScroll';
 
 const HORIZONTAL_PADDING = 20;
@@ -30,7 +31,7 @@ export interface SheetProps {
   subtitle?: string;
   /** Pinned above the scrolling content. The sheet then takes its full height. */
   toolbar?: ReactNode;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the scrolling content. With large text it scrolls, to leave that content room. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -78,6 +79,8 @@ function SheetPanel({ isOpen, toolbar, footer, children, ...headerProps }: Sheet
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardScrollProps = useKeyboardScroll();
+  const isLargeText = useIsLargeText();
+  const isFooterPinned = !!footer && !isLargeText;
   const progress = useOpenProgress(isOpen);
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
@@ -123,13 +126,14 @@ function SheetPanel({ isOpen, toolbar, footer, children, ...headerProps }: Sheet
           contentContainerStyle={{
             gap: space.md,
             paddingTop: space.sm,
-            paddingBottom: footer ? space.sm : space.lg,
+            paddingBottom: isFooterPinned ? space.sm : space.lg,
             paddingHorizontal: HORIZONTAL_PADDING,
           }}
         >
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
-        {!!footer && (
+        {isFooterPinned && (
           <Column
             gap="xs"
             paddingHorizontal={HORIZONTAL_PADDING}

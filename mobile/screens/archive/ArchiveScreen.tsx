@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { ListScreen } from '@/components/ListScreen';
@@ -79,7 +80,11 @@ export function ArchiveScreen() {
             />
           }
         >
-          {() => <EmptyState isCompact icon="search" title={t('common.noMatches')} />}
+          {() => (
+            <Card>
+              <EmptyState isCompact icon="search" title={t('common.noMatches')} />
+            </Card>
+          )}
         </QueryState>
       }
     />
