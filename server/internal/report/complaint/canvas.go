@@ -21,9 +21,11 @@ type canvas struct {
 	pdf *gofpdf.Fpdf
 	top float64
 	// style is the one last sent to pdf, which writes an operator on every font change.
-	style        textStyle
-	emojis       emojiSet
-	hasEmojiFont bool
+	style textStyle
+	// The widths of the characters measured so far, as fractions of the font size.
+	regularWidths, boldWidths map[rune]float64
+	emojis                    emojiSet
+	hasEmojiFont              bool
 	// hasUnsupportedText is true once a character was replaced by its code point or a placeholder.
 	hasUnsupportedText bool
 }
@@ -34,7 +36,7 @@ func newCanvas() *canvas {
 	// gofpdf writes into the font bytes while it subsets them.
 	pdf.AddUTF8FontFromBytes(textFontFamily, "", slices.Clone(regularFontFile))
 	pdf.AddUTF8FontFromBytes(textFontFamily, "B", slices.Clone(boldFontFile))
-	return &canvas{pdf: pdf}
+	return &canvas{pdf: pdf, regularWidths: map[rune]float64{}, boldWidths: map[rune]float64{}}
 }
 
 func (c *canvas) addPage() {

@@ -41,16 +41,28 @@ func (c *canvas) selectTextFont() {
 	c.pdf.SetFont(textFontFamily, weight, c.style.size)
 }
 
-func (c *canvas) measureRune(character rune) float64 {
+// measureRune caches widths by weight, because gofpdf measures only in its current font
+// and writes an operator to the page on every font change.
+func (c *canvas) measureRune(character rune, style textStyle) float64 {
 	if isEmojiRune(character) {
-		return c.emojis.getEmoji(character).width * c.style.size
+		return c.emojis.getEmoji(character).width * style.size
 	}
-	return c.pdf.GetStringWidth(string(character))
+	widths := c.regularWidths
+	if style.isBold {
+		widths = c.boldWidths
+	}
+	width, isCached := widths[character]
+	if !isCached {
+		c.setFont(style)
+		width = c.pdf.GetStringWidth(string(character)) / style.size
+		widths[character] = width
+	}
+	return width * style.size
 }
 
-func (c *canvas) measureText(text string) (width float64) {
+func (c *canvas) measureText(text string, style textStyle) (width float64) {
 	for _, character := range text {
-		width += c.measureRune(character)
+		width += c.measureRune(character, style)
 	}
 	return width
 }
@@ -58,8 +70,7 @@ func (c *canvas) measureText(text string) (width float64) {
 func (c *canvas) layoutBlock(left, width float64, paragraphs ...paragraph) block {
 	result := block{left: left, width: width}
 	for _, current := range paragraphs {
-		c.setFont(current.style)
-		for _, line := range c.wrapText(c.sanitizeText(current.text), width) {
+		for _, line := range c.wrapText(c.sanitizeText(current.text), current.style, width) {
 			result.lines = append(result.lines, paragraph{line, current.style})
 			result.height += current.style.size * lineHeightRatio
 		}
@@ -78,23 +89,23 @@ func (c *canvas) layoutLine(left, width float64, text string, style textStyle) b
 }
 
 // wrapText breaks text at spaces, before code points, and inside a word that is wider than width.
-func (c *canvas) wrapText(text string, width float64) []string {
+func (c *canvas) wrapText(text string, style textStyle, width float64) []string {
 	var lines []string
 	for text != "" {
-		end := c.findLineEnd(text, width)
+		end := c.findLineEnd(text, style, width)
 		lines = append(lines, text[:end])
 		text = strings.TrimLeft(text[end:], " ")
 	}
 	return lines
 }
 
-func (c *canvas) findLineEnd(text string, width float64) int {
+func (c *canvas) findLineEnd(text string, style textStyle, width float64) int {
 	lineWidth, breakIndex := 0.0, 0
 	for index, character := range text {
 		if character == ' ' || strings.HasPrefix(text[index:], codePointPrefix) {
 			breakIndex = index
 		}
-		lineWidth += c.measureRune(character)
+		lineWidth += c.measureRune(character, style)
 		if lineWidth > width && index > 0 {
 			return cmp.Or(breakIndex, index)
 		}
@@ -111,7 +122,7 @@ func (c *canvas) drawBlock(content block, top float64) {
 		}
 		left := content.left
 		if content.isRightAligned {
-			left += content.width - c.measureText(line.text)
+			left += content.width - c.measureText(line.text, line.style)
 		}
 		c.drawText(left, top+line.style.size*baselineRatio, line.text)
 		top += line.style.size * lineHeightRatio
@@ -132,7 +143,7 @@ func (c *canvas) drawText(left, baseline float64, text string) {
 		default:
 			c.pdf.Text(left, baseline, text[:end])
 		}
-		left, text = left+c.measureText(text[:end]), text[end:]
+		left, text = left+c.measureText(text[:end], c.style), text[end:]
 	}
 }
 

@@ -75,14 +75,13 @@ func TestBoldFontHasEveryCharacterOfTheRegularFont(t *testing.T) {
 
 func TestWrapTextKeepsEveryCharacterWithinTheWidth(t *testing.T) {
 	page := newCanvas()
-	page.setFont(bodyStyle)
 	rapid.Check(t, func(t *rapid.T) {
 		text := page.sanitizeText(rapid.String().Draw(t, "text"))
 		width := rapid.Float64Range(30, contentWidth).Draw(t, "width")
-		lines := page.wrapText(text, width)
+		lines := page.wrapText(text, bodyStyle, width)
 		require.Equal(t, strings.ReplaceAll(text, " ", ""), strings.ReplaceAll(strings.Join(lines, ""), " ", ""))
 		for _, line := range lines {
-			require.LessOrEqual(t, page.measureText(line), width+0.01)
+			require.LessOrEqual(t, page.measureText(line, bodyStyle), width+0.01)
 		}
 	})
 }
