@@ -61,6 +61,7 @@ test('job alert setup', async ({ account, page, phone }) => {
 
   await page.getByRole('button', { name: 'Confirm availability' }).click();
   await page.getByText('Turn on job alerts?').waitFor();
+  // A dialog keeps the language in which it was opened, so its French variant is in English.
   await captureScreen(phone, 'jobs/turn-on-alerts', { variants: true });
   await page.getByRole('button', { name: 'Cancel' }).click();
 

@@ -64,5 +64,5 @@ test('profile with invalid fields', async ({ account, phone, page }) => {
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('dialog').waitFor();
-  await captureScreen(phone, 'profile/discard', { variants: true });
+  await captureScreen(phone, 'profile/discard');
 });

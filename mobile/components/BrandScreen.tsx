@@ -10,12 +10,16 @@ import { BrandGradient, HEADER_OVERLAP } from './BrandGradient';
 import { Column } from './Layout';
 import { Mark } from './Mark';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A screen under the mark, name and tagline. Its first child must be a Card. */
 export function BrandScreen({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const heroPadding = useWindowDimensions().height * 0.06;
+  const { height } = useWindowDimensions();
+  // With large text the brand area is reduced, so that the card's first field stays on screen.
+  const isLargeText = useIsLargeText();
+  const brandPadding = isLargeText ? space.md : height * 0.06;
   return (
     <Column flex={1} backgroundColor="background">
       <KeyboardAwareScrollView
@@ -25,18 +29,20 @@ export function BrandScreen({ children }: { children?: ReactNode }) {
         bottomOffset={size.button * 2}
         contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
       >
-        <View style={{ paddingTop: insets.top + heroPadding, paddingBottom: heroPadding }}>
+        <View style={{ paddingTop: insets.top + brandPadding, paddingBottom: brandPadding }}>
           <BrandGradient style={{ bottom: -HEADER_OVERLAP }} />
           <Column position="relative" alignItems="center" paddingHorizontal="xl" gap="xs">
             <Column marginVertical="sm">
-              <Mark height={80} />
+              <Mark height={isLargeText ? 48 : 80} />
             </Column>
             <Text variant="brand" color="onBrand" role="heading">
               {t('common.appName')}
             </Text>
-            <Text color="onBrand" align="center">
-              {t('common.tagline')}
-            </Text>
+            {!isLargeText && (
+              <Text color="onBrand" align="center">
+                {t('common.tagline')}
+              </Text>
+            )}
           </Column>
         </View>
         <Column position="relative" gap="md" paddingHorizontal="lg">

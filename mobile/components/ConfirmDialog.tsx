@@ -10,6 +10,7 @@ import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 import { ModalLayer, useOpenProgress } from './ModalLayer';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ConfirmOptions {
   title: string;
@@ -58,6 +59,7 @@ export function useConfirm() {
 function DialogPanel({ request }: { request: ConfirmRequest }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const padding = useIsLargeText() ? space.lg : space.xl;
   const { isOpen, isDestructive, resolveRequest } = request;
   const progress = useOpenProgress(isOpen);
   const transitionStyle = useAnimatedStyle(() => ({
@@ -72,7 +74,7 @@ function DialogPanel({ request }: { request: ConfirmRequest }) {
         transitionStyle,
       ]}
     >
-      <ScrollView bounces={false} contentContainerStyle={{ padding: space.xl, gap: space.sm }}>
+      <ScrollView bounces={false} contentContainerStyle={{ padding, gap: space.sm }}>
         <EmptyState
           isCompact
           icon={request.icon ?? (isDestructive ? 'alert-triangle' : 'help-circle')}

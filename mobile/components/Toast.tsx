@@ -72,7 +72,7 @@ function ToastPanel({ kind, message }: Toast) {
   return (
     <Animated.View
       style={[
-        { position: 'absolute', top: insets.top + space.sm, left: space.lg, right: space.lg },
+        { position: 'absolute', top: insets.top + space.sm, left: space.sm, right: space.sm },
         { pointerEvents: 'none' },
         entranceStyle,
       ]}

@@ -4,12 +4,16 @@ import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 
 /** The hours and km that saving `input` would give, or the rule that it breaks. */
-export function useEntryPreview(input: EntryInput | null): EntryPreview | undefined {
+export function useEntryPreviewQuery(input: EntryInput | null) {
   const { createEdit } = useAccount();
-  const query = useLocalQuery(
+  return useLocalQuery(
     ['entryPreview', input],
     async (db) => input && previewEntry(createEdit(db), input),
     { keepsPreviousData: true },
   );
-  return query.data ?? undefined;
+}
+
+/** Undefined while the preview is loading, and after a failed read. */
+export function useEntryPreview(input: EntryInput | null): EntryPreview | undefined {
+  return useEntryPreviewQuery(input).data ?? undefined;
 }

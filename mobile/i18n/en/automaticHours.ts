@@ -37,7 +37,7 @@ export const automaticHours = {
   consent: {
     title: 'Before you turn this on',
     instructions:
-      'Aplomb uses your location even when it’s closed, to notice when you reach or leave a site. At each departure, it reads your position once and doesn’t keep it. When your phone asks, choose “Always” or “Allow all the time”.',
+      'Aplomb uses your location even when it’s closed, to notice when you reach or leave a site. At each departure, it reads your position once and doesn’t keep it.\n\nWhen your phone asks, choose “Always” or “Allow all the time”.',
     accept: 'Continue',
   },
   locationOff:
@@ -81,6 +81,7 @@ export const automaticHours = {
     decline: 'I didn’t work',
     sheetTitle: 'Add your hours',
     guessedTimes: 'Check the start and the end: Aplomb couldn’t detect both.',
+    previewFailed: 'Your hours couldn’t be added up. What you entered is still here.',
     dismissTitle: 'Leave this time out?',
     dismissMessage: 'No hours will be logged for it.',
     dismissConfirm: 'Leave it out',
@@ -109,6 +110,6 @@ export const automaticHours = {
     confirm_one: 'Looks right',
     confirm_other: 'These {{count}} look right',
     confirmed: 'Hours confirmed',
-    hint: 'Already in your log. Tap an entry to change it.',
+    hint: 'Already in your log. Tap one to change it.',
   },
 };

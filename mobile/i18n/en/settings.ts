@@ -69,7 +69,7 @@ export const settings = {
     },
     position: {
       title: 'Your position',
-      text: 'It is read while the app is open, and kept only with a punch or a pin that you place. If you turn on automatic hours, your phone reports when you arrive at or leave one of your sites, even while the app is closed. At each departure, Aplomb then reads your position once to check that you just left, and neither keeps nor sends it. Your route is never recorded.',
+      text: 'It is read while the app is open, and kept only with a punch or a pin that you place.\n\nIf you turn on automatic hours, your phone reports when you arrive at or leave one of your sites, even while the app is closed. At each departure, Aplomb then reads your position once to check that you just left, and neither keeps nor sends it. Your route is never recorded.',
     },
     others: {
       title: 'Who else is involved',
@@ -92,7 +92,7 @@ export const settings = {
     },
     maps: {
       title: 'Maps',
-      text: '© Mapbox, © OpenStreetMap contributors',
+      text: '©\u00A0Mapbox, ©\u00A0OpenStreetMap contributors',
     },
     trades: {
       title: 'Trades, regions and periods',

@@ -44,7 +44,7 @@ export const automaticHours: typeof english = {
   consent: {
     title: 'Avant d’activer',
     instructions:
-      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées aux chantiers et vos départs. À chaque départ, elle est lue une fois, sans être conservée. Quand votre téléphone le demande, choisissez «\u00A0Toujours\u00A0» ou «\u00A0Toujours autoriser\u00A0».',
+      'Aplomb utilise votre position même quand l’appli est fermée, pour détecter vos arrivées aux chantiers et vos départs. À chaque départ, elle est lue une fois, sans être conservée.\n\nQuand votre téléphone le demande, choisissez «\u00A0Toujours\u00A0» ou «\u00A0Toujours autoriser\u00A0».',
     accept: 'Continuer',
   },
   locationOff:
@@ -91,6 +91,8 @@ export const automaticHours: typeof english = {
     decline: 'Pas travaillé',
     sheetTitle: 'Inscrire vos heures',
     guessedTimes: 'Vérifiez le début et la fin\u00A0: Aplomb n’a pas pu détecter les deux.',
+    previewFailed:
+      'Vos heures n’ont pas pu être calculées. Ce que vous avez entré est toujours là.',
     dismissTitle: 'Ignorer ces heures?',
     dismissMessage: 'Aucune heure ne sera inscrite.',
     dismissConfirm: 'Ignorer',

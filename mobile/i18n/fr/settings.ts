@@ -26,7 +26,7 @@ export const settings: typeof english = {
     dark: 'Sombre',
   },
   download: 'Télécharger mes données',
-  downloadHint: 'Toutes vos données et photos, en un fichier',
+  downloadHint: 'Données et photos, en un seul fichier',
   downloading: 'Préparation du fichier…',
   signOut: 'Me déconnecter',
   signOutTitle: 'Vous déconnecter de ce téléphone?',
@@ -72,7 +72,7 @@ export const settings: typeof english = {
     },
     position: {
       title: 'Votre position',
-      text: 'Elle est lue quand l’appli est ouverte, et conservée seulement avec un poinçon ou un repère que vous placez. Si vous activez les heures automatiques, votre téléphone signale vos arrivées aux chantiers et vos départs, même quand l’appli est fermée. À chaque départ, Aplomb lit alors votre position une fois pour vérifier que vous venez de partir, sans la conserver ni l’envoyer. Votre trajet n’est jamais enregistré.',
+      text: 'Elle est lue quand l’appli est ouverte, et conservée seulement avec un poinçon ou un repère que vous placez.\n\nSi vous activez les heures automatiques, votre téléphone signale vos arrivées aux chantiers et vos départs, même quand l’appli est fermée. À chaque départ, Aplomb lit alors votre position une fois pour vérifier que vous venez de partir, sans la conserver ni l’envoyer. Votre trajet n’est jamais enregistré.',
     },
     others: {
       title: 'Qui d’autre intervient',
@@ -95,7 +95,7 @@ export const settings: typeof english = {
     },
     maps: {
       title: 'Cartes',
-      text: '© Mapbox, © contributeurs d’OpenStreetMap',
+      text: '©\u00A0Mapbox, ©\u00A0contributeurs d’OpenStreetMap',
     },
     trades: {
       title: 'Métiers, régions et périodes',

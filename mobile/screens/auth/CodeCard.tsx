@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { CODE_LENGTH, CodeInput } from '@/components/CodeInput';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useWrappingEmail } from '@/components/useWrappingEmail';
 import { useCodeVerification } from '@/hooks/useSignIn';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { getFailureCode } from '@/lib/api/ApiError';
@@ -21,6 +22,7 @@ interface CodeCardProps {
 export function CodeCard({ email, onChangeEmail, onSignedIn }: CodeCardProps) {
   const { t } = useTranslation();
   const verification = useCodeVerification(email);
+  const emailText = useWrappingEmail(email);
   const [code, setCode] = useState('');
 
   function verifyCode(enteredCode: string) {
@@ -43,7 +45,7 @@ export function CodeCard({ email, onChangeEmail, onSignedIn }: CodeCardProps) {
         {t('auth.codeTitle')}
       </Text>
       <Text color="mutedText">
-        {t('auth.codeSentTo')} <Text weight="semibold">{email}</Text>. {t('auth.codeValidity')}
+        {t('auth.codeSentTo')} <Text weight="semibold">{emailText}</Text>. {t('auth.codeValidity')}
       </Text>
       <CodeInput
         label={t('auth.code')}

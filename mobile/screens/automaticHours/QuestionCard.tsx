@@ -40,8 +40,8 @@ export function QuestionCard({ question, onAccept }: { question: Question; onAcc
 
   const details = [
     capitalizeText(formatWeekday(date)),
-    getSiteNames(question.siteIds),
     describeKnownTimes(question),
+    getSiteNames(question.siteIds),
   ];
   return (
     <SuggestionCard

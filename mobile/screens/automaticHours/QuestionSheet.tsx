@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
 import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
-import { useEntryPreview } from '@/hooks/useEntryPreview';
+import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { capitalizeText } from '@/i18n/formatDates';
@@ -37,7 +37,8 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
     onClose,
   );
   const input = question && shift?.siteId ? { ...shift, id: getQuestionId(question) } : null;
-  const preview = useEntryPreview(input);
+  const previewQuery = useEntryPreviewQuery(input);
+  const preview = previewQuery.data ?? undefined;
   const hours = input && preview?.entry ? getEntryHours(preview.entry) : 0;
   const hoursText = formatHours(hours);
 
@@ -62,6 +63,13 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
         />
       }
     >
+      {previewQuery.isError && (
+        <Banner
+          tone="danger"
+          message={t('automaticHours.question.previewFailed')}
+          action={{ label: t('common.retry'), onPress: () => previewQuery.refetch() }}
+        />
+      )}
       {question && !(question.isArrivalKnown && question.isDepartureKnown) && (
         <Banner icon="clock" message={t('automaticHours.question.guessedTimes')} />
       )}

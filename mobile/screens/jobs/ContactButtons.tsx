@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/Toast';
+import { useWrappingEmail } from '@/components/useWrappingEmail';
 import { useServices } from '@/hooks/useRuntime';
 import type { Contact } from '@/lib/domain/offerContacts';
 
@@ -14,6 +15,7 @@ export function ContactButtons({ phone, email }: ContactButtonsProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const { systemLinks } = useServices();
+  const emailText = useWrappingEmail(email?.label ?? '');
 
   function openContact({ url, label }: Contact) {
     systemLinks
@@ -35,7 +37,8 @@ export function ContactButtons({ phone, email }: ContactButtonsProps) {
         <Button
           variant={phone ? 'muted' : 'primary'}
           icon="mail"
-          label={t('jobs.offer.email', { address: email.label })}
+          label={t('jobs.offer.email', { address: emailText })}
+          accessibilityLabel={t('jobs.offer.email', { address: email.label })}
           onPress={() => openContact(email)}
         />
       )}

@@ -43,7 +43,7 @@ export function DeleteAccountScreen() {
       footer={
         <Button
           variant="danger"
-          label={t('settings.deletion.title')}
+          label={t('settings.deletion.screenTitle')}
           isDisabled={!isOnline}
           isLoading={deletion.isPending}
           onPress={deleteAccount}

@@ -19,7 +19,7 @@ import { DisplaySettingsCard } from './DisplaySettingsCard';
 import { SessionCard } from './SessionCard';
 import { WorkSettingsCard } from './WorkSettingsCard';
 
-function SettingsSections({ profile }: { profile: Profile }) {
+function ProfileSections({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
@@ -51,6 +51,16 @@ function SettingsSections({ profile }: { profile: Profile }) {
       <ConnectionBanner />
       <SectionHeader title={t('settings.workSection')} />
       <WorkSettingsCard profile={profile} />
+    </>
+  );
+}
+
+/** Needs no profile, so that a failed read does not block the data download or signing out. */
+function GeneralSections() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
       <SectionHeader title={t('settings.displaySection')} />
       <DisplaySettingsCard />
       <SectionHeader title={t('settings.dataSection')} />
@@ -88,8 +98,9 @@ export function SettingsScreen() {
       onRefresh={refresh}
     >
       <QueryState query={query}>
-        {(profile) => profile && <SettingsSections profile={profile} />}
+        {(profile) => profile && <ProfileSections profile={profile} />}
       </QueryState>
+      {!query.isPending && <GeneralSections />}
     </Screen>
   );
 }

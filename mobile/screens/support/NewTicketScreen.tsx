@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useWrappingEmail } from '@/components/useWrappingEmail';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTicketFormData } from '@/hooks/useSupport';
@@ -18,7 +19,7 @@ import { useTicketForm } from './useTicketForm';
 
 function TicketForm({ draft, log }: { draft: TicketDraft; log: string }) {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const email = useWrappingEmail(useAccount().email);
   const isOnline = useIsOnline();
   const { control, submitTicket, confirmDiscard, isSending, hasFailed } = useTicketForm(draft, log);
   const { field: logField } = useController({ control, name: 'includesLog' });
