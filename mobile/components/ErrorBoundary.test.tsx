@@ -1,6 +1,7 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { DesignSystemProvider } from './DesignSystemProvider';
+import { pressButton, renderComponent } from '@/test/components';
+
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
 
@@ -14,12 +15,10 @@ function renderFailingChild() {
   });
   const onError = jest.fn();
   const Child = () => <Text>{getText()}</Text>;
-  render(
-    <DesignSystemProvider themeName="light">
-      <ErrorBoundary onError={onError}>
-        <Child />
-      </ErrorBoundary>
-    </DesignSystemProvider>,
+  renderComponent(
+    <ErrorBoundary onError={onError}>
+      <Child />
+    </ErrorBoundary>,
   );
   return { getText, onError };
 }
@@ -35,6 +34,6 @@ test('reports a render error', async () => {
 test('renders the children again on retry', async () => {
   const { getText } = renderFailingChild();
   getText.mockImplementation(() => 'Recovered');
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });
