@@ -22,7 +22,7 @@ interface ChipProps {
 function Chip({ label, icon, ...props }: ChipProps) {
   const color = props.isSelected ? 'primary' : 'text';
   return (
-    <Selectable {...props} style={{ flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm }}>
+    <Selectable {...props} style={{ flexGrow: 1, maxWidth: '100%', padding: space.sm }}>
       <Row gap={6} justifyContent="center">
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text variant="label" color={color} align="center">

@@ -7,9 +7,10 @@ import { Icon } from './Icon';
 import { Input } from './Input';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, except with large text, at which it would be clipped. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, onSubmit }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Row
@@ -32,7 +34,7 @@ export function SearchField({ label, value, onChangeText, onSubmit }: SearchFiel
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('common.search') : label}
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit?.()}

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { playHaptic } from './haptics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+/** With less room than this at 100% text size, the buttons wrap below the label. */
+const MIN_LABEL_WIDTH = 130;
 
 interface StepperProps {
   label: string;
@@ -29,6 +33,7 @@ export function Stepper({
   isDisabled = false,
 }: StepperProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
 
   function changeValue(delta: number) {
     playHaptic('selection');
@@ -37,7 +42,7 @@ export function Stepper({
 
   return (
     <Row gap="sm" flexWrap="wrap">
-      <Column flexGrow={1} flexShrink={1} flexBasis={130}>
+      <Column flexGrow={1} flexShrink={1} flexBasis={MIN_LABEL_WIDTH * fontScale}>
         <Text variant="label">{label}</Text>
         {!!description && <Text variant="caption">{description}</Text>}
       </Column>

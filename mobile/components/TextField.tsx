@@ -4,7 +4,7 @@ import { type TextInputProps, View } from 'react-native';
 import { lineHeight, size, space } from '@/constants/tokens';
 
 import { FieldMessage } from './FieldMessage';
-import { Input, type InputProps } from './Input';
+import { Input, type InputProps, SINGLE_LINE_MAX_SCALE } from './Input';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useFieldStyle } from './useFieldStyle';
@@ -76,7 +76,9 @@ export function TextField({
           />
           {!!suffix && (
             <Column aria-hidden paddingBottom="sm">
-              <Text color="mutedText">{suffix}</Text>
+              <Text color="mutedText" maxScale={SINGLE_LINE_MAX_SCALE}>
+                {suffix}
+              </Text>
             </Column>
           )}
         </Row>

@@ -4,6 +4,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFieldStyle } from './useFieldStyle';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ValueFieldProps {
   label: string;
@@ -31,6 +32,7 @@ export function ValueField({
   error,
 }: ValueFieldProps) {
   const fieldStyle = useFieldStyle({ hasError: !!error });
+  const isLargeText = useIsLargeText();
   const valueText = value || placeholder;
   return (
     <Column gap="xs">
@@ -46,7 +48,7 @@ export function ValueField({
             <Text
               variant={isFigure ? 'value' : 'body'}
               color={value ? 'text' : 'mutedText'}
-              numberOfLines={3}
+              numberOfLines={isLargeText ? 6 : 3}
             >
               {valueText}
             </Text>

@@ -14,6 +14,7 @@ export const declaredImport = {
     periodHeader: 'Period (yyyy-mm)',
   },
   chooseFile: 'Choose a file',
+  reading: 'Reading the file…',
   chooseAnother: 'Choose another file',
   offline: 'Reading a file needs a connection. You can still type the hours in the hours check.',
   failure: '{{fileName}} wasn’t imported. {{cause}}',

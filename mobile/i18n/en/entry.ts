@@ -3,7 +3,7 @@ export const entry = {
   newEntry: 'New entry',
   unsavedChanges: 'unsaved changes',
   missing: 'This entry is no longer there',
-  missingHint: 'It was deleted on this phone or on another one.',
+  missingHint: 'It was deleted here or on another phone.',
   source: {
     punch: 'Punched',
     geofence: 'Recorded automatically',
@@ -63,7 +63,7 @@ export const entry = {
   },
   punch: {
     title: 'Punch record',
-    hint: 'Kept exactly as punched, whatever you change above.',
+    hint: 'Kept as punched, whatever you change above.',
     open: 'Since {{time}}',
     break: 'Break {{times}}',
     automatic: 'Detected at the site',

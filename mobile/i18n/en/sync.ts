@@ -54,8 +54,6 @@ export const sync = {
     resolved: 'Your choice is saved',
     sharedOnly: 'Only those that both versions have',
     automatic: 'Automatic',
-    photoCount_one: '{{count}} photo',
-    photoCount_other: '{{count}} photos',
   },
   field: {
     date: 'Date',

@@ -33,17 +33,17 @@ export const check: typeof english = {
     missing_other: 'en moins aux rapports de vos employeurs',
     excess: 'de plus qu’à votre carnet',
     alsoExcess:
-      'Un autre employeur a déclaré {{hours}} de plus qu’à votre carnet. Cela n’annule rien.',
+      'Un autre employeur a déclaré {{hours}} de plus qu’à votre carnet. L’un ne compense pas l’autre.',
     matches: 'Les heures concordent',
     matchesSoFar: 'Les heures concordent jusqu’ici',
-    noFigure: 'à votre carnet, rien à comparer pour l’instant',
+    noFigure: 'à votre carnet, encore rien à comparer',
     noFigureHint: 'Votre relevé de la CCQ indique les heures déclarées par chaque employeur.',
-    uncompared: '{{hours}} à comparer\u00A0: aucun chiffre saisi',
+    uncompared: '{{hours}} à comparer\u00A0: aucune déclaration saisie',
     estimate: 'Estimation\u00A0: environ {{amount}} à votre taux horaire',
     addRate: 'Ajoutez votre taux horaire pour en voir la valeur',
     settled: 'Marqué comme réglé',
     partlySettled: 'Réglé en partie',
-    bar: 'Heures du carnet comparées à un chiffre déclaré',
+    bar: 'Heures du carnet comparées aux heures déclarées',
   },
   notice: {
     running:
@@ -72,7 +72,7 @@ export const check: typeof english = {
     withDifference: '{{period}}, avec un écart',
   },
   basis: {
-    question: 'Quelles dates ce chiffre couvre-t-il?',
+    question: 'Quelles dates ces heures couvrent-elles?',
     explanation:
       '{{employer}} a déclaré {{hours}} pour {{period}}. Vérifiez les dates sur votre relevé\u00A0: elles changent votre total.',
     heading: 'Dates couvertes par vos relevés',
@@ -87,8 +87,8 @@ export const check: typeof english = {
     title: 'Heures déclarées',
     hint: '{{hours}} à votre carnet.',
     emptyHint: '{{hours}} à votre carnet. Saisissez 0 si rien n’a été déclaré.',
-    remove: 'Retirer le chiffre saisi pour {{employer}}',
-    willRemove: 'Le chiffre de {{hours}} sera retiré à l’enregistrement.',
+    remove: 'Retirer les heures déclarées par {{employer}}',
+    willRemove: 'La déclaration de {{hours}} sera retirée à l’enregistrement.',
     addEmployer: 'Ajouter un autre employeur',
     employer: 'Employeur sur le relevé',
     hours: 'Heures déclarées',
@@ -96,7 +96,7 @@ export const check: typeof english = {
     replaces: 'Remplace {{hours}} pour {{employer}}.',
     hoursRequired: 'Saisissez les heures déclarées, ou 0 s’il n’y en a pas.',
     saved: 'Heures déclarées enregistrées',
-    removed: 'Chiffre retiré',
+    removed: 'Heures déclarées retirées',
   },
   employer: {
     statementName: 'Sur le relevé\u00A0: {{name}}',
@@ -120,7 +120,7 @@ export const check: typeof english = {
     runningAfter: 'Écart cumulé\u00A0: {{hours}}',
     balanced: 'Rien ne manque au total',
     scope:
-      'Seules les périodes avec un chiffre déclaré comptent. Dans le résidentiel, des heures peuvent être mises en banque et déclarées plus tard.',
+      'Seules les périodes avec des heures déclarées comptent. Dans le résidentiel, des heures peuvent être mises en banque et déclarées plus tard.',
     noFigure: 'Saisissez des heures déclarées pour suivre l’écart cumulé.',
   },
   alias: {

@@ -1,8 +1,8 @@
 import type { declaredImport as english } from '../en/declaredImport';
 
 export const declaredImport: typeof english = {
-  title: 'Importer des heures déclarées',
-  subtitle: 'À partir d’un tableur',
+  title: 'Importer un relevé',
+  subtitle: 'Heures déclarées, par fichier',
   introTitle: 'Plusieurs mois d’un coup',
   intro:
     'Choisissez un fichier Excel (.xlsx), CSV ou TSV avec ces trois colonnes. Vous verrez tout avant l’enregistrement.',
@@ -16,6 +16,7 @@ export const declaredImport: typeof english = {
     periodHeader: 'Période (aaaa-mm)',
   },
   chooseFile: 'Choisir un fichier',
+  reading: 'Lecture du fichier…',
   chooseAnother: 'Choisir un autre fichier',
   offline:
     'Il faut une connexion Internet pour lire un fichier. Vous pouvez quand même saisir les heures dans l’onglet Vérifier.',
@@ -36,11 +37,11 @@ export const declaredImport: typeof english = {
   lineValue: '{{line}}\u00A0: «\u00A0{{value}}\u00A0»',
   summedLines: '{{count}} lignes additionnées',
   unknownEmployer: 'Absent de votre carnet. Même employeur que…',
-  confirm_one: 'Importer {{count}} chiffre',
-  confirm_other: 'Importer {{count}} chiffres',
+  confirm_one: 'Importer {{count}} déclaration',
+  confirm_other: 'Importer {{count}} déclarations',
   nothingToImport: 'Tout ceci est déjà enregistré.',
-  imported_one: '{{count}} chiffre importé',
-  imported_other: '{{count}} chiffres importés',
+  imported_one: '{{count}} déclaration importée',
+  imported_other: '{{count}} déclarations importées',
   problem: {
     missing_period: 'Il manque la période.',
     invalid_period: 'Ce n’est pas un mois. Écrivez par exemple 2026-05.',

@@ -25,7 +25,7 @@ export const entry: typeof english = {
   chooseDate: 'Quel jour le quart a-t-il commencé?',
   break: 'Pause',
   endsNextDay: 'Se termine le lendemain, {{date}}.',
-  manualOvertime: 'Fixer mes heures suppl.',
+  manualOvertime: 'Inscrire mes heures suppl.',
   allOvertime: 'Compter tout le quart en heures suppl.',
   manualDistance: 'Inscrire ma distance',
   distance: 'Distance parcourue',

@@ -21,7 +21,7 @@ export const log: typeof english = {
       'Vous êtes hors ligne. Vous pourrez modifier les semaines passées au retour du réseau.',
     archived: 'Les années passées sont archivées et ne peuvent plus être modifiées.',
     declarationCollision:
-      'Les deux noms ont des heures déclarées pour {{period}}. Retirez d’abord l’un des deux chiffres.',
+      'Les deux noms ont des heures déclarées pour {{period}}. Retirez d’abord l’une des deux déclarations.',
   },
   banner: {
     offline: 'Vous êtes hors ligne. Tout est enregistré sur ce téléphone et sera envoyé plus tard.',
@@ -32,8 +32,8 @@ export const log: typeof english = {
     signedOut:
       'Vos heures sont en sécurité sur ce téléphone. Reconnectez-vous pour les sauvegarder.',
     signIn: 'Recevoir un nouveau code',
-    blocked_one: '{{count}} modification attend votre décision pour être sauvegardée.',
-    blocked_other: '{{count}} modifications attendent votre décision pour être sauvegardées.',
+    blocked_one: '{{count}} modification est à corriger avant d’être sauvegardée.',
+    blocked_other: '{{count}} modifications sont à corriger avant d’être sauvegardées.',
     review: 'Voir quoi corriger',
   },
 };

@@ -5,7 +5,7 @@ export const reports: typeof english = {
   offline: 'Vous êtes hors ligne. L’envoi demande une connexion Internet.',
   format: {
     label: 'Document à envoyer',
-    xlsx: 'Classeur Excel',
+    xlsx: 'Fichier Excel',
     pdf: 'PDF de plainte',
   },
   formatHint: {
@@ -13,7 +13,7 @@ export const reports: typeof english = {
     pdf: 'Votre carnet comparé aux heures déclarées',
   },
   send: {
-    xlsx: 'Envoyer le classeur',
+    xlsx: 'Envoyer le fichier Excel',
     pdf: 'Envoyer le PDF',
   },
   range: {
@@ -55,12 +55,12 @@ export const reports: typeof english = {
     missing: 'En moins aux rapports',
     evidence:
       'Le PDF détaille ensuite chaque quart (chantier, heures et poinçons) et se termine par une ligne pour votre signature.',
-    noDifference: 'Aucun écart n’est invoqué. Le PDF reste un relevé de vos heures.',
+    noDifference: 'Aucun écart n’est signalé. Le PDF reste un relevé de vos heures.',
     emptyTitle: 'Rien à mettre dans le PDF',
     emptyMessage: 'Il n’y a aucune heure au carnet ni déclarée à ces dates.',
-    formTitle: 'Il accompagne le formulaire de la CCQ',
+    formTitle: 'À joindre au formulaire de la CCQ',
     formMessage:
-      'Le PDF est votre preuve. Pour porter plainte, vous devez aussi signer le formulaire de la CCQ.',
+      'Le PDF est votre preuve. Pour porter plainte, vous devez aussi signer ce formulaire.',
     deadlineTitle: 'Confirmez votre délai sans tarder',
     deadlineMessage: 'Il peut être d’à peine 60 jours. Demandez le vôtre à la CCQ.',
   },

@@ -60,8 +60,6 @@ export const sync: typeof english = {
     resolved: 'Votre choix est enregistré',
     sharedOnly: 'Seulement celles communes aux deux versions',
     automatic: 'Automatique',
-    photoCount_one: '{{count}} photo',
-    photoCount_other: '{{count}} photos',
   },
   field: {
     date: 'Date',

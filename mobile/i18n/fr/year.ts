@@ -39,7 +39,7 @@ export const year: typeof english = {
   apprentice: {
     title: 'Apprentissage',
     loadFailed: 'Impossible de charger vos heures d’apprentissage.',
-    invitation: 'Êtes-vous en apprentissage?',
+    invitation: 'Apprenti ou apprentie?',
     invitationHint: 'Suivez vos heures jusqu’à votre prochaine période.',
     edit: 'Modifier l’apprentissage',
     period: 'Période {{number}} sur {{total}}',

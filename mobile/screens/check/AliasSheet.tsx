@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { QueryState } from '@/components/QueryState';
+import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
 import { useAddEmployerAlias } from '@/hooks/useHoursCheck';
 import { useEmployers } from '@/hooks/useSites';
@@ -45,7 +46,6 @@ export function AliasSheet({ source, onClose, onAliasAdded }: AliasSheetProps) {
       isOpen={source !== null}
       onClose={onClose}
       title={t('check.alias.action')}
-      subtitle={t('check.alias.explanation', { name: source?.employer })}
       isSearchable={employers.length > MAX_COUNT_WITHOUT_SEARCH}
       options={employers.map(({ employer, employerKey }) => ({
         value: employerKey,
@@ -54,6 +54,7 @@ export function AliasSheet({ source, onClose, onAliasAdded }: AliasSheetProps) {
       }))}
       onSelect={saveAlias}
     >
+      <Text color="mutedText">{t('check.alias.explanation', { name: source?.employer })}</Text>
       <QueryState query={query} />
     </OptionSheet>
   );

@@ -95,7 +95,11 @@ export function OtherEmployerFields({ control, comparisons, onSubmit }: OtherEmp
         keypad="name"
         label={t('check.form.employer')}
       />
-      <EmployerSuggestions typedName={typedName} onSelect={field.onChange} />
+      <EmployerSuggestions
+        typedName={typedName}
+        excludedNames={comparisons.map((row) => row.employer)}
+        onSelect={field.onChange}
+      />
       <FormTextField
         control={control}
         name="otherHours"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
+import { HeadlineFigure } from '@/components/HeadlineFigure';
 import { IconTile } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
@@ -11,7 +12,6 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { TileRow } from '@/components/TileRow';
 import { Touchable } from '@/components/Touchable';
-import type { ColorName } from '@/constants/themes';
 import { space } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
@@ -25,19 +25,6 @@ interface HeadlineCardProps {
   comparisons: PeriodComparison[];
   /** Actions, below the figures. */
   children?: ReactNode;
-}
-
-function Headline({ value, label, color }: { value: string; label: string; color: ColorName }) {
-  return (
-    <>
-      <Text variant="display" color={color} align="center">
-        {value}
-      </Text>
-      <Text variant="label" align="center">
-        {label}
-      </Text>
-    </>
-  );
 }
 
 function Caption({ children }: { children: string }) {
@@ -78,7 +65,7 @@ function DifferenceHeadline({ comparisons }: HeadlineCardProps) {
   const isMissing = missingHours > 0;
   return (
     <>
-      <Headline
+      <HeadlineFigure
         color={isAllSettled ? 'mutedText' : 'danger'}
         value={formatSignedHours(isMissing ? -missingHours : excessHours)}
         label={
@@ -125,21 +112,18 @@ export function HeadlineCard({ comparisons, children }: HeadlineCardProps) {
     return (
       <Card>
         <Column>
-          <Headline
-            color="text"
-            value={formatHours(loggedHours)}
-            label={t('check.headline.noFigure')}
-          />
+          <HeadlineFigure value={formatHours(loggedHours)} label={t('check.headline.noFigure')} />
           <Caption>{t('check.headline.noFigureHint')}</Caption>
         </Column>
         {children}
       </Card>
     );
   }
+  const hasAnyDifference = comparisons.some(hasDifference);
   return (
     <Card>
       <Column>
-        {comparisons.some(hasDifference) ? (
+        {hasAnyDifference ? (
           <DifferenceHeadline comparisons={comparisons} />
         ) : (
           <MatchHeadline isComplete={uncomparedHours === 0} />
@@ -149,7 +133,10 @@ export function HeadlineCard({ comparisons, children }: HeadlineCardProps) {
         label={t('check.headline.bar')}
         total={loggedHours + excessHours}
         segments={[
-          { value: loggedHours - uncomparedHours - missingHours, color: 'regularHours' },
+          {
+            value: loggedHours - uncomparedHours - missingHours,
+            color: hasAnyDifference ? 'regularHours' : 'success',
+          },
           { value: missingHours + excessHours, color: 'danger' },
         ]}
       />

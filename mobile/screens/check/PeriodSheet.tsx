@@ -21,7 +21,7 @@ function BasisSection({ period, onClose }: Pick<PeriodSheetProps, 'period' | 'on
   const query = useLoggedHoursByBasis(period);
   return (
     <>
-      <SectionHeader title={t('check.basis.heading')} />
+      <SectionHeader isInCard title={t('check.basis.heading')} />
       <QueryState query={query} skeletonRowCount={2}>
         {(hours) => (
           <BasisOptions

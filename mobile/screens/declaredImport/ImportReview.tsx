@@ -1,34 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { StatTile } from '@/components/Figure';
 import { Column } from '@/components/Layout';
 import { CardSegment, ListScreen } from '@/components/ListScreen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { TileRow } from '@/components/TileRow';
 import { useToast } from '@/components/Toast';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useImportDeclaredHours } from '@/hooks/useDeclaredImport';
-import { useFormat } from '@/hooks/useFormat';
 import type { ImportPreview } from '@/lib/api/generated';
 import type { BasisQuestion } from '@/lib/domain/hoursCheck';
 import {
   type ImportContext,
-  type ImportPlan,
   type ImportProblem,
   planImport,
   type PlannedDeclaration,
 } from '@/lib/domain/importPlan';
-import { sumBy } from '@/lib/domain/totals';
 import { openTab } from '@/navigation/navigationRef';
 import { AliasSheet } from '@/screens/check/AliasSheet';
 import { BasisQuestionSheet } from '@/screens/check/BasisQuestionSheet';
 
-import { DeclarationRow, ProblemRow, STATUS_TONES } from './ImportRows';
-
-const STATUSES = ['new', 'replaces', 'unchanged'] as const;
+import { DeclarationRow, ProblemRow } from './ImportRows';
+import { PlanSummary } from './PlanSummary';
 
 type ListItem = ImportProblem | PlannedDeclaration;
 
@@ -37,38 +30,6 @@ interface ImportReviewProps {
   preview: ImportPreview;
   context: ImportContext;
   onChooseFile: () => void;
-}
-
-function PlanSummary({ plan: { declarations, problems } }: { plan: ImportPlan }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  if (problems.length === 0 && declarations.every((row) => row.status === 'unchanged')) {
-    return <Banner tone="success" icon="check" message={t('declaredImport.nothingToImport')} />;
-  }
-  return (
-    <>
-      <Card>
-        <TileRow>
-          {STATUSES.map((status) => (
-            <StatTile
-              key={status}
-              tone={STATUS_TONES[status]}
-              label={t(`declaredImport.count.${status}`)}
-              value={formatNumber(declarations.filter((row) => row.status === status).length)}
-            />
-          ))}
-        </TileRow>
-      </Card>
-      {problems.length > 0 && (
-        <Banner
-          tone="danger"
-          message={t('declaredImport.problemWarning', {
-            count: sumBy(problems, (problem) => problem.lineNumbers.length),
-          })}
-        />
-      )}
-    </>
-  );
 }
 
 export function ImportReview({ fileName, preview, context, onChooseFile }: ImportReviewProps) {
@@ -81,6 +42,8 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
   const { problems, declarations } = plan;
   const items: ListItem[] = [...problems, ...declarations];
   const changes = declarations.filter((row) => row.status !== 'unchanged');
+  // With large text, two pinned buttons would cover most of the list.
+  const isFooterFull = useIsLargeText() && changes.length > 0;
 
   function openCheckTab() {
     setQuestion(null);
@@ -124,6 +87,14 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
     );
   }
 
+  const chooseFileButton = (
+    <Button
+      variant={changes.length > 0 ? 'text' : 'primary'}
+      label={t('declaredImport.chooseAnother')}
+      isDisabled={importHours.isPending}
+      onPress={onChooseFile}
+    />
+  );
   return (
     <>
       <ListScreen
@@ -133,7 +104,12 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
         keyExtractor={(item) => String(item.lineNumbers[0])}
         getItemType={(item) => ('code' in item ? 'problem' : 'declaration')}
         renderItem={renderItem}
-        listHeader={<PlanSummary plan={plan} />}
+        listHeader={
+          <>
+            <PlanSummary plan={plan} />
+            {isFooterFull && chooseFileButton}
+          </>
+        }
         footer={
           <>
             {changes.length > 0 && (
@@ -144,12 +120,7 @@ export function ImportReview({ fileName, preview, context, onChooseFile }: Impor
                 onPress={confirmImport}
               />
             )}
-            <Button
-              variant={changes.length > 0 ? 'text' : 'primary'}
-              label={t('declaredImport.chooseAnother')}
-              isDisabled={importHours.isPending}
-              onPress={onChooseFile}
-            />
+            {!isFooterFull && chooseFileButton}
           </>
         }
       />

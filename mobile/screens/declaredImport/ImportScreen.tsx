@@ -49,7 +49,7 @@ export function ImportScreen() {
   const { preview, chooseFile, shareTemplate } = useImportFile();
   const { data, error, variables: document } = preview;
   const isEmptyFile = data?.rows.length === 0 && data.errors.length === 0;
-  const onChooseFile = () => chooseFile().catch(toast.showError);
+  const requestFile = () => chooseFile().catch(toast.showError);
 
   if (data && document && !isEmptyFile && contextQuery.data) {
     return (
@@ -57,7 +57,7 @@ export function ImportScreen() {
         fileName={document.name}
         preview={data}
         context={contextQuery.data}
-        onChooseFile={onChooseFile}
+        onChooseFile={requestFile}
       />
     );
   }
@@ -68,10 +68,10 @@ export function ImportScreen() {
       footer={
         <Button
           icon="upload"
-          label={t('declaredImport.chooseFile')}
+          label={t(preview.isPending ? 'declaredImport.reading' : 'declaredImport.chooseFile')}
           isLoading={preview.isPending}
           isDisabled={!isOnline || !contextQuery.data}
-          onPress={onChooseFile}
+          onPress={requestFile}
         />
       }
     >

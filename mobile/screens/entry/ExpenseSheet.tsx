@@ -19,21 +19,22 @@ function ExpenseFields({ editor }: { editor: EntryEditor }) {
   const { base, isReadOnly, attachment } = editor;
   const { form, values } = editor.expenseEditor;
   const { t } = useTranslation();
-  const categories = isReadOnly ? [values.category] : EXPENSE_CATEGORIES;
   const fieldProps = { control: form.control, isReadOnly };
   return (
     <>
-      <ChoiceChips
-        isLabelHidden
-        label={t('entry.expenses.category')}
-        options={categories.map((category) => ({
-          value: category,
-          label: t(`common.expenseCategory.${category}`),
-          icon: EXPENSE_ICONS[category],
-        }))}
-        value={values.category}
-        onChange={(category) => form.setValue('category', category)}
-      />
+      {!isReadOnly && (
+        <ChoiceChips
+          isLabelHidden
+          label={t('entry.expenses.category')}
+          options={EXPENSE_CATEGORIES.map((category) => ({
+            value: category,
+            label: t(`common.expenseCategory.${category}`),
+            icon: EXPENSE_ICONS[category],
+          }))}
+          value={values.category}
+          onChange={(category) => form.setValue('category', category)}
+        />
+      )}
       <FormTextField
         {...fieldProps}
         name="amount"
@@ -98,30 +99,29 @@ export function ExpenseSheet({ editor }: { editor: EntryEditor }) {
       isOpen={isOpen}
       onClose={requestClose}
       title={t(listedExpense ? 'entry.expenses.edit' : 'entry.expenses.add')}
+      subtitle={isReadOnly ? t(`common.expenseCategory.${values.category}`) : undefined}
       footer={
         // An expense typed just before the connection dropped can still be added to the draft.
         (!isReadOnly || isChanged) && (
-          <>
-            <Button
-              label={t('common.done')}
-              isDisabled={attachment.isImporting}
-              onPress={form.handleSubmit((expense) =>
-                applyExpenses(upsertExpense(expenses, expense)),
-              )}
-            />
-            {listedExpense && !isReadOnly && (
-              <Button
-                variant="dangerText"
-                label={t('entry.expenses.remove')}
-                isDisabled={attachment.isImporting}
-                onPress={removeExpense}
-              />
+          <Button
+            label={t('common.done')}
+            isDisabled={attachment.isImporting}
+            onPress={form.handleSubmit((expense) =>
+              applyExpenses(upsertExpense(expenses, expense)),
             )}
-          </>
+          />
         )
       }
     >
       <ExpenseFields editor={editor} />
+      {listedExpense && !isReadOnly && (
+        <Button
+          variant="dangerText"
+          label={t('entry.expenses.remove')}
+          isDisabled={attachment.isImporting}
+          onPress={removeExpense}
+        />
+      )}
     </Sheet>
   );
 }

@@ -27,7 +27,9 @@ function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }
       <Text color="onBrand" align="center">
         {t(code === 'offline' ? 'entry.photos.offline' : otherKey)}
       </Text>
-      <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
+      <Column alignSelf="stretch">
+        <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
+      </Column>
     </>
   );
 }

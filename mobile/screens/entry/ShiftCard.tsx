@@ -5,6 +5,7 @@ import { FieldMessage } from '@/components/FieldMessage';
 import { Column } from '@/components/Layout';
 import { TileRow } from '@/components/TileRow';
 import { TimeField } from '@/components/TimeField';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useFormat } from '@/hooks/useFormat';
 import { shiftDate } from '@/lib/domain/dates';
 
@@ -20,6 +21,7 @@ export function ShiftCard({ editor }: { editor: EntryEditor }) {
   const { form, values, isReadOnly, isChanged, preview } = editor;
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isLargeText = useIsLargeText();
   const isViewOnly = isReadOnly && !isChanged;
   return (
     <Card>
@@ -46,7 +48,7 @@ export function ShiftCard({ editor }: { editor: EntryEditor }) {
       )}
       <ShiftSummary preview={preview} />
       {!isViewOnly && (
-        <Column gap="xs">
+        <Column gap={isLargeText ? 'lg' : 'xs'}>
           <OvertimeField editor={editor} />
           <DistanceField editor={editor} />
         </Column>

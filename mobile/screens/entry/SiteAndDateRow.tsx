@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DateSheet } from '@/components/DateSheet';
 import { FieldMessage } from '@/components/FieldMessage';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useRuntime';
@@ -21,10 +24,15 @@ import { SitePickerSheet } from '@/screens/sites/SitePickerSheet';
 
 import type { EntryEditor } from './useEntryEditor';
 
+/** With less room than this at 100% text size, the date wraps below the site. */
+const MIN_SITE_WIDTH = 170;
+
 function SiteField({ editor: { base, form, isReadOnly } }: { editor: EntryEditor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { createUuid } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { data: sites } = useSites();
   const { field, fieldState } = useController({ control: form.control, name: 'siteId' });
   const { value: siteId, onChange } = field;
@@ -50,13 +58,19 @@ function SiteField({ editor: { base, form, isReadOnly } }: { editor: EntryEditor
   }
 
   return (
-    <Column gap="xs" flexGrow={1} flexShrink={1} flexBasis={170}>
+    <Column gap="xs" flexGrow={1} flexShrink={1} flexBasis={MIN_SITE_WIDTH * fontScale}>
       <Touchable
         aria-label={[t('entry.site'), title, site?.employer].filter(Boolean).join(', ')}
         disabled={isReadOnly}
         onPress={() => setIsPicking(true)}
       >
-        <ListRow isCompact icon="map-pin" title={title} subtitle={site?.employer} />
+        <ListRow
+          isCompact
+          icon="map-pin"
+          title={title}
+          subtitle={site?.employer}
+          trailing={isNarrow && !isReadOnly && <Icon name="chevron-down" color="mutedText" />}
+        />
       </Touchable>
       <FieldMessage error={fieldState.error && getValidationMessage(t, fieldState.error.message)} />
       <SitePickerSheet

@@ -30,8 +30,8 @@ function BlockerRow({ blocker }: { blocker: ReportBlocker }) {
         <ListRow
           icon="layers"
           tone="danger"
-          title={`${formatDate(date, 'mediumWithYear')} · ${siteName}`}
-          subtitle={t('reports.blocker.overlap', { times: formatTimeRange(start, end) })}
+          title={formatDate(date, 'mediumWithYear')}
+          subtitle={`${siteName}\n${t('reports.blocker.overlap', { times: formatTimeRange(start, end) })}`}
           onPress={() => navigation.navigate('EntryEditor', { entryId: id })}
         />
       );

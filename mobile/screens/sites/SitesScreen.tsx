@@ -21,14 +21,14 @@ type Filter = 'active' | 'archived';
 function SiteRow({ site, onPress }: { site: SiteRecord; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const hasDistance = site.isDriven && site.oneWayKm !== undefined;
+  const distanceKm = site.isDriven ? site.oneWayKm : undefined;
   return (
     <ListRow
       icon={site.archived ? 'archive' : 'map-pin'}
       tone={site.archived ? 'neutral' : 'primary'}
       title={site.name}
       subtitle={`${site.employer} · ${t(`common.sector.${site.sector}`)}`}
-      trailing={hasDistance ? <Pill label={formatDistance(site.oneWayKm ?? 0)} /> : undefined}
+      trailing={distanceKm !== undefined && <Pill label={formatDistance(distanceKm)} />}
       onPress={onPress}
     />
   );
@@ -106,7 +106,9 @@ export function SitesScreen({ navigation }: TabScreenProps<'Sites'>) {
           }
         >
           {() => (
-            <EmptyState isCompact icon="search" title={t('sites.noMatch')} action={addAction} />
+            <Card>
+              <EmptyState isCompact icon="search" title={t('sites.noMatch')} action={addAction} />
+            </Card>
           )}
         </QueryState>
       }

@@ -58,7 +58,7 @@ function useFieldTexts({ entry, other }: VersionDifferencesProps): Record<EntryF
     expenses:
       listDistinctItems(entry.expenses, other?.expenses).map(describeExpense).join('\n') ||
       (entry.expenses.length > 0 ? t('sync.conflict.sharedOnly') : ''),
-    photos: t('sync.conflict.photoCount', { count: entry.photoIds.length }),
+    photos: format.formatNumber(entry.photoIds.length),
   };
 }
 
@@ -86,8 +86,8 @@ export function VersionDifferences(props: VersionDifferencesProps) {
       )}
       {textFields.map((field) => (
         <Column key={field}>
+          <Text variant="label">{texts[field] || '—'}</Text>
           <Text variant="caption">{t(`sync.field.${field}`)}</Text>
-          <Text weight="medium">{texts[field] || '—'}</Text>
           <Row gap="sm" flexWrap="wrap" paddingTop="xs">
             {listDistinctPhotoIds(field, props).map((photoId) => (
               <PhotoThumbnail key={photoId} entryId={props.entryId} photoId={photoId} />

@@ -6,8 +6,8 @@ import { BreakdownBars } from '@/components/BreakdownBars';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
+import { HeadlineFigure } from '@/components/HeadlineFigure';
 import { Column, Divider } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { TileRow } from '@/components/TileRow';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
@@ -33,12 +33,10 @@ export function HoursCard({ summary, today }: { summary: YearSummary; today: str
   return (
     <Card paddingBottom={areMonthsShown ? 'lg' : 'xs'}>
       <Column>
-        <Text variant="display" align="center" maxScale={1.1}>
-          {formatHours(totals.hours)}
-        </Text>
-        <Text variant="label" align="center">
-          {t('year.hours.worked', { count: dayCount })}
-        </Text>
+        <HeadlineFigure
+          value={formatHours(totals.hours)}
+          label={t('year.hours.worked', { count: dayCount })}
+        />
       </Column>
       <BarChart
         layout="stacked"
