@@ -49,7 +49,11 @@ async function openImport(phone: Phone, account: Account) {
   await getButton(phone.page, 'Import declared hours').click();
 }
 
-test('files as people save them give the same declarations', async ({ account, phone, page }) => {
+test('files of each supported format give the same declarations', async ({
+  account,
+  phone,
+  page,
+}) => {
   await openImport(phone, account);
   await chooseImportFile(
     phone,
@@ -70,7 +74,7 @@ test('files as people save them give the same declarations', async ({ account, p
   }
 });
 
-test('the preview shows replacements and bad lines, and imports the rest', async ({
+test('the preview shows replacements and invalid lines, and imports the rest', async ({
   account,
   phone,
   page,
@@ -123,7 +127,7 @@ test('an import asks which dates its figures cover', async ({ account, phone, pa
   await expect(page.getByText('The hours match')).toBeVisible();
 });
 
-test('unusable files are refused with their cause, a large one without an upload', async ({
+test('invalid files are rejected with their cause, an oversized one without an upload', async ({
   account,
   phone,
   page,
@@ -141,8 +145,13 @@ test('unusable files are refused with their cause, a large one without an upload
   await expect(page.getByText('The file needs columns named')).toBeVisible();
   await chooseImportFile(phone, HEADER);
   await expect(page.getByText('It has a header but no lines.')).toBeVisible();
+});
+
+test('no file can be chosen offline', async ({ account, phone, page }) => {
+  await openImport(phone, account);
 
   await phone.setOffline(true);
+
   await expect(page.getByText('Reading a file needs a connection.')).toBeVisible();
   await expect(getButton(page, 'Choose a file')).toBeDisabled();
 });

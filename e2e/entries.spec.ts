@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { addPhotos, getEntryRow, openWeek, saveEntry, setEntryTime } from './support/entries';
 import { test } from './support/fixtures';
 import { getButton } from './support/locators';
+import { fillSite } from './support/sites';
 
 const NOW = '2026-06-10T18:00';
 
@@ -101,7 +102,7 @@ test('the draft reopens after the app is killed, until it is discarded', async (
   await expect(getButton(page, 'Finish this entry')).toBeHidden();
 });
 
-test('a copy fills the chosen days and names the one that is taken', async ({
+test('a copy fills the chosen days and names the one that overlaps', async ({
   account,
   phone,
   page,
@@ -122,26 +123,32 @@ test('a copy fills the chosen days and names the one that is taken', async ({
   await expect(page.getByText('35 h · 120 km')).toBeVisible();
 });
 
-test('overtime and a distance in miles are set by hand', async ({ account, phone, page }) => {
-  await account.seedEntry(await account.seedSite(), { date: '2026-06-09', km: 62.37 });
-  await account.request('PATCH', '/profile', { distanceUnit: 'mi' });
-  await phone.signIn(account);
-  await openWeek(page);
-  await getEntryRow(page, 'Tuesday, June 9').click();
-  await page.getByRole('switch', { name: 'Set overtime myself' }).click();
-  await getButton(page, 'Increase: Overtime').click();
-  await saveEntry(page);
-  await expect
-    .poll(() => account.listRecords('entry'))
-    .toMatchObject([{ km: 62.37, regularHours: 7.75, overtimeHours: 0.25 }]);
+test.describe('an entry shown in miles', () => {
+  test.beforeEach(async ({ account, phone, page }) => {
+    await account.seedEntry(await account.seedSite(), { date: '2026-06-09', km: 62.37 });
+    await account.request('PATCH', '/profile', { distanceUnit: 'mi' });
+    await phone.signIn(account);
+    await openWeek(page);
+    await getEntryRow(page, 'Tuesday, June 9').click();
+  });
 
-  await getEntryRow(page, 'Tuesday, June 9').click();
-  const distanceField = page.getByRole('textbox', { name: 'Distance driven (mi)' });
-  await distanceField.fill('700');
-  await expect(page.getByText('This number is too high or too low.')).toBeVisible();
-  await distanceField.fill('10');
-  await saveEntry(page);
-  await expect.poll(() => account.listRecords('entry')).toMatchObject([{ km: 16.09 }]);
+  test('manual overtime changes the split and nothing else', async ({ account, page }) => {
+    await page.getByRole('switch', { name: 'Set overtime myself' }).click();
+    await getButton(page, 'Increase: Overtime').click();
+    await saveEntry(page);
+    await expect
+      .poll(() => account.listRecords('entry'))
+      .toMatchObject([{ km: 62.37, regularHours: 7.75, overtimeHours: 0.25 }]);
+  });
+
+  test('a typed distance is validated and stored in km', async ({ account, page }) => {
+    const distanceField = page.getByRole('textbox', { name: 'Distance driven (mi)' });
+    await distanceField.fill('700');
+    await expect(page.getByText('This number is too high or too low.')).toBeVisible();
+    await distanceField.fill('10');
+    await saveEntry(page);
+    await expect.poll(() => account.listRecords('entry')).toMatchObject([{ km: 16.09 }]);
+  });
 });
 
 test('a site created from the editor is selected', async ({ account, phone, page }) => {
@@ -152,9 +159,7 @@ test('a site created from the editor is selected', async ({ account, phone, page
   await expect(page.getByRole('alert')).toHaveText('Choose the site where you worked.');
   await getButton(page, 'Site, Choose a site').click();
   await getButton(page, 'New site').click();
-  await page.getByRole('textbox', { name: 'Site name' }).fill('Pont Nord');
-  await page.getByRole('textbox', { name: 'Employer' }).fill('Structures Nordet');
-  await page.getByRole('radio', { name: 'Industrial' }).click();
+  await fillSite(page, 'Pont Nord', 'Structures Nordet');
   await getButton(page, 'Save').click();
   await getButton(page, 'Site, Pont Nord, Structures Nordet').waitFor();
   await saveEntry(page);
@@ -178,7 +183,11 @@ test('overlapping entries are flagged until one is deleted', async ({ account, p
   await expect(getEntryRow(page, 'Monday, June 8')).toHaveAccessibleName(/8\sh, Backed up$/);
 });
 
-test('Week jumps to a date, returns, and follows midnight', async ({ account, phone, page }) => {
+test('Week opens a chosen date and returns to the current week', async ({
+  account,
+  phone,
+  page,
+}) => {
   await phone.signIn(account);
   await openWeek(page);
   await page.getByRole('button', { name: 'June 8 – 14' }).click();
@@ -186,7 +195,15 @@ test('Week jumps to a date, returns, and follows midnight', async ({ account, ph
   await page.getByRole('button', { name: 'Wednesday, May 13, 2026' }).click();
   await expect(page.getByRole('button', { name: 'May 11 – 17' })).toBeVisible();
   await getButton(page, 'Back to this week').click();
+
   await expect(page.getByRole('button', { name: 'June 8 – 14' })).toBeVisible();
+});
+
+test('Week advances at midnight on Sunday', async ({ account, phone, page }) => {
+  await phone.signIn(account);
+  await openWeek(page);
+  await page.getByRole('button', { name: 'June 8 – 14' }).waitFor();
+
   await phone.setClock('2026-06-15T00:00');
 
   await expect(page.getByRole('button', { name: 'June 15 – 21' })).toBeVisible();

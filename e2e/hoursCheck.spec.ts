@@ -8,7 +8,7 @@ const EMPLOYER = 'Construction Boréal';
 const MISSING_EIGHT_HOURS = '−8 h, missing from the employer’s report';
 const DANGER_COLOR = 'rgb(185, 28, 28)';
 
-async function enterFigure(page: Page, employer: string, hours: string) {
+async function enterDeclaredHours(page: Page, employer: string, hours: string) {
   await getButton(page, 'Enter declared hours').click();
   await saveFigure(page, employer, hours);
 }
@@ -40,7 +40,7 @@ for (const { basis, startDate, option, otherOption, otherResult } of [
     await account.seedEntry(site, { date: basis === 'regulator' ? '2026-04-24' : '2026-04-03' });
     await openCheck(phone, account, '2026-05-20T18:00');
 
-    await enterFigure(page, EMPLOYER, '152');
+    await enterDeclaredHours(page, EMPLOYER, '152');
     const question = page.getByRole('dialog', { name: 'Which dates does this figure cover?' });
     await expect(question.getByRole('radio', { name: otherOption })).toBeVisible();
     await question.getByRole('radio', { name: option }).click();
@@ -70,7 +70,7 @@ test('offline, a figure is entered, changed and removed, and syncs later', async
   await expect(getButtonContaining(page, EMPLOYER)).toContainText('Their report is due by June 15');
   await expect(page.getByText('Employers have until June 15')).toBeVisible();
 
-  await enterFigure(page, EMPLOYER, '0');
+  await enterDeclaredHours(page, EMPLOYER, '0');
   await expect(getVisibleText(page, 'Not declared')).toHaveCSS('color', DANGER_COLOR);
 
   await getButton(page, 'Enter declared hours').click();
@@ -78,7 +78,7 @@ test('offline, a figure is entered, changed and removed, and syncs later', async
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'No figure')).toBeVisible();
 
-  await enterFigure(page, EMPLOYER, '745');
+  await enterDeclaredHours(page, EMPLOYER, '745');
   await expect(page.getByText('This number is too high')).toBeVisible();
   await saveFigure(page, EMPLOYER, '40,0');
   await expect(page.getByText('The hours match')).toBeVisible();
@@ -87,7 +87,7 @@ test('offline, a figure is entered, changed and removed, and syncs later', async
   await expect.poll(() => listDeclaredHours(account)).toEqual([`2026-05 ${EMPLOYER} 40`]);
 });
 
-test('differences do not cancel out, and missing hours are valued at the hourly rate', async ({
+test('differences of two employers do not cancel out, in hours or in the estimate', async ({
   phone,
   page,
   server,
@@ -152,8 +152,8 @@ test('an employer shows its days, sectors and running difference', async ({
   await seedWorkdays(account, site, '2026-03-09', 5);
   await seedWorkdays(account, site, '2026-04-13', 5);
   await seedWorkdays(account, site, '2026-05-04', 5);
-  const house = await account.seedSite({ name: 'Maison du Lac', sector: 'residential' });
-  await account.seedEntry(house, { date: '2026-05-11', end: '13:00' });
+  const residentialSite = await account.seedSite({ name: 'Maison du Lac', sector: 'residential' });
+  await account.seedEntry(residentialSite, { date: '2026-05-11', end: '13:00' });
   await account.seedDeclaredHours({ period: '2026-03', employer: EMPLOYER, hours: 30 });
   await account.seedDeclaredHours({ period: '2026-05', employer: EMPLOYER, hours: 48 });
   await openCheck(phone, account, '2026-06-20T18:00');
@@ -172,7 +172,7 @@ test('an employer shows its days, sectors and running difference', async ({
   await expect(getButtonContaining(page, 'Mon Apr 13')).toBeVisible();
 });
 
-test('a figure for an employer with no logged hours is joined to the log, then separated', async ({
+test('a figure for an employer with no logged hours is moved by an alias, and back by its removal', async ({
   account,
   phone,
   page,
@@ -204,24 +204,30 @@ test('a figure for an employer with no logged hours is joined to the log, then s
   await expect.poll(() => listDeclaredHours(account)).toEqual([`2026-05 ${numberedCompany} 32`]);
 });
 
-test('overlapping entries and a running period are called out', async ({
+test('the current period is marked as running and is the last', async ({
   account,
   phone,
   page,
 }) => {
+  await account.seedEntry(await account.seedSite(), { date: '2026-06-09' });
+  await openCheck(phone, account, '2026-06-10T18:00');
+
+  await expect(page.getByText('This period runs until June 27')).toBeVisible();
+  await expect(getButton(page, 'Next period')).toBeDisabled();
+});
+
+test('the overlap notice opens the week to fix', async ({ account, phone, page }) => {
   const site = await account.seedSite();
   await account.seedEntry(site, { date: '2026-06-09' });
   await account.seedEntry(site, { date: '2026-06-09' });
   await openCheck(phone, account, '2026-06-10T18:00');
 
-  await expect(page.getByText('This period runs until June 27')).toBeVisible();
-  await expect(getButton(page, 'Next period')).toBeDisabled();
   await expect(page.getByText('2 entries overlap or have two versions')).toBeVisible();
   await getButtonContaining(page, 'Fix June 9').click();
   await expect(page.getByRole('tab', { name: 'Week', selected: true })).toBeVisible();
 });
 
-test('a past year is reached from the month grid, and a typed figure is not lost', async ({
+test('a past year’s period is opened from the month grid and accepts declared hours', async ({
   account,
   phone,
   page,
@@ -234,11 +240,22 @@ test('a past year is reached from the month grid, and a typed figure is not lost
   await getButton(page, 'Previous year').click();
   await page.getByRole('radio', { name: 'March 2025' }).click();
   await expect(getButtonContaining(page, EMPLOYER)).toContainText('Logged 16 h');
+  await enterDeclaredHours(page, EMPLOYER, '8');
+
+  await expect(getButtonContaining(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
+});
+
+test('closing the sheet with unsaved hours requires a confirmation', async ({
+  account,
+  phone,
+  page,
+}) => {
+  await seedWorkdays(account, await account.seedSite(), '2026-05-04', 1);
+  await openCheck(phone, account, '2026-06-20T18:00');
   await getButton(page, 'Enter declared hours').click();
   await page.getByRole('textbox', { name: EMPLOYER }).fill('8');
   await getButton(page.getByRole('dialog', { name: 'Declared hours' }), 'Close').click();
   await getButton(page, 'Keep editing').click();
-  await getButton(page, 'Save').click();
 
-  await expect(getButtonContaining(page, EMPLOYER)).toContainText(MISSING_EIGHT_HOURS);
+  await expect(page.getByRole('textbox', { name: EMPLOYER })).toHaveValue('8');
 });

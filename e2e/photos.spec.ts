@@ -9,7 +9,7 @@ import {
   createPhoto,
   getEntryRow,
   openWeek,
-  refuseRequests,
+  rejectRequests,
   saveEntry,
 } from './support/entries';
 import { test } from './support/fixtures';
@@ -78,26 +78,26 @@ test('a second phone gets the site, entry, expense and photos', async ({
   await saveEntry(page);
   await expect.poll(() => listRemoteKeys(page)).toEqual([expect.any(String), expect.any(String)]);
 
-  const second = await createPhone();
-  await second.setClock(NOW);
-  await second.signIn(account);
-  await second.setOffline(true);
-  await openWeek(second.page);
-  await getEntryRow(second.page, TODAY).click();
-  await getButton(second.page, 'Photo 1, not loaded').click();
-  await expect(second.page.getByText('It will load once you’re connected.')).toBeVisible();
-  await second.setOffline(false);
-  await expect.poll(() => readImageWidth(second.page, 'Photo 1')).toBe(800);
-  await getButton(second.page, 'Close').click();
+  const secondPhone = await createPhone();
+  await secondPhone.setClock(NOW);
+  await secondPhone.signIn(account);
+  await secondPhone.setOffline(true);
+  await openWeek(secondPhone.page);
+  await getEntryRow(secondPhone.page, TODAY).click();
+  await getButton(secondPhone.page, 'Photo 1, not loaded').click();
+  await expect(secondPhone.page.getByText('It will load once you’re connected.')).toBeVisible();
+  await secondPhone.setOffline(false);
+  await expect.poll(() => readImageWidth(secondPhone.page, 'Photo 1')).toBe(800);
+  await getButton(secondPhone.page, 'Close').click();
 
-  await getButton(second.page, /^Site, Tour Horizon/).click();
-  await second.page.getByRole('radio', { name: 'Tour Horizon' }).click();
-  await getButton(second.page, /Meal.*\$19\.99/).click();
-  await second.page.getByRole('dialog').getByRole('button', { name: 'Photo 1' }).click();
-  await expect.poll(() => readImageWidth(second.page, 'Photo 1')).toBe(800);
+  await getButton(secondPhone.page, /^Site, Tour Horizon/).click();
+  await secondPhone.page.getByRole('radio', { name: 'Tour Horizon' }).click();
+  await getButton(secondPhone.page, /Meal.*\$19\.99/).click();
+  await secondPhone.page.getByRole('dialog').getByRole('button', { name: 'Photo 1' }).click();
+  await expect.poll(() => readImageWidth(secondPhone.page, 'Photo 1')).toBe(800);
 });
 
-test('a 12-megapixel sideways photo is stored upright at 1,600 px', async ({
+test('a 12-megapixel photo with an EXIF rotation is stored upright at 1,600 px', async ({
   account,
   phone,
   page,
@@ -152,8 +152,11 @@ test('the viewer pages through photos and removes one', async ({ phone, page }) 
   await expect(page.getByText('2 of 10')).toBeVisible();
 });
 
-test('a refused photo is listed with its reason and can be sent again', async ({ phone, page }) => {
-  await refuseRequests(page, '**/photos', { code: 'photo_quota_exceeded' });
+test('a rejected photo is listed with its reason and can be sent again', async ({
+  phone,
+  page,
+}) => {
+  await rejectRequests(page, '**/photos', { code: 'photo_quota_exceeded' });
   await addPhotos(phone);
   await saveEntry(page);
   await getButton(page, 'Open menu').click();

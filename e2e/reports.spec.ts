@@ -15,13 +15,13 @@ test('acceptance check 7: the workbook has one row per entry in the range', asyn
   phone,
   server,
 }) => {
-  const tower = await account.seedSite({ name: 'Tour Horizon' });
-  const school = await account.seedSite({ name: 'École du Parc', oneWayKm: 31.2 });
+  const towerSite = await account.seedSite({ name: 'Tour Horizon' });
+  const schoolSite = await account.seedSite({ name: 'École du Parc', oneWayKm: 31.2 });
   const expenses = [createExpense('meal', 1850), createExpense('parking', 1200)];
-  await account.seedEntry(tower, { date: '2026-04-30' });
-  await account.seedEntry(tower, { date: '2026-05-01', end: '16:30', breakMin: 30, expenses });
-  await account.seedEntry(school, { date: '2026-05-31', end: '12:15' });
-  await account.seedEntry(tower, { date: '2026-06-01' });
+  await account.seedEntry(towerSite, { date: '2026-04-30' });
+  await account.seedEntry(towerSite, { date: '2026-05-01', end: '16:30', breakMin: 30, expenses });
+  await account.seedEntry(schoolSite, { date: '2026-05-31', end: '12:15' });
+  await account.seedEntry(towerSite, { date: '2026-06-01' });
   await phone.signIn(account);
   await openDrawerScreen(page, 'Reports and export');
 
@@ -68,7 +68,7 @@ test('an overlap blocks sending until it is fixed', async ({ account, page, phon
   await expect(page.getByRole('alert')).toContainText('Not sent. Fix what’s listed');
   expect(await account.request('GET', '/reports')).toEqual({ reports: [] });
 
-  await page.getByRole('button', { name: 'June 15, 2026 · École du Parc' }).click();
+  await page.getByRole('button', { name: 'June 15, 2026 École du Parc' }).click();
   await page.getByRole('button', { name: 'Delete this entry' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await page.getByRole('button', { name: 'Send the workbook' }).click();
@@ -77,7 +77,7 @@ test('an overlap blocks sending until it is fixed', async ({ account, page, phon
   expect(workbook.Entries).toHaveLength(2);
 });
 
-test('an empty range is refused with its cause', async ({ account, page, phone }) => {
+test('an empty range is rejected with its cause', async ({ account, page, phone }) => {
   await phone.signIn(account);
   await openDrawerScreen(page, 'Reports and export');
 
@@ -116,7 +116,7 @@ test.describe('with one entry', () => {
     await expect(page.getByRole('textbox', { name: 'Send to' })).toHaveValue(account.email);
   });
 
-  test('a queued report is followed until it fails, with its cause', async ({ page }) => {
+  test('a queued report is polled until it fails, with its cause', async ({ page }) => {
     await overrideReportList(page, { status: 'queued' });
     await page.getByRole('button', { name: 'Send the workbook' }).click();
     await expect(page.getByRole('heading', { name: 'On its way' })).toBeVisible();
@@ -126,20 +126,23 @@ test.describe('with one entry', () => {
     await expect(page.getByRole('dialog')).toContainText('The address was refused');
   });
 
-  test('offline, past reports are listed and sending says why it fails', async ({
-    page,
-    phone,
-  }) => {
+  test('past reports are listed after an offline launch', async ({ page, phone }) => {
     await page.getByRole('button', { name: 'Send the workbook' }).click();
     await page.getByRole('heading', { name: 'Email sent' }).waitFor();
     await phone.setOffline(true);
     await phone.launch();
 
     await openDrawerScreen(page, 'Reports and export');
+
+    await expect(page.getByRole('button', { name: /Excel workbook.*Sent/ })).toBeVisible();
+  });
+
+  test('sending offline fails with its cause', async ({ page, phone }) => {
+    await phone.setOffline(true);
+
     await page.getByRole('button', { name: 'Send the workbook' }).click();
 
     await expect(page.getByText('You’re offline. Sending needs a connection.')).toBeVisible();
     await expect(page.getByRole('alert')).toContainText('Aplomb can’t be reached');
-    await expect(page.getByRole('button', { name: /Excel workbook.*Sent/ })).toBeVisible();
   });
 });

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { fillSite, openSite } from './support/sites';
-
-const SAVE = { name: 'Save', exact: true };
 
 test.beforeEach(async ({ account, phone }) => {
   const site = await account.seedSite();
@@ -12,13 +11,17 @@ test.beforeEach(async ({ account, phone }) => {
   await phone.signIn(account);
 });
 
-test('a site pinned at my position gets its km from home', async ({ account, phone, page }) => {
+test('a site pinned at the current position gets its km from home', async ({
+  account,
+  phone,
+  page,
+}) => {
   await phone.setPosition({ lat: 46.81228, lng: -71.21454 });
   await openSite(page, 'New site');
   await fillSite(page, 'Quai 22', 'Coffrages Boréal');
   await page.getByRole('button', { name: 'Use my position' }).click();
   await expect(page.getByText(/About 2\d\d(\.\d)?\skm from home/)).toBeVisible();
-  await page.getByRole('button', SAVE).click();
+  await getButton(page, 'Save').click();
 
   await expect
     .poll(() => account.listRecords('site'))
@@ -43,7 +46,7 @@ test('a site is saved offline with location denied, from the punch flow', async 
 test('an odometer distance replaces the estimate', async ({ page }) => {
   await openSite(page, 'Tour Horizon');
   await page.getByRole('textbox', { name: /odometer/ }).fill('31,5');
-  await page.getByRole('button', SAVE).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: /Tour Horizon/ })).toContainText('31.5 km');
 });
@@ -52,14 +55,14 @@ for (const [answer, expectedEmployer] of [
   ['I’m fixing the name', 'Béton Nord'],
   ['A new employer from today', 'Construction Boréal'],
 ]) {
-  test(`"${answer}" leaves yesterday with ${expectedEmployer}`, async ({
+  test(`"${answer}" leaves yesterday’s entry with ${expectedEmployer}`, async ({
     account,
     phone,
     page,
   }) => {
     await openSite(page, 'Tour Horizon');
     await page.getByRole('textbox', { name: 'Employer' }).fill('Béton Nord');
-    await page.getByRole('button', SAVE).click();
+    await getButton(page, 'Save').click();
     await page.getByRole('radio', { name: answer }).click();
     await expect(page.getByRole('button', { name: /Béton Nord/ })).toBeVisible();
     await phone.synchronize();
@@ -82,7 +85,7 @@ test('an archived site can be restored', async ({ page }) => {
 test('deleting a site keeps its hours', async ({ page }) => {
   await openSite(page, 'Tour Horizon');
   await page.getByRole('button', { name: 'Delete this site' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await expect(page.getByText('Add your first site')).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
 
@@ -99,7 +102,7 @@ test('search ignores case and accents', async ({ account, phone, page }) => {
   await expect(page.getByRole('button', { name: /Tour Horizon/ })).toBeHidden();
 });
 
-test('leaving with unsaved changes asks first', async ({ page }) => {
+test('leaving with unsaved changes requires a confirmation', async ({ page }) => {
   await openSite(page, 'Tour Horizon');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Gate 4');
   await page.getByRole('button', { name: 'Back' }).click();

@@ -8,19 +8,19 @@ const EMPLOYER = 'Coffrages Boréal';
 test('hours check with a difference', async ({ phone, page, server }) => {
   const account = await server.createAccount({ hourlyRateCents: 4700, periodBasis: 'regulator' });
   const site = await account.seedSite({ name: 'Tour du Canal', employer: EMPLOYER });
-  const school = await account.seedSite({ employer: EMPLOYER, sector: 'institutional' });
-  const roof = await account.seedSite({ employer: 'Toitures Méridien' });
+  const schoolSite = await account.seedSite({ employer: EMPLOYER, sector: 'institutional' });
+  const roofingSite = await account.seedSite({ employer: 'Toitures Méridien' });
   await seedWorkdays(account, site, '2026-02-02', 15);
   await seedWorkdays(account, site, '2026-03-02', 18);
   await seedWorkdays(account, site, '2026-04-06', 12);
   await seedWorkdays(account, site, '2026-05-04', 15);
-  await seedWorkdays(account, school, '2026-05-25', 5);
-  await account.seedEntry(roof, { date: '2026-05-09' });
-  await account.seedEntry(roof, { date: '2026-05-16' });
+  await seedWorkdays(account, schoolSite, '2026-05-25', 5);
+  await account.seedEntry(roofingSite, { date: '2026-05-09' });
+  await account.seedEntry(roofingSite, { date: '2026-05-16' });
   await account.seedDeclaredHours({ period: '2026-02', employer: EMPLOYER, hours: 120 });
   await account.seedDeclaredHours({ period: '2026-03', employer: EMPLOYER, hours: 130 });
   await account.seedDeclaredHours({ period: '2026-05', employer: EMPLOYER, hours: 152 });
-  await account.seedDeclaredHours({ period: '2026-05', employer: roof.employer, hours: 16 });
+  await account.seedDeclaredHours({ period: '2026-05', employer: roofingSite.employer, hours: 16 });
   await openCheck(phone, account, '2026-06-20T18:00');
   await getButtonContaining(page, EMPLOYER).waitFor();
   await captureScreen(phone, 'check/difference', { variants: true });
@@ -38,9 +38,17 @@ test('hours check with a difference', async ({ phone, page, server }) => {
   await getButtonContaining(page, EMPLOYER).click();
   await page.getByText('Running difference', { exact: true }).waitFor();
   await captureScreen(phone, 'check/employer', { variants: true, height: 2100 });
+  await phone.setOffline(true);
+  await page.getByText('You’re offline').filter({ visible: true }).waitFor();
+  await captureScreen(phone, 'check/employer-offline');
+  await phone.setOffline(false);
   await getButton(page, 'Mark as settled').click();
-  await page.getByText('Marked as settled').waitFor();
+  await getButton(page, 'Mark as not settled').waitFor();
   await captureScreen(phone, 'check/employer-settled');
+  await page.getByText('It comes back if').waitFor({ state: 'hidden' });
+  await getButton(page, 'Next period').click();
+  await getButton(page, 'Enter declared hours').waitFor();
+  await captureScreen(phone, 'check/employer-empty');
 });
 
 test('hours check before a figure, and its questions', async ({ account, phone, page }) => {
@@ -56,6 +64,9 @@ test('hours check before a figure, and its questions', async ({ account, phone, 
   await captureScreen(phone, 'check/no-figure', { variants: true });
 
   await getButton(page, 'Enter declared hours').click();
+  await saveFigure(page, EMPLOYER, '800');
+  await page.getByText('This number is too high').waitFor();
+  await captureScreen(phone, 'check/form-invalid');
   await saveFigure(page, EMPLOYER, '80');
   await page.getByRole('radio', { name: 'Calendar month' }).waitFor();
   await captureScreen(phone, 'check/basis-question', { variants: true });
@@ -78,12 +89,12 @@ test('hours check with every notice', async ({ account, phone, page }) => {
   await captureScreen(phone, 'check/notices', { variants: true, height: 1800 });
 
   await getButton(page, 'Same employer as…').click();
-  await captureScreen(phone, 'check/alias');
+  await captureScreen(phone, 'check/alias', { variants: true });
   await page.getByRole('radio', { name: 'Construction Boréal' }).click();
   await getButton(page, 'Enter declared hours').click();
   await captureScreen(phone, 'check/form-long-name');
   await getButton(page, 'Close').click();
   await getButtonContaining(page, 'Construction Boréal').click();
   await page.getByText('Other names on statements').waitFor();
-  await captureScreen(phone, 'check/employer-alias', { height: 1800 });
+  await captureScreen(phone, 'check/employer-alias', { variants: true, height: 1800 });
 });

@@ -34,8 +34,18 @@ test('import of declared hours', async ({ account, phone, page }) => {
   await page.getByText('Line 7').waitFor();
   await captureScreen(phone, 'import/problems', { variants: true });
 
+  await chooseImportFile(phone, VALID_LINES.slice(0, 2).join('\n'), 'statement.csv');
+  await page.getByText('Everything here is already saved.').waitFor();
+  await captureScreen(phone, 'import/unchanged');
+
   await chooseImportFile(phone, 'a,b,c', 'notes.csv');
   await page.getByText('notes.csv wasn’t imported').waitFor();
   await phone.setOffline(true);
-  await captureScreen(phone, 'import/refused-offline');
+  await captureScreen(phone, 'import/rejected-offline');
+
+  await phone.setOffline(false);
+  await page.route('**/declared-hours/preview', () => undefined);
+  await chooseImportFile(phone, VALID_LINES.join('\n'), 'statement.csv');
+  await page.getByText('notes.csv wasn’t imported').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'import/uploading');
 });

@@ -1,6 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { openDrawerScreen } from '../support/drawer';
+import { rejectRequests } from '../support/entries';
 import { test } from '../support/fixtures';
+import { waitForSkeleton } from '../support/readFaults';
 import {
   openComplaint,
   overrideReportList,
@@ -8,6 +10,7 @@ import {
   seedMatchingEmployer,
   seedMissingHours,
 } from '../support/reports';
+import { LONG_SITE_NAME } from '../support/sites';
 
 test.beforeEach(({ phone }) => phone.setClock(REPORT_TEST_TIME));
 
@@ -31,6 +34,25 @@ test('sending a complaint', async ({ page, phone, server }) => {
   await captureScreen(phone, 'complaint/sent', { variants: true });
 });
 
+test('a complaint preview that is not loaded', async ({ account, page, phone }) => {
+  await seedMissingHours(account);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Check' }).click();
+  await rejectRequests(page, '**/hours-check*', { code: 'internal_error' });
+  await page.getByRole('button', { name: 'Prepare complaint PDF' }).click();
+  await page.getByRole('heading', { name: 'This didn’t load' }).waitFor();
+  await captureScreen(phone, 'complaint/preview-error');
+
+  await phone.setOffline(true);
+  await page.getByText('Sending needs a connection').waitFor();
+  await captureScreen(phone, 'complaint/preview-offline');
+
+  await page.route('**/hours-check*', () => undefined);
+  await phone.setOffline(false);
+  await waitForSkeleton(page);
+  await captureScreen(phone, 'complaint/preview-loading');
+});
+
 test('choosing a report', async ({ account, page, phone }) => {
   await seedMissingHours(account);
   await seedMatchingEmployer(account);
@@ -48,7 +70,7 @@ test('choosing a report', async ({ account, page, phone }) => {
   await page.getByRole('button', { name: 'Use these dates' }).click();
   await page.getByRole('radio', { name: 'Complaint PDF' }).click();
   await page.getByText('You chose').waitFor();
-  await captureScreen(phone, 'reports/pdf', { height: 1500 });
+  await captureScreen(phone, 'reports/pdf', { variants: true, height: 1650 });
 });
 
 test('past reports', async ({ account, page, phone }) => {
@@ -70,9 +92,8 @@ test('past reports', async ({ account, page, phone }) => {
 });
 
 test('a blocked report', async ({ account, page, phone }) => {
-  const name = 'Agrandissement du centre hospitalier régional, '.repeat(5).slice(0, 200);
   await account.seedEntry(await account.seedSite(), { date: '2026-06-15' });
-  await account.seedEntry(await account.seedSite({ name }), { date: '2026-06-15' });
+  await account.seedEntry(await account.seedSite({ name: LONG_SITE_NAME }), { date: '2026-06-15' });
   await phone.signIn(account);
   await openDrawerScreen(page, 'Reports and export');
   await page.getByRole('button', { name: 'Send the workbook' }).click();

@@ -28,7 +28,7 @@ export async function saveEntry(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Week' }).waitFor();
 }
 
-/** A JPEG of a red field above a blue one. */
+/** A JPEG with a vertical gradient from red to blue. */
 export async function createPhoto(page: Page, width = 800, height = 600) {
   const dataUrl = await page.evaluate(
     (size) => {
@@ -85,13 +85,13 @@ export async function changeRemoteEntry(
   return account.request('PUT', `/entries/${id}`, body);
 }
 
-/** Answers the phone's requests to `urlPattern` with the API's 400. */
-export function refuseRequests(page: Page, urlPattern: string, failure: object) {
+/** Responds to the phone's requests to `urlPattern` with status 400 and `failure` as the body. */
+export function rejectRequests(page: Page, urlPattern: string, failure: object) {
   return page.route(urlPattern, (route) =>
     route.fulfill({
       status: 400,
       headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { message: 'refused by the test', ...failure },
+      json: { message: 'rejected by the test', ...failure },
     }),
   );
 }

@@ -7,51 +7,15 @@ import {
   changeRemoteEntry,
   getEntryRow,
   openWeek,
-  refuseRequests,
   saveEntry,
   setEntryTime,
 } from '../support/entries';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { punchIn, punchOut } from '../support/punch';
+import { LONG_SITE_NAME } from '../support/sites';
 
 const NOW = '2026-06-11T18:00';
-const LONG_NAME = 'Agrandissement du centre hospitalier régional, pavillon est, '.repeat(4);
-
-test('week', async ({ account, phone, page }) => {
-  await phone.setClock(NOW);
-  await phone.signIn(account);
-  await openWeek(page);
-  await getButton(page, 'Add hours on Monday, June 8').waitFor();
-  await captureScreen(phone, 'week/empty');
-
-  const site = await account.seedSite();
-  const longSite = await account.seedSite({ name: LONG_NAME.slice(0, 200).trim() });
-  const expenses = [{ id: randomUUID(), category: 'meal' as const, amountCents: 3150, note: '' }];
-  await account.seedEntry(site, { date: '2026-06-08', end: '16:30', breakMin: 30, expenses });
-  await account.seedEntry(site, { date: '2026-06-09', end: '11:00' });
-  await account.seedEntry(longSite, { date: '2026-06-09', start: '12:00', end: '16:00' });
-  await account.seedEntry(site, { date: '2026-06-02', notes: 'Wall forms, level 4', expenses });
-  await account.seedEntry(site, { date: '2026-06-03' });
-  await account.seedEntry(site, { date: '2026-06-03', start: '08:00' });
-  await phone.synchronize();
-  await phone.setOffline(true);
-  await getButton(page, 'Add hours on Wednesday, June 10').click();
-  await setEntryTime(phone, 'End', '22:00');
-  await saveEntry(page);
-  await page.getByText('saved for').waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'week/offline', { variants: true, height: 1000 });
-
-  await getButton(page, 'Previous week').click();
-  await getEntryRow(page, 'Tuesday, June 2').waitFor();
-  await captureScreen(phone, 'week/read-only');
-  await page.getByRole('button', { name: 'June 1 – 7' }).click();
-  await captureScreen(phone, 'week/date');
-  await getButton(page, 'Close').click();
-  await getEntryRow(page, 'Tuesday, June 2').click();
-  await getButton(page, 'Start, 07:00').waitFor();
-  await captureScreen(phone, 'entry/read-only');
-});
 
 test('entry editor', async ({ account, phone, page }) => {
   await account.seedSite();
@@ -73,10 +37,11 @@ test('entry editor', async ({ account, phone, page }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Photo 1').click();
   await page.getByRole('img', { name: 'Photo 1' }).waitFor();
-  await captureScreen(phone, 'entry/viewer');
+  await captureScreen(phone, 'entry/viewer', { variants: true });
   await getButton(page, 'Close').click();
   await getButton(page, /^Break, /).click();
-  await captureScreen(phone, 'entry/break');
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await captureScreen(phone, 'entry/break', { variants: true });
   await getButton(page, 'Done').click();
 
   await phone.setOffline(true);
@@ -93,62 +58,46 @@ test('entry editor', async ({ account, phone, page }) => {
   await getButton(page, 'Add hours on Monday, June 8').click();
   await getButton(page, 'Copy to other days').waitFor();
   await captureScreen(phone, 'entry/new');
+  await getButton(page, /^Site, /).click();
+  await captureScreen(phone, 'entry/site-picker', { variants: true });
+  await getButton(page, 'Close').click();
   await getButton(page, 'Copy to other days').click();
   await page.getByRole('checkbox', { name: 'Tuesday' }).click();
   await captureScreen(phone, 'entry/copy', { variants: true });
 });
 
-test('conflicts and unsent changes', async ({ account, phone, page }) => {
-  const site = await account.seedSite();
-  const changedEntry = await account.seedEntry(site, { date: '2026-06-09' });
-  const deletedEntry = await account.seedEntry(site, { date: '2026-06-08' });
+test('invalid and restored entries', async ({ account, phone, page }) => {
   await phone.setClock(NOW);
   await phone.signIn(account);
   await openWeek(page);
-  await getButton(page, 'Open menu').click();
-  await captureScreen(phone, 'sync/drawer');
-  await getButton(page, /Everything is backed up/).click();
-  await getButton(page, 'Check for changes').waitFor();
-  await captureScreen(phone, 'sync/empty');
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Add hours').click();
+  await getButton(page, 'Site, Choose a site').click();
+  await page.getByText('You have no sites yet').waitFor();
+  await captureScreen(phone, 'entry/site-picker-empty');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add an expense').click();
+  await getButton(page, 'Done').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(phone, 'entry/expense-invalid');
+  await getButton(page, 'Close').click();
 
-  await phone.setOffline(true);
-  await getEntryRow(page, 'Tuesday, June 9').click();
-  await setEntryTime(phone, 'End', '15:30');
+  await account.seedEntry(await account.seedSite(), { date: '2026-06-11' });
+  await phone.synchronize();
+  await getButton(page, 'Site, Choose a site').click();
+  await page.getByRole('radio', { name: 'Tour Horizon' }).click();
+  await page.getByText('These hours overlap').waitFor();
+  await captureScreen(phone, 'entry/overlap');
+
+  await setEntryTime(phone, 'Start', '22:00');
+  await setEntryTime(phone, 'End', '06:00');
   await addPhotos(phone);
-  await saveEntry(page);
-  await getEntryRow(page, 'Monday, June 8').click();
-  await getButton(page, 'Delete this entry').click();
-  await getButton(page, 'Delete').click();
-  const updatedAt = '2026-06-10T19:10:00-04:00';
-  await changeRemoteEntry(account, changedEntry.id, { end: '16:00', overtimeHours: 1, updatedAt });
-  await changeRemoteEntry(account, deletedEntry.id, { notes: 'Rain, sent home', updatedAt });
-  await refuseRequests(page, '**/photos', { code: 'invalid_image' });
-  await phone.setOffline(false);
-  await getButton(page, /^Tuesday.*2 versions$/).click();
-  await captureScreen(phone, 'sync/conflict', { variants: true });
-  await getButton(page, 'Close').click();
-  await getButton(page, /^Monday.*2 versions$/).click();
-  await captureScreen(phone, 'sync/conflict-deleted');
-  await getButton(page, 'Close').click();
-
-  await refuseRequests(page, '**/entries/*', { code: 'invalid_request', field: 'km' });
-  await getButton(page, 'Add hours on Wednesday, June 10').click();
-  await saveEntry(page);
-  await getButton(page, /Not accepted$/).waitFor();
-  await page.getByText('saved for').waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'week/needs-attention');
-  await phone.setOffline(true);
-  await getButton(page, 'Add hours on Thursday, June 11').click();
-  await saveEntry(page);
-  await getButton(page, 'Open menu').click();
-  await getButton(page, /4 changes need you/).click();
-  await page.getByText('saved for').waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'sync/unsent', { variants: true, height: 1000 });
+  await phone.launch();
+  await page.getByText('We kept the changes').waitFor();
+  await captureScreen(phone, 'entry/restored');
 });
 
 test('archived, changed and deleted entries', async ({ account, phone, page }) => {
-  const site = await account.seedSite({ name: LONG_NAME.slice(0, 200).trim() });
+  const site = await account.seedSite({ name: LONG_SITE_NAME });
   const expense = { id: randomUUID(), category: 'parking' as const, amountCents: 1200 };
   await account.seedEntry(site, {
     date: '2025-12-23',
