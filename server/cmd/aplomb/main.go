@@ -10,6 +10,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -26,9 +27,13 @@ const usage = `Usage:
 
 Settings are environment variables; backup and restore need only DATA_DIRECTORY.`
 
+// The live heap is small, so a report causes several collections. At 200, memory under load nears 100 MB.
+const gcPercent = 150
+
 var errUsage = errors.New("unknown command or wrong argument count")
 
 func main() {
+	debug.SetGCPercent(gcPercent)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:], os.Environ(), os.Stdout)
 	stop()

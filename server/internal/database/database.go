@@ -26,7 +26,7 @@ const (
 	commonOptions = "_busy_timeout=10000&_foreign_keys=on&_stmt_cache_size=64"
 	readerOptions = commonOptions + "&_query_only=on"
 	// Phones mark an acknowledged write as synced, so a commit must survive power loss: FULL.
-	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-12000"
+	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_secure_delete=on&_txlock=immediate&_cache_size=-8000"
 	writerPragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 0"
 	// All writes wait while a truncation waits for readers, hence the shorter timeout.
 	checkpointerOptions = "_busy_timeout=1000&_synchronous=FULL"

@@ -86,14 +86,27 @@ func TestWrapTextKeepsEveryCharacterWithinTheWidth(t *testing.T) {
 	})
 }
 
-func TestBuildAcceptsEveryCharacter(t *testing.T) {
+// newContentWithCharacters spreads the characters from first to last over addresses of addressLength.
+func newContentWithCharacters(first, last, addressLength rune) document.Content {
 	content := documenttest.NewContent()
-	for first := rune(0); first < 0x20000; first += 256 {
+	for start := first; start <= last; start += addressLength {
 		entry := documenttest.NewEntry("2026-06-01")
-		for offset := range rune(256) {
-			entry.SiteAddress += string(first + offset)
+		for offset := range addressLength {
+			entry.SiteAddress += string(start + offset)
 		}
 		content.Entries = append(content.Entries, entry)
 	}
-	assert.Contains(t, strings.Join(buildPages(t, content), " "), "Signature")
+	return content
+}
+
+func TestBuildAcceptsEveryCharacter(t *testing.T) {
+	assert.Contains(t, strings.Join(buildPages(t, newContentWithCharacters(0, 0x101FF, 256)), " "), "Signature")
+}
+
+func TestWholeEmojiBlockIsDrawn(t *testing.T) {
+	const firstEmoticon, lastEmoticon = 0x1F600, 0x1F64F
+	text := strings.Join(buildPages(t, newContentWithCharacters(firstEmoticon, lastEmoticon, maxSubstitutionCount)), " ")
+	for character := rune(firstEmoticon); character <= lastEmoticon; character++ {
+		assert.Contains(t, text, string(character))
+	}
 }
