@@ -91,6 +91,7 @@ test('hours check with every notice', async ({ account, phone, page }) => {
   await getButton(page, 'Same employer as…').click();
   await captureScreen(phone, 'check/alias', { variants: true });
   await page.getByRole('radio', { name: 'Construction Boréal' }).click();
+  await getButtonContaining(page, 'Logged 8 h · Declared 24 h').waitFor();
   await getButton(page, 'Enter declared hours').click();
   await captureScreen(phone, 'check/form-long-name');
   await getButton(page, 'Close').click();

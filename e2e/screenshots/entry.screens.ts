@@ -134,4 +134,7 @@ test('archived, changed and deleted entries', async ({ account, phone, page }) =
   await page.getByRole('dialog').getByRole('button', { name: 'Photo 1' }).click();
   await page.getByText('It will load once you’re connected.').waitFor();
   await captureScreen(phone, 'entry/viewer-offline');
+  await phone.setOffline(false);
+  await page.getByText('This photo hasn’t arrived').waitFor();
+  await captureScreen(phone, 'entry/viewer-missing');
 });

@@ -35,6 +35,7 @@ test('conflicts and unsent changes', async ({ account, phone, page }) => {
   await getEntryRow(page, 'Monday, June 8').click();
   await getButton(page, 'Delete this entry').click();
   await getButton(page, 'Delete').click();
+  await page.getByText('Entry deleted').waitFor();
   const updatedAt = '2026-06-10T19:10:00-04:00';
   await changeRemoteEntry(account, changedEntry.id, { end: '16:00', overtimeHours: 1, updatedAt });
   await changeRemoteEntry(account, deletedEntry.id, { notes: 'Rain, sent home', updatedAt });

@@ -2,7 +2,7 @@ import type { declaredImport as english } from '../en/declaredImport';
 
 export const declaredImport: typeof english = {
   title: 'Importer un relevé',
-  subtitle: 'Heures déclarées, par fichier',
+  subtitle: 'Vos heures déclarées',
   introTitle: 'Plusieurs mois d’un coup',
   intro:
     'Choisissez un fichier Excel (.xlsx), CSV ou TSV avec ces trois colonnes. Vous verrez tout avant l’enregistrement.',

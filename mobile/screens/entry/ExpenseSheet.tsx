@@ -103,25 +103,27 @@ export function ExpenseSheet({ editor }: { editor: EntryEditor }) {
       footer={
         // An expense typed just before the connection dropped can still be added to the draft.
         (!isReadOnly || isChanged) && (
-          <Button
-            label={t('common.done')}
-            isDisabled={attachment.isImporting}
-            onPress={form.handleSubmit((expense) =>
-              applyExpenses(upsertExpense(expenses, expense)),
+          <>
+            <Button
+              label={t('common.done')}
+              isDisabled={attachment.isImporting}
+              onPress={form.handleSubmit((expense) =>
+                applyExpenses(upsertExpense(expenses, expense)),
+              )}
+            />
+            {listedExpense && !isReadOnly && (
+              <Button
+                variant="dangerText"
+                label={t('entry.expenses.remove')}
+                isDisabled={attachment.isImporting}
+                onPress={removeExpense}
+              />
             )}
-          />
+          </>
         )
       }
     >
       <ExpenseFields editor={editor} />
-      {listedExpense && !isReadOnly && (
-        <Button
-          variant="dangerText"
-          label={t('entry.expenses.remove')}
-          isDisabled={attachment.isImporting}
-          onPress={removeExpense}
-        />
-      )}
     </Sheet>
   );
 }

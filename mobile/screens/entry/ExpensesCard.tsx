@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useRuntime';
+import { truncateText } from '@/i18n/truncateText';
 import type { Expense } from '@/lib/api/generated';
 import { createExpenseValues } from '@/lib/domain/expenseForm';
 import { LIMITS } from '@/lib/domain/limits';
@@ -15,14 +16,6 @@ import { sumBy } from '@/lib/domain/totals';
 
 import { EXPENSE_ICONS } from './expenseCategories';
 import type { EntryEditor } from './useEntryEditor';
-
-const NOTE_PREVIEW_LENGTH = 80;
-
-function truncateNote(note: string): string {
-  const characters = [...note];
-  if (characters.length <= NOTE_PREVIEW_LENGTH) return note;
-  return `${characters.slice(0, NOTE_PREVIEW_LENGTH).join('')}…`;
-}
 
 export function ExpensesCard({ editor }: { editor: EntryEditor }) {
   const { isReadOnly, expenseEditor } = editor;
@@ -59,7 +52,7 @@ export function ExpensesCard({ editor }: { editor: EntryEditor }) {
             tone="neutral"
             title={t(`common.expenseCategory.${expense.category}`)}
             subtitle={[
-              truncateNote(expense.note),
+              truncateText(expense.note),
               expense.photoId && t('entry.expenses.hasReceipt'),
             ]
               .filter(Boolean)

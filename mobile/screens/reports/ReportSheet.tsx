@@ -13,6 +13,9 @@ import type { Report } from '@/lib/api/generated';
 import { STATUS_APPEARANCES } from './reportAppearance';
 import { useScopeText } from './useScopeText';
 
+/** Starts with a zero-width space, so that a long address wraps before its domain. */
+const BREAKABLE_AT_SIGN = '\u200B@';
+
 function ReportOutcome({ report }: { report: Report }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
@@ -34,7 +37,9 @@ function ReportOutcome({ report }: { report: Report }) {
         isCompact
         icon="mail"
         tone="neutral"
-        title={t('reports.outcome.recipient', { recipient })}
+        title={t('reports.outcome.recipient', {
+          recipient: recipient.replace('@', BREAKABLE_AT_SIGN),
+        })}
         subtitle={t('reports.outcome.requestedAt', {
           time: formatInstant(createdAt, 'mediumWithYear'),
         })}

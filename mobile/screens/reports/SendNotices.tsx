@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
+import { truncateText } from '@/i18n/truncateText';
 import type { ReportBlocker } from '@/lib/db/reportBlockerRepository';
 import { openTab } from '@/navigation/navigationRef';
 import { ConnectionBanner } from '@/screens/sync/ConnectionBanner';
@@ -31,7 +32,7 @@ function BlockerRow({ blocker }: { blocker: ReportBlocker }) {
           icon="layers"
           tone="danger"
           title={formatDate(date, 'mediumWithYear')}
-          subtitle={`${siteName}\n${t('reports.blocker.overlap', { times: formatTimeRange(start, end) })}`}
+          subtitle={`${truncateText(siteName)}\n${t('reports.blocker.overlap', { times: formatTimeRange(start, end) })}`}
           onPress={() => navigation.navigate('EntryEditor', { entryId: id })}
         />
       );

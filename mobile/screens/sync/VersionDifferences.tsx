@@ -15,7 +15,7 @@ import { getEntryHours } from '@/lib/domain/totals';
 import { PhotoThumbnail } from '@/screens/entry/PhotoThumbnail';
 
 /** Fields whose value is short enough to be a figure. */
-const FIGURE_FIELDS: EntryField[] = ['date', 'start', 'end', 'breakMin', 'hours', 'km'];
+const FIGURE_FIELDS: EntryField[] = ['date', 'start', 'end', 'breakMin', 'hours', 'km', 'photos'];
 
 interface VersionDifferencesProps {
   entryId: string;
@@ -62,10 +62,12 @@ function useFieldTexts({ entry, other }: VersionDifferencesProps): Record<EntryF
   };
 }
 
-function listDistinctPhotoIds(field: EntryField, { entry, other }: VersionDifferencesProps) {
-  if (field === 'photos') return listDistinctItems(entry.photoIds, other?.photoIds);
-  if (field !== 'expenses') return [];
-  return listDistinctItems(entry.expenses, other?.expenses).flatMap(({ photoId }) => photoId ?? []);
+/** The photos and receipts that the other version lacks. */
+function listDistinctPhotoIds({ entry, other }: VersionDifferencesProps): string[] {
+  const receiptIds = listDistinctItems(entry.expenses, other?.expenses).flatMap(
+    ({ photoId }) => photoId ?? [],
+  );
+  return [...listDistinctItems(entry.photoIds, other?.photoIds), ...receiptIds];
 }
 
 /** The values of one version that differ in the other. */
@@ -74,6 +76,7 @@ export function VersionDifferences(props: VersionDifferencesProps) {
   const texts = useFieldTexts(props);
   const fields = listDifferingFields(props.entry, props.other);
   const figureFields = fields.filter((field) => FIGURE_FIELDS.includes(field));
+  const photoIds = listDistinctPhotoIds(props);
   const textFields = fields.filter((field) => !FIGURE_FIELDS.includes(field));
   return (
     <>
@@ -88,13 +91,15 @@ export function VersionDifferences(props: VersionDifferencesProps) {
         <Column key={field}>
           <Text variant="label">{texts[field] || '—'}</Text>
           <Text variant="caption">{t(`sync.field.${field}`)}</Text>
-          <Row gap="sm" flexWrap="wrap" paddingTop="xs">
-            {listDistinctPhotoIds(field, props).map((photoId) => (
-              <PhotoThumbnail key={photoId} entryId={props.entryId} photoId={photoId} />
-            ))}
-          </Row>
         </Column>
       ))}
+      {photoIds.length > 0 && (
+        <Row gap="sm" flexWrap="wrap">
+          {photoIds.map((photoId) => (
+            <PhotoThumbnail key={photoId} entryId={props.entryId} photoId={photoId} />
+          ))}
+        </Row>
+      )}
     </>
   );
 }
