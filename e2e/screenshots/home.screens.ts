@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { punchIn, punchOut } from '../support/punch';
+import { failReads } from '../support/readFaults';
 
 test('home and the punch flow', async ({ account, phone, page }) => {
   const site = await account.seedSite({ name: 'Tour du Canal', oneWayKm: 31 });
@@ -81,4 +82,13 @@ test('home when empty, offline, denied and forgotten', async ({ account, phone, 
   await captureScreen(phone, 'home/correction', { variants: true });
   await page.getByRole('button', { name: 'Close' }).click();
   await captureScreen(phone, 'home/correction-postponed');
+
+  await page.getByRole('button', { name: 'Fix this punch' }).click();
+  const restoreReads = await failReads(page);
+  await page.getByRole('radio', { name: /^30/ }).click();
+  await page.getByText('couldn’t be added up').waitFor();
+  await captureScreen(phone, 'home/correction-error');
+  await restoreReads();
+  await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Save 7.5 h' }).waitFor();
 });

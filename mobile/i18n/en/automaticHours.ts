@@ -81,7 +81,6 @@ export const automaticHours = {
     decline: 'I didn’t work',
     sheetTitle: 'Add your hours',
     guessedTimes: 'Check the start and the end: Aplomb couldn’t detect both.',
-    previewFailed: 'Your hours couldn’t be added up. What you entered is still here.',
     dismissTitle: 'Leave this time out?',
     dismissMessage: 'No hours will be logged for it.',
     dismissConfirm: 'Leave it out',

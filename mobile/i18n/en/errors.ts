@@ -30,7 +30,7 @@ export const errors = {
   overlapping_entries: 'Some entries cover the same hours. Fix them in Week, then send again.',
   geocoder_unavailable:
     'Address search isn’t working right now. Use your position or try again later.',
-  invalid_phone: 'Enter a Canadian number with its area code, like 514 555-0123.',
+  invalid_phone: 'Enter a Canadian number with its area code, like 514\u00A0555-0123.',
   phone_required: 'Add your phone number to get offers by text.',
   sms_unavailable: 'Texts aren’t available right now. Choose email or in-app alerts.',
   shift_too_long: 'A shift can’t be longer than 16 hours. Check the start and end.',

@@ -20,6 +20,7 @@ export const punch = {
   severalOpen: 'You’re punched in on two phones. Punch out of one so that no hour counts twice.',
   locationDenied:
     'Your punch is saved without a position. A position is evidence of your hours, and your employer never sees it.',
+  previewFailed: 'Your hours couldn’t be added up. What you entered is still here.',
   finishDay: 'Finish your day',
   alreadySaved: 'Your hours are saved. Adjust them if needed.',
   site: 'Site',

@@ -91,8 +91,6 @@ export const automaticHours: typeof english = {
     decline: 'Pas travaillé',
     sheetTitle: 'Inscrire vos heures',
     guessedTimes: 'Vérifiez le début et la fin\u00A0: Aplomb n’a pas pu détecter les deux.',
-    previewFailed:
-      'Vos heures n’ont pas pu être calculées. Ce que vous avez entré est toujours là.',
     dismissTitle: 'Ignorer ces heures?',
     dismissMessage: 'Aucune heure ne sera inscrite.',
     dismissConfirm: 'Ignorer',

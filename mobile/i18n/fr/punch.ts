@@ -23,6 +23,7 @@ export const punch: typeof english = {
     'Un quart est en cours sur deux téléphones. Terminez-en un pour ne rien compter en double.',
   locationDenied:
     'Votre poinçon est enregistré sans position. La position appuie vos heures, et votre employeur ne la voit jamais.',
+  previewFailed: 'Vos heures n’ont pas pu être calculées. Ce que vous avez entré est toujours là.',
   finishDay: 'Terminer le quart',
   alreadySaved: 'Vos heures sont enregistrées. Ajustez-les au besoin.',
   site: 'Chantier',

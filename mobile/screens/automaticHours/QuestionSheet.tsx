@@ -12,6 +12,7 @@ import { capitalizeText } from '@/i18n/formatDates';
 import { getQuestionId, suggestAnswer } from '@/lib/domain/geofence/questions';
 import type { Question } from '@/lib/domain/geofence/state';
 import { getEntryHours } from '@/lib/domain/totals';
+import { PreviewFailureBanner } from '@/screens/punch/PreviewFailureBanner';
 import { ShiftFields } from '@/screens/punch/ShiftFields';
 import { useShiftDraft } from '@/screens/punch/useShiftDraft';
 
@@ -63,13 +64,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
         />
       }
     >
-      {previewQuery.isError && (
-        <Banner
-          tone="danger"
-          message={t('automaticHours.question.previewFailed')}
-          action={{ label: t('common.retry'), onPress: () => previewQuery.refetch() }}
-        />
-      )}
+      <PreviewFailureBanner query={previewQuery} />
       {question && !(question.isArrivalKnown && question.isDepartureKnown) && (
         <Banner icon="clock" message={t('automaticHours.question.guessedTimes')} />
       )}

@@ -5,7 +5,7 @@ import { useConfirm } from '@/components/ConfirmDialog';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
-import { useEntryPreview } from '@/hooks/useEntryPreview';
+import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { usePunchActions } from '@/hooks/usePunchActions';
 import type { PunchState } from '@/hooks/usePunchState';
@@ -16,6 +16,7 @@ import { suggestCorrection } from '@/lib/domain/punchProgress';
 import { getPunchEntryId } from '@/lib/domain/recordIds';
 import { getEntryHours } from '@/lib/domain/totals';
 
+import { PreviewFailureBanner } from './PreviewFailureBanner';
 import { ShiftFields } from './ShiftFields';
 import { useShiftDraft } from './useShiftDraft';
 
@@ -45,9 +46,10 @@ export function CorrectionSheet({
       : null,
     onClose,
   );
-  const preview = useEntryPreview(
+  const previewQuery = useEntryPreviewQuery(
     punch && shift ? { ...shift, id: getPunchEntryId(punch.id), punchIds: [punch.id] } : null,
   );
+  const preview = previewQuery.data ?? undefined;
   const hours = preview?.entry ? getEntryHours(preview.entry) : 0;
   const showError = (error: unknown) => toast.showError(describeError(error));
 
@@ -89,6 +91,7 @@ export function CorrectionSheet({
         </>
       }
     >
+      <PreviewFailureBanner query={previewQuery} />
       {correction && shift && (
         <>
           <Text color="mutedText">{t(`punch.correction.reason.${correction.reason}`)}</Text>

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
-import { useEntryPreview } from '@/hooks/useEntryPreview';
+import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { usePunchActions } from '@/hooks/usePunchActions';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import type { EntryRecord } from '@/lib/domain/records';
 import { getEntryHours } from '@/lib/domain/totals';
 
+import { PreviewFailureBanner } from './PreviewFailureBanner';
 import { ShiftFields } from './ShiftFields';
 import { useShiftDraft } from './useShiftDraft';
 
@@ -37,7 +38,8 @@ export function FinishDaySheet({ entry, usualBreakMinutes, onClose }: FinishDayS
     onClose,
   );
   const input = entry && shift && { ...shift, id: entry.id };
-  const preview = useEntryPreview(input);
+  const previewQuery = useEntryPreviewQuery(input);
+  const preview = previewQuery.data;
   const shownEntry = preview ? preview.entry : entry;
 
   function save(onSaved: (saved: EntryRecord) => void) {
@@ -81,6 +83,7 @@ export function FinishDaySheet({ entry, usualBreakMinutes, onClose }: FinishDayS
         </>
       }
     >
+      <PreviewFailureBanner query={previewQuery} />
       {entry && shift && (
         <ShiftFields
           shift={shift}
