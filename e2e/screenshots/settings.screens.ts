@@ -22,6 +22,9 @@ test('drawer and settings', async ({ phone, page, server }) => {
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 
+  // The browser restores a hidden screen's scroll offset without an event.
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, -20);
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await captureScreen(phone, 'settings/sign-out');
 });

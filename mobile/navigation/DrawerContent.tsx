@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/Layout';
 import { Mark } from '@/components/Mark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { getTradeName } from '@/constants/catalog';
 import { space } from '@/constants/tokens';
 import { useProfile } from '@/hooks/useProfile';
@@ -52,6 +53,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
+  const isLargeText = useIsLargeText();
 
   function openItem(name: (typeof ITEMS)[number]['name']) {
     navigation.navigate(name, name === 'Tabs' ? { screen: 'Home' } : undefined);
@@ -72,8 +74,10 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
               onPress={() => openItem(name)}
             >
               <Row gap="md" paddingHorizontal={20} paddingVertical="sm">
-                <IconTile name={icon} tone={isCurrent ? 'primary' : 'neutral'} />
-                <Text variant="label">{t(labelKey)}</Text>
+                {!isLargeText && <IconTile name={icon} tone={isCurrent ? 'primary' : 'neutral'} />}
+                <Text variant="label" color={isCurrent ? 'primary' : 'text'}>
+                  {t(labelKey)}
+                </Text>
               </Row>
             </Touchable>
           );
