@@ -47,7 +47,7 @@ func parseInterval(startAt string, endAt *string) interval {
 	return parsed
 }
 
-// parsePunches returns the punches of entry in punch-in order.
+// parsePunches returns the punches of entry in punch-in order, each with its breaks in start order.
 func parsePunches(entry document.Entry) []punch {
 	punches := make([]punch, len(entry.Punches))
 	for index, stored := range entry.Punches {
@@ -55,6 +55,7 @@ func parsePunches(entry document.Entry) []punch {
 		for _, storedBreak := range stored.Breaks {
 			punches[index].breaks = append(punches[index].breaks, parseInterval(storedBreak.StartAt, storedBreak.EndAt))
 		}
+		slices.SortFunc(punches[index].breaks, func(first, second interval) int { return first.start.Compare(second.start) })
 	}
 	slices.SortFunc(punches, func(first, second punch) int { return first.start.Compare(second.start) })
 	return punches
@@ -85,18 +86,30 @@ func hasPunchedTimes(entry document.Entry, punches []punch) bool {
 		punches[len(punches)-1].end.Format(layout) == end.Format(layout)
 }
 
+// sumBreaks counts once the time that two phones both recorded.
+func (p punch) sumBreaks() time.Duration {
+	var total time.Duration
+	var countedUntil time.Time
+	for _, recorded := range p.breaks {
+		if recorded.end.IsZero() {
+			recorded.end = p.end
+		}
+		if recorded.start.After(countedUntil) {
+			countedUntil = recorded.start
+		}
+		if recorded.end.After(countedUntil) {
+			total += recorded.end.Sub(countedUntil)
+			countedUntil = recorded.end
+		}
+	}
+	return total
+}
+
 // sumRecordedBreakMinutes adds the break intervals and the gaps between punches, rounded as the phone does.
 func sumRecordedBreakMinutes(punches []punch) int {
 	var total time.Duration
 	for index, current := range punches {
-		var breakDuration time.Duration
-		for _, recorded := range current.breaks {
-			if recorded.end.IsZero() {
-				recorded.end = current.end
-			}
-			breakDuration += max(0, recorded.end.Sub(recorded.start))
-		}
-		total += breakDuration.Round(time.Minute)
+		total += current.sumBreaks().Round(time.Minute)
 		if index > 0 && !punches[index-1].end.IsZero() {
 			total += max(0, current.start.Truncate(time.Minute).Sub(punches[index-1].end.Truncate(time.Minute)))
 		}

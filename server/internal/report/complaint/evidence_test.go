@@ -62,6 +62,13 @@ func TestDescribeEvidence(t *testing.T) {
 		"punch source without punches": {
 			func(entry *document.Entry) { entry.PunchIds, entry.Punches = nil, nil }, missingPunchEvidence, "",
 		},
+		"overlapping breaks from two phones": {
+			func(entry *document.Entry) {
+				overlapping := api.BreakInterval{StartAt: "2026-06-01T11:50:00-04:00", EndAt: new("2026-06-01T12:20:00-04:00")}
+				entry.Punches[0].Breaks = append(entry.Punches[0].Breaks, overlapping)
+			},
+			handPunchEvidence, "(40\u00A0min recorded)",
+		},
 		"break entered by hand": {
 			func(entry *document.Entry) { entry.BreakMin = 0 }, handPunchEvidence, "Break entered by hand (30\u00A0min recorded)",
 		},
