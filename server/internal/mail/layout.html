@@ -10,7 +10,16 @@
 {{- with .Content}}
 <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:560px;table-layout:fixed;overflow-wrap:break-word">
   <tr>
-    <td style="padding:20px 24px;border-radius:20px 20px 0 0;background-color:#C2410C;background-image:linear-gradient(135deg,#9A3412,#C2410C,#EA580C);color:#FFFFFF;font-size:22px;font-weight:700">Aplomb</td>
+    <td style="padding:20px 24px;border-radius:20px 20px 0 0;background-color:#C2410C;background-image:linear-gradient(135deg,#9A3412,#C2410C,#EA580C);color:#FFFFFF;font-size:22px;font-weight:700">
+      {{- /* The plumb bob is drawn with boxes, because mail clients block images. */}}
+      <div aria-hidden="true" style="display:inline-block;width:18px;margin-right:10px;vertical-align:middle">
+        <div style="width:2px;height:9px;margin:0 auto;background:#FFFFFF"></div>
+        <div style="width:8px;height:4px;margin:0 auto 1px;border-radius:2px;background:#FFFFFF"></div>
+        <div style="height:4px;margin-bottom:2px;border-radius:3px 3px 0 0;background:#FFFFFF"></div>
+        <div style="width:0;border:solid transparent;border-width:17px 9px 0;border-top-color:#FFFFFF"></div>
+      </div>
+      <span style="vertical-align:middle">Aplomb</span>
+    </td>
   </tr>
   <tr>
     <td style="padding:24px 24px 8px;border-radius:0 0 20px 20px;background:#FFFFFF">
@@ -32,6 +41,12 @@
         </tr>
         {{- end}}
       </table>
+      {{- end}}
+      {{- with .Quote}}
+      <blockquote style="margin:0 0 16px;padding:12px 16px;border-radius:14px;background:#F1F5F9;color:#566579;font-size:14px">
+        <div style="font-weight:600">{{.Label}}</div>
+        {{template "text" .Value}}
+      </blockquote>
       {{- end}}
       {{- with .Action}}
       <p style="margin:0 0 16px"><a href="{{.URL}}" style="display:inline-block;padding:14px 24px;border-radius:16px;background:#C2410C;color:#FFFFFF;font-weight:700;text-decoration:none">{{.Label}}</a></p>

@@ -48,12 +48,13 @@ type Content struct {
 	Paragraphs []string
 	Code       string
 	Details    []Detail
+	Quote      *Detail
 	Action     *Link
 	Footer     string
 	FooterLink *Link
 }
 
-// Detail is one row of a two-column table.
+// Detail is a labelled text.
 type Detail struct {
 	Label string
 	Value string

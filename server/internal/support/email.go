@@ -36,6 +36,8 @@ var replyTexts = map[api.Locale]struct{ subjectPrefix, heading, question, footer
 	},
 }
 
+var languageNames = map[api.Locale]string{api.LocaleEn: "English", api.LocaleFr: "French"}
+
 // composeFunc builds the email about the row whose key is a job's payload.
 type composeFunc func(tx *gorm.DB, key int64) (mail.Message, error)
 
@@ -78,7 +80,7 @@ func (s *Service) composeTicketEmail(tx *gorm.DB, number int64) (mail.Message, e
 		Content: mail.Content{
 			Heading:    ticket.Subject,
 			Paragraphs: []string{ticket.Body},
-			Details:    []mail.Detail{{Label: "From", Value: ticket.Email}, {Label: "Language", Value: string(ticket.Locale)}},
+			Details:    []mail.Detail{{Label: "From", Value: ticket.Email}, {Label: "Language", Value: languageNames[ticket.Locale]}},
 		},
 	}
 	if s.options.TicketURLPrefix == "" {
@@ -104,7 +106,7 @@ func composeReplyEmail(tx *gorm.DB, replyID int64) (mail.Message, error) {
 		Content: mail.Content{
 			Heading:    text.heading,
 			Paragraphs: []string{reply.Body},
-			Details:    []mail.Detail{{Label: text.question, Value: ticket.Body}},
+			Quote:      &mail.Detail{Label: text.question, Value: ticket.Body},
 			Footer:     text.footer,
 		},
 	}, err
