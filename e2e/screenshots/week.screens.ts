@@ -36,7 +36,7 @@ test('week', async ({ account, phone, page }) => {
   await getEntryRow(page, 'Tuesday, June 2').waitFor();
   await captureScreen(phone, 'week/read-only');
   await page.getByRole('button', { name: 'June 1 – 7' }).click();
-  await captureScreen(phone, 'week/date');
+  await captureScreen(phone, 'week/date', { variants: true });
   await getButton(page, 'Close').click();
   await getEntryRow(page, 'Tuesday, June 2').click();
   await getButton(page, 'Start, 07:00').waitFor();

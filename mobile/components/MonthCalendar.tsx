@@ -14,6 +14,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface CalendarBounds {
   today: string;
@@ -84,8 +85,16 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
   const { minDate, maxDate, hasYearButtons } = useContext(SelectionContext) ?? {};
   const isFirstMonth = !!minDate && period <= minDate.slice(0, 7);
   const isLastMonth = !!maxDate && period >= maxDate.slice(0, 7);
+  const isLargeText = useIsLargeText();
+  const monthName = formatMonth(period, hasYearButtons && !isLargeText ? 'short' : 'long');
+  const title = (
+    <Text variant="heading" align="center" maxScale={1.6}>
+      {`${capitalizeText(monthName)} ${getYear(period)}`}
+    </Text>
+  );
   return (
     <Column gap="sm" paddingBottom="xs">
+      {isLargeText && title}
       <Row gap="xs" paddingHorizontal="md">
         {hasYearButtons && (
           <IconButton
@@ -103,9 +112,7 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
           isDisabled={isFirstMonth}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="heading" align="center" flex={1} maxScale={1.4}>
-          {`${capitalizeText(formatMonth(period, hasYearButtons ? 'short' : 'long'))} ${getYear(period)}`}
-        </Text>
+        <Column flex={1}>{!isLargeText && title}</Column>
         <IconButton
           tone="neutral"
           icon="chevron-right"

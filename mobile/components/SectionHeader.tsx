@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { space } from '@/constants/tokens';
 
-import { Button } from './Button';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
 interface SectionHeaderProps {
@@ -18,7 +18,8 @@ export function SectionHeader({ title, action, trailing, isInCard = false }: Sec
   const isLargeText = useIsLargeText();
   return (
     <Row
-      gap="md"
+      columnGap="md"
+      rowGap={isLargeText ? 0 : 'md'}
       flexWrap={action || isLargeText ? 'wrap' : 'nowrap'}
       justifyContent="space-between"
       paddingHorizontal={isInCard ? 0 : 'xs'}
@@ -29,10 +30,16 @@ export function SectionHeader({ title, action, trailing, isInCard = false }: Sec
       </Text>
       {trailing}
       {action && (
-        // The negative margin keeps the touch target from making the header taller.
-        <Column marginVertical={-space.md} maxWidth="100%">
-          <Button variant="text" {...action} />
-        </Column>
+        <Touchable
+          aria-label={action.accessibilityLabel ?? action.label}
+          onPress={action.onPress}
+          // The negative margin keeps the touch target from making the header taller.
+          style={{ marginVertical: isLargeText ? 0 : -space.md, maxWidth: '100%' }}
+        >
+          <Text variant="label" color="primary" align={isLargeText ? 'left' : 'right'}>
+            {action.label}
+          </Text>
+        </Touchable>
       )}
     </Row>
   );

@@ -1,19 +1,14 @@
-import { type EntryInput, type EntryPreview, previewEntry } from '@/lib/operations/buildEntry';
+import { type EntryInput, previewEntry } from '@/lib/operations/buildEntry';
 
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 
 /** The hours and km that saving `input` would give, or the rule that it breaks. */
-export function useEntryPreviewQuery(input: EntryInput | null) {
+export function useEntryPreview(input: EntryInput | null) {
   const { createEdit } = useAccount();
   return useLocalQuery(
     ['entryPreview', input],
     async (db) => input && previewEntry(createEdit(db), input),
     { keepsPreviousData: true },
   );
-}
-
-/** Undefined while the preview is loading, and after a failed read. */
-export function useEntryPreview(input: EntryInput | null): EntryPreview | undefined {
-  return useEntryPreviewQuery(input).data ?? undefined;
 }

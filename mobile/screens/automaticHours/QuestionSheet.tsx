@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
 import { useAutomaticHoursActions } from '@/hooks/useAutomaticHours';
-import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
+import { useEntryPreview } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import { capitalizeText } from '@/i18n/formatDates';
 import { getQuestionId, suggestAnswer } from '@/lib/domain/geofence/questions';
 import type { Question } from '@/lib/domain/geofence/state';
 import { getEntryHours } from '@/lib/domain/totals';
-import { PreviewFailureBanner } from '@/screens/punch/PreviewFailureBanner';
 import { ShiftFields } from '@/screens/punch/ShiftFields';
 import { useShiftDraft } from '@/screens/punch/useShiftDraft';
 
@@ -38,7 +38,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
     onClose,
   );
   const input = question && shift?.siteId ? { ...shift, id: getQuestionId(question) } : null;
-  const previewQuery = useEntryPreviewQuery(input);
+  const previewQuery = useEntryPreview(input);
   const preview = previewQuery.data ?? undefined;
   const hours = input && preview?.entry ? getEntryHours(preview.entry) : 0;
   const hoursText = formatHours(hours);
@@ -64,7 +64,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
         />
       }
     >
-      <PreviewFailureBanner query={previewQuery} />
+      <QueryErrorBanner query={previewQuery} message={t('punch.previewFailed')} />
       {question && !(question.isArrivalKnown && question.isDepartureKnown) && (
         <Banner icon="clock" message={t('automaticHours.question.guessedTimes')} />
       )}

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useUpdateProfile } from '@/hooks/useProfile';
 import type { PeriodBasis } from '@/lib/api/generated';
 
-import { usePeriodDates } from './usePeriodStepper';
+import { usePeriodDates } from './usePeriodDates';
 
 const BASES: PeriodBasis[] = ['regulator', 'calendar'];
 

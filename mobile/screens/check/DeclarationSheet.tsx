@@ -18,7 +18,7 @@ import type { BasisQuestion } from '@/lib/domain/hoursCheck';
 
 import { BasisQuestionSheet } from './BasisQuestionSheet';
 import { HoursField, OtherEmployerFields } from './DeclarationFields';
-import { usePeriodDates } from './usePeriodStepper';
+import { usePeriodDates } from './usePeriodDates';
 
 /** Captured when the sheet opens, so that a sync cannot reorder the fields under the user. */
 export interface DeclarationTarget {

@@ -11,7 +11,7 @@ import { addRunningDifferences, type PeriodComparison } from '@/lib/domain/hours
 
 import { ComparisonRow } from './ComparisonRow';
 import { useDifferenceText } from './useDifferenceText';
-import { usePeriodDates } from './usePeriodStepper';
+import { usePeriodDates } from './usePeriodDates';
 
 const CHART_HEIGHT = 96;
 

@@ -2,20 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { HeaderProps } from '@/components/Header';
 import { useFormat } from '@/hooks/useFormat';
-import { useCurrentPeriod, usePeriodBasis } from '@/hooks/useHoursCheck';
+import { useCurrentPeriod } from '@/hooks/useHoursCheck';
 import { capitalizeText } from '@/i18n/formatDates';
-import type { PeriodBasis } from '@/lib/api/generated';
-import { getPeriodRange, shiftPeriod } from '@/lib/domain/periods';
+import { shiftPeriod } from '@/lib/domain/periods';
 
-/** Returns a function that gives a period's dates, on the user's basis by default. */
-export function usePeriodDates() {
-  const { formatDateRange } = useFormat();
-  const userBasis = usePeriodBasis();
-  return (period: string, basis: PeriodBasis = userBasis) => {
-    const { startDate, endDate } = getPeriodRange(period, basis);
-    return formatDateRange(startDate, endDate);
-  };
-}
+import { usePeriodDates } from './usePeriodDates';
 
 export function usePeriodStepper(
   period: string,

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalizeText } from '@/i18n/formatDates';
 import type { ImportProblem, PlannedDeclaration } from '@/lib/domain/importPlan';
-import { usePeriodDates } from '@/screens/check/usePeriodStepper';
+import { usePeriodDates } from '@/screens/check/usePeriodDates';
 
 export const STATUS_TONES = { new: 'success', replaces: 'warning', unchanged: 'neutral' } as const;
 const MAX_LISTED_LINE_COUNT = 10;

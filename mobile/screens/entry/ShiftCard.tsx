@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { FieldMessage } from '@/components/FieldMessage';
 import { Column } from '@/components/Layout';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { TileRow } from '@/components/TileRow';
 import { TimeField } from '@/components/TimeField';
 import { useIsLargeText } from '@/components/useIsLargeText';
@@ -18,7 +19,7 @@ import { SiteAndDateRow } from './SiteAndDateRow';
 import type { EntryEditor } from './useEntryEditor';
 
 export function ShiftCard({ editor }: { editor: EntryEditor }) {
-  const { form, values, isReadOnly, isChanged, preview } = editor;
+  const { form, values, isReadOnly, isChanged, preview, previewQuery } = editor;
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const isLargeText = useIsLargeText();
@@ -46,6 +47,7 @@ export function ShiftCard({ editor }: { editor: EntryEditor }) {
           hint={t('entry.endsNextDay', { date: formatDate(shiftDate(values.date, 1), 'long') })}
         />
       )}
+      <QueryErrorBanner query={previewQuery} message={t('punch.previewFailed')} />
       <ShiftSummary preview={preview} />
       {!isViewOnly && (
         <Column gap={isLargeText ? 'lg' : 'xs'}>

@@ -47,12 +47,12 @@ export function useEntryEditor(initialDraft: EntryDraft) {
 
   const enteredKm = distanceSchema.safeParse(values.distance).data ?? null;
   const shiftInput = values.siteId ? toShiftInput(base, values, enteredKm) : null;
-  const livePreview = useEntryPreview(shiftInput);
+  const previewQuery = useEntryPreview(shiftInput);
   // An unchanged entry shows its stored hours, which another time zone could compute differently.
   const isShownAsStored = stored && !isChanged && !stored.entry.isOverlapping;
   const preview: EntryPreview | undefined = isShownAsStored
     ? { entry: stored.entry, violation: null }
-    : livePreview;
+    : (previewQuery.data ?? undefined);
 
   // Without unsaved changes, the form is reset to each version pulled from another phone.
   const canRebase = stored && base.version && !hasDraft && !expenseEditor.isOpen;
@@ -73,6 +73,7 @@ export function useEntryEditor(initialDraft: EntryDraft) {
     isReadOnly,
     shiftInput,
     preview,
+    previewQuery,
     expenseEditor,
     autosave,
     attachment,

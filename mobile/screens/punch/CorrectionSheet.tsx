@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/ConfirmDialog';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
-import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
+import { useEntryPreview } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { usePunchActions } from '@/hooks/usePunchActions';
 import type { PunchState } from '@/hooks/usePunchState';
@@ -16,7 +17,6 @@ import { suggestCorrection } from '@/lib/domain/punchProgress';
 import { getPunchEntryId } from '@/lib/domain/recordIds';
 import { getEntryHours } from '@/lib/domain/totals';
 
-import { PreviewFailureBanner } from './PreviewFailureBanner';
 import { ShiftFields } from './ShiftFields';
 import { useShiftDraft } from './useShiftDraft';
 
@@ -46,7 +46,7 @@ export function CorrectionSheet({
       : null,
     onClose,
   );
-  const previewQuery = useEntryPreviewQuery(
+  const previewQuery = useEntryPreview(
     punch && shift ? { ...shift, id: getPunchEntryId(punch.id), punchIds: [punch.id] } : null,
   );
   const preview = previewQuery.data ?? undefined;
@@ -91,7 +91,7 @@ export function CorrectionSheet({
         </>
       }
     >
-      <PreviewFailureBanner query={previewQuery} />
+      <QueryErrorBanner query={previewQuery} message={t('punch.previewFailed')} />
       {correction && shift && (
         <>
           <Text color="mutedText">{t(`punch.correction.reason.${correction.reason}`)}</Text>

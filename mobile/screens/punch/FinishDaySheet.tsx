@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { QueryErrorBanner } from '@/components/QueryErrorBanner';
 import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/components/Toast';
-import { useEntryPreviewQuery } from '@/hooks/useEntryPreview';
+import { useEntryPreview } from '@/hooks/useEntryPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { usePunchActions } from '@/hooks/usePunchActions';
 import { useViolationMessage } from '@/hooks/useViolationMessage';
 import type { EntryRecord } from '@/lib/domain/records';
 import { getEntryHours } from '@/lib/domain/totals';
 
-import { PreviewFailureBanner } from './PreviewFailureBanner';
 import { ShiftFields } from './ShiftFields';
 import { useShiftDraft } from './useShiftDraft';
 
@@ -38,7 +38,7 @@ export function FinishDaySheet({ entry, usualBreakMinutes, onClose }: FinishDayS
     onClose,
   );
   const input = entry && shift && { ...shift, id: entry.id };
-  const previewQuery = useEntryPreviewQuery(input);
+  const previewQuery = useEntryPreview(input);
   const preview = previewQuery.data;
   const shownEntry = preview ? preview.entry : entry;
 
@@ -83,7 +83,7 @@ export function FinishDaySheet({ entry, usualBreakMinutes, onClose }: FinishDayS
         </>
       }
     >
-      <PreviewFailureBanner query={previewQuery} />
+      <QueryErrorBanner query={previewQuery} message={t('punch.previewFailed')} />
       {entry && shift && (
         <ShiftFields
           shift={shift}

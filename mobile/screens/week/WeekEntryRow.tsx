@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useFormat } from '@/hooks/useFormat';
 import type { WeekEntry } from '@/hooks/useWeekLog';
 import { getEntryHours } from '@/lib/domain/totals';
@@ -23,6 +24,7 @@ export function SyncedMark() {
 export function WeekEntryRow({ entry, onPress }: { entry: WeekEntry; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatHours, formatTimeRange } = useFormat();
+  const isLargeText = useIsLargeText();
   const { syncState, isDeleted, isOverlapping } = entry;
   const states = [syncState, ...(isOverlapping ? (['overlap'] as const) : [])];
   const hoursText = isDeleted ? null : formatHours(getEntryHours(entry));
@@ -42,8 +44,12 @@ export function WeekEntryRow({ entry, onPress }: { entry: WeekEntry; onPress: ()
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Column paddingVertical="md" gap="xxs">
-        <Row gap="sm" alignItems="flex-start">
-          <Text variant="label" flex={1} numberOfLines={2}>
+        <Row columnGap="sm" alignItems="flex-start" flexDirection={isLargeText ? 'column' : 'row'}>
+          <Text
+            variant="label"
+            flex={isLargeText ? undefined : 1}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {entry.siteName}
           </Text>
           <Row gap="xs">
