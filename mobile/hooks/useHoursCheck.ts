@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { PeriodBasis } from '@/lib/api/generated';
 import type { Db } from '@/lib/db/database';
 import { listEmployerAliases } from '@/lib/db/employerRepository';
@@ -14,7 +16,7 @@ import { addEmployerAlias, removeEmployerAlias } from '@/lib/operations/employer
 import { enterDeclaredHours, settleDifference } from '@/lib/operations/hoursCheck';
 
 import { useEdit } from './useEdit';
-import { useLocalQuery, useLocalSnapshot } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
 import { useProfile } from './useProfile';
 import { useToday } from './useToday';
 
@@ -31,7 +33,7 @@ async function readPeriodCheck(db: Db, period: string) {
   };
 }
 
-async function readInitialPeriod(db: Db, today: string): Promise<string> {
+async function readSuggestedPeriod(db: Db, today: string): Promise<string> {
   const basis = await getPeriodBasis(db);
   const currentPeriod = getPeriodOfDate(today, basis);
   const periods = listHistoryPeriods(currentPeriod, currentPeriod);
@@ -46,10 +48,17 @@ export function useCurrentPeriod(): string {
   return getPeriodOfDate(useToday(), usePeriodBasis());
 }
 
-/** Chosen once per mount, so that saving a figure never changes the period on screen. */
-export function useInitialPeriod() {
+export function useSuggestedPeriod() {
   const today = useToday();
-  return useLocalSnapshot(['initialPeriod'], (db) => readInitialPeriod(db, today));
+  return useLocalQuery(['suggestedPeriod', today], (db) => readSuggestedPeriod(db, today));
+}
+
+/** The suggested period at mount, so that saving a figure never changes the period on screen. */
+export function useInitialPeriod() {
+  const { data, error, isStale, refetch } = useSuggestedPeriod();
+  const [period, setPeriod] = useState<string>();
+  if (!period && data && !isStale) setPeriod(data);
+  return { data: period, error, refetch };
 }
 
 export function usePeriodCheck(period: string) {
