@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Aplomb API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Accounts, sync, documents, job offers and support for the Aplomb phone app.
     JSON bodies are limited to 1 MB. Every failure is an ApiFailure object.
