@@ -16,6 +16,11 @@ export const entry = {
     rejected: 'not accepted',
     conflict: '2 versions',
   },
+  location: {
+    title: 'Site location',
+    coordinates: 'GPS {{coordinates}}',
+    notPinned: 'Not on the map yet. Tap to pin it.',
+  },
   site: 'Site',
   chooseSite: 'Choose a site',
   siteRequired: 'Choose the site where you worked.',

@@ -18,6 +18,11 @@ export const entry: typeof english = {
     rejected: 'refusé',
     conflict: '2 versions',
   },
+  location: {
+    title: 'Emplacement du chantier',
+    coordinates: 'GPS {{coordinates}}',
+    notPinned: 'Pas encore sur la carte. Touchez pour placer son repère.',
+  },
   site: 'Chantier',
   chooseSite: 'Choisir un chantier',
   siteRequired: 'Choisissez le chantier où vous avez travaillé.',

@@ -16,6 +16,7 @@ import { CopyToDays } from './CopyToDays';
 import { EntryNotices } from './EntryNotices';
 import { ExpensesCard } from './ExpensesCard';
 import { ExpenseSheet } from './ExpenseSheet';
+import { LocationCard } from './LocationCard';
 import { MissingEntryScreen } from './MissingEntryScreen';
 import { PhotosCard } from './PhotosCard';
 import { PunchEvidenceCard } from './PunchEvidenceCard';
@@ -85,6 +86,7 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }) {
       <ShiftCard editor={editor} />
       <PhotosCard editor={editor} />
       <ExpensesCard editor={editor} />
+      <LocationCard editor={editor} />
       <PunchEvidenceCard punches={stored?.punches ?? []} />
       {shiftInput && !isReadOnly && (
         <CopyToDays
