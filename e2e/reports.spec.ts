@@ -138,6 +138,7 @@ test.describe('with one entry', () => {
   });
 
   test('sending offline fails with its cause', async ({ page, phone }) => {
+    await page.getByText('No reports yet').waitFor();
     await phone.setOffline(true);
 
     await page.getByRole('button', { name: 'Send the workbook' }).click();
