@@ -144,7 +144,7 @@ test.describe('an entry shown in miles', () => {
   test('a typed distance is validated and stored in km', async ({ account, page }) => {
     const distanceField = page.getByRole('textbox', { name: 'Distance driven (mi)' });
     await distanceField.fill('700');
-    await expect(page.getByText('This number is too high or too low.')).toBeVisible();
+    await expect(page.getByText('This number is too high.')).toBeVisible();
     await distanceField.fill('10');
     await saveEntry(page);
     await expect.poll(() => account.listRecords('entry')).toMatchObject([{ km: 16.09 }]);
@@ -207,4 +207,16 @@ test('Week advances at midnight on Sunday', async ({ account, phone, page }) => 
   await phone.setClock('2026-06-15T00:00');
 
   await expect(page.getByRole('button', { name: 'June 15 – 21' })).toBeVisible();
+});
+
+test('an entry’s GPS position opens its site', async ({ account, phone, page }) => {
+  const site = await account.seedSite({ lat: 45.5, lng: -73.6 });
+  await account.seedEntry(site, { date: '2026-06-09' });
+  await phone.signIn(account);
+  await openWeek(page);
+  await getEntryRow(page, 'Tuesday, June 9').click();
+
+  await page.getByRole('button', { name: 'GPS 45.50000, -73.60000' }).click();
+
+  await expect(page.getByLabel('Site name')).toHaveValue(site.name);
 });

@@ -59,6 +59,13 @@ test.each([
   expect(replaceNoBreakSpaces(formatters.fr[method](...parameters))).toBe(expectedFrench);
 });
 
+test.each([
+  ['en', 'Monday, March\u00A01'],
+  ['fr', 'lundi 1er\u00A0mars'],
+])('in %s, a line cannot break between the day and the month', (locale, expected) => {
+  expect(formatters[locale].formatDate('2027-03-01', 'long')).toBe(expected);
+});
+
 test('converts kilometres when the unit is miles', () => {
   expect(replaceNoBreakSpaces(createFormatter('en', 'mi').formatDistance(100))).toBe('62.1 mi');
 });

@@ -28,6 +28,7 @@ type DateStyle = keyof typeof PATTERNS.en;
 type RangeStyle = Exclude<DateStyle, 'long' | 'longWithYear'>;
 type NameWidth = 'long' | 'short' | 'narrow';
 
+const SPACE_BETWEEN_DAY_AND_MONTH = /(M(?= d)|d(?= M)) /;
 const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEE' };
 const MONTH_PATTERNS = { long: 'MMMM', short: 'MMM', narrow: 'MMMMM' };
 const STYLES_WITH_YEAR = { short: 'shortWithYear', medium: 'mediumWithYear' } as const;
@@ -44,7 +45,8 @@ export function createDateFormatter(locale: Locale) {
   function applyPattern(isoDate: string, pattern: string): string {
     const date = parseISO(isoDate);
     const isOrdinalDay = isFrench && date.getDate() === 1;
-    return format(date, isOrdinalDay ? pattern.replace('d', "d'er'") : pattern, {
+    const unbroken = pattern.replace(SPACE_BETWEEN_DAY_AND_MONTH, '$1\u00A0');
+    return format(date, isOrdinalDay ? unbroken.replace('d', "d'er'") : unbroken, {
       locale: isFrench ? frCA : enCA,
     });
   }

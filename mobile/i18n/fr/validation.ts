@@ -5,7 +5,7 @@ export const validation: typeof english = {
   tooLong: 'C’est trop long. Raccourcissez le texte.',
   invalidEmail: 'Entrez une adresse courriel, comme nom@example.com.',
   invalidNumber: 'Entrez un nombre, comme 12 ou 12,50.',
-  outOfRange: 'Ce nombre est trop grand ou trop petit.',
+  tooHigh: 'Ce nombre est trop grand.',
   negativeAmount: 'Un montant ne peut pas être négatif.',
   invalid: 'Vérifiez cette valeur.',
 };

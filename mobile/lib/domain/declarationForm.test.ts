@@ -14,7 +14,7 @@ test('an empty field is no figure, and 0 is a figure', () => {
 });
 
 test.each([
-  [{ hours: ['744.25'] }, ['hours', 0], 'validation.outOfRange'],
+  [{ hours: ['744.25'] }, ['hours', 0], 'validation.tooHigh'],
   [{ hours: ['8', 'abc'] }, ['hours', 1], 'validation.invalidNumber'],
   [{ otherHours: '8' }, ['otherEmployer'], 'validation.required'],
   [{ otherEmployer: 'Toitures Méridien' }, ['otherHours'], 'check.form.hoursRequired'],

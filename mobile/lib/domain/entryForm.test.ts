@@ -50,8 +50,8 @@ test.each([
   ['', 'km', 'validation.required'],
   ['far', 'km', 'validation.invalidNumber'],
   ['-1', 'km', 'validation.negativeAmount'],
-  ['1000.01', 'km', 'validation.outOfRange'],
-  ['621.38', 'mi', 'validation.outOfRange'],
+  ['1000.01', 'km', 'validation.tooHigh'],
+  ['621.38', 'mi', 'validation.tooHigh'],
 ])('"%s" %s is refused with %s', (text, unit, message) => {
   expect(distanceSchema.safeParse({ text, unit }).error?.issues).toMatchObject([{ message }]);
 });

@@ -58,13 +58,13 @@ test('parseDecimal never returns NaN', () => {
 test.each([
   ['a name', nameSchema, 'é'.repeat(200), 'é'.repeat(201), 'validation.tooLong'],
   ['notes', notesSchema, 'é'.repeat(5000), 'é'.repeat(5001), 'validation.tooLong'],
-  ['an expense', centsSchema, '100000', '100000.01', 'validation.outOfRange'],
+  ['an expense', centsSchema, '100000', '100000.01', 'validation.tooHigh'],
   [
     'declared hours',
     createDecimalSchema(LIMITS.declaredHours),
     '744',
     '744,25',
-    'validation.outOfRange',
+    'validation.tooHigh',
   ],
 ])('the limit on %s is inclusive', (_field, schema, atLimit, overLimit, expectedMessage) => {
   expect(getMessage(schema, atLimit)).toBeUndefined();

@@ -25,7 +25,7 @@ export function createDecimalSchema(maximum: number) {
       z
         .number('validation.invalidNumber')
         .min(0, 'validation.negativeAmount')
-        .max(maximum, 'validation.outOfRange'),
+        .max(maximum, 'validation.tooHigh'),
     );
 }
 

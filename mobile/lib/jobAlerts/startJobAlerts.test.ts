@@ -80,7 +80,7 @@ describe('a matched offer', () => {
     await emitMessages();
 
     expect([...phone.services.notifications.posted.values()]).toMatchObject([
-      { body: 'Structures Nordet · Estrie · débute le 1er septembre' },
+      { body: 'Structures Nordet · Estrie · débute le 1er\u00A0septembre' },
     ]);
   });
 
