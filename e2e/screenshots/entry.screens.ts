@@ -13,6 +13,7 @@ import {
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { punchIn, punchOut } from '../support/punch';
+import { failReads } from '../support/readFaults';
 import { LONG_SITE_NAME } from '../support/sites';
 
 const NOW = '2026-06-11T18:00';
@@ -137,4 +138,34 @@ test('archived, changed and deleted entries', async ({ account, phone, page }) =
   await phone.setOffline(false);
   await page.getByText('This photo hasn’t arrived').waitFor();
   await captureScreen(phone, 'entry/viewer-missing');
+});
+
+const UNPINNED = { address: '', lat: undefined, lng: undefined, positionPrecision: undefined };
+
+for (const [name, fields, text] of [
+  ['unpinned', UNPINNED, 'Not on the map yet'],
+  ['town', { positionPrecision: 'town' }, 'Pinned at the town centre'],
+] as const) {
+  test(`an entry whose site position is ${name}`, async ({ account, phone, page }) => {
+    await account.seedEntry(await account.seedSite(fields), { date: '2026-06-09' });
+    await phone.setClock(NOW);
+    await phone.signIn(account);
+    await openWeek(page);
+    await getEntryRow(page, 'Tuesday, June 9').click();
+    await page.getByText(text).waitFor();
+    await captureScreen(phone, `entry/location-${name}`, { height: 1200 });
+  });
+}
+
+test('an entry whose hours fail to load', async ({ account, phone, page }) => {
+  await account.seedEntry(await account.seedSite(), { date: '2026-06-09' });
+  await phone.setClock(NOW);
+  await phone.signIn(account);
+  await openWeek(page);
+  await getEntryRow(page, 'Tuesday, June 9').click();
+  await getButton(page, 'Start, 07:00').waitFor();
+  await failReads(page, ['violation']);
+  await setEntryTime(phone, 'End', '16:00');
+  await page.getByText('couldn’t be added up').waitFor();
+  await captureScreen(phone, 'entry/preview-error');
 });

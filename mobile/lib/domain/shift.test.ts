@@ -1,17 +1,9 @@
 import fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
+import { createShift, formatMinute } from '@/test/shifts';
 
 import { calculateWorkedHours, getClockChangeMinutes } from './shift';
-
-const createShift = (start, end, fields = {}) => ({
-  date: '2026-06-17',
-  start,
-  end,
-  breakMin: 0,
-  ...fields,
-});
-const formatMinute = (minute) => new Date(minute * 60_000).toISOString().slice(11, 16);
 
 describe('calculateWorkedHours', () => {
   test.each([
